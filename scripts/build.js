@@ -1,0 +1,4 @@
+import { buildWeb, installPackages } from "./lib/setup.js";
+
+installPackages();
+buildWeb();

@@ -1,0 +1,27 @@
+import { spawnSync } from "node:child_process";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+
+export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
+export const APP = join(ROOT, "app");
+
+const OFFLINE = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
+/** Runs a command in view, and ends this process if it fails. */
+export const run = (command, args, { cwd = ROOT, env } = {}) => {
+    const { status, error } = spawnSync(command, args, {
+        cwd,
+        stdio: "inherit",
+        env: { ...process.env, ...OFFLINE, ...env }
+    });
+    if (status === 0) return;
+    console.error(error?.message ?? `"${command} ${args.join(" ")}" failed.`);
+    process.exit(status ?? 1);
+};
+
+/** The full path of the first of these programs that is on PATH. */
+export const findProgram = (...names) =>
+    names
+        .map((name) => spawnSync("sh", ["-c", `command -v ${name}`]).stdout)
+        .map((output) => output.toString().trim())
+        .find(Boolean);

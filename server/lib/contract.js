@@ -1,0 +1,32 @@
+/** The limits and names that the server and the phones must agree on. */
+
+const MINUTE_MS = 60_000;
+
+export const ROLES = ["main", "sub"];
+export const SENSITIVITIES = ["low", "med", "high"];
+export const CARDS = ["weather", "calendar", "tasks", "headlines"];
+export const TRIGGERS = ["motion", "sound", "both"];
+export const CHANGED_BY = ["manual", "geofence", "siri", "remote"];
+
+export const RADIUS_M = { min: 100, max: 1000 };
+export const ROTATE_SEC = { min: 5, max: 60 };
+export const FEED_URL_MAX_LENGTH = 2000;
+
+export const OFFLINE_AFTER_MS = 5 * MINUTE_MS;
+export const COMMAND_LIFETIME_MS = 10 * MINUTE_MS;
+
+/** HomeSettings on a new install. */
+export const DEFAULT_HOME_SETTINGS = {
+    latitude: null,
+    longitude: null,
+    radiusM: 200,
+    autoSwitch: false,
+    syncToMain: false,
+    motionSens: "med",
+    soundSens: "med",
+    keepAwake: true,
+    rotateSec: 10,
+    cards: CARDS,
+    feedUrl: null,
+    lockEvents: false
+};
