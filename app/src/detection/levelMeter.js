@@ -1,0 +1,78 @@
+import { SECOND } from "../config.js";
+import { SOUND } from "./tuning.js";
+
+const BLOCKS_PER_SECOND = SECOND / SOUND.blockMs;
+const DECAY_PER_BLOCK = SOUND.decayDbPerSec / BLOCKS_PER_SECOND;
+const SETTLE_BLOCKS = SOUND.settleMs / SOUND.blockMs;
+const SILENT_POWER = 10 ** (SOUND.silenceDb / 10);
+
+/**
+ * Turns samples into a level, one reading for each block of time however the buffers are
+ * cut. `onLevel(atMs, levelDb)` gets the readings, and `onBreak()` is called in their place
+ * for digital silence and drop-outs. `measure(buffer)` says whether the input is alive.
+ */
+export const createLevelMeter = ({ onLevel, onBreak }) => {
+    const powers = new Float64Array(SOUND.windowMs / SOUND.blockMs);
+    let rate = 0;
+    let expectedAtMs = 0;
+    let blockOfSecond = 0;
+    let block = { filled: 0, sum: 0, squares: 0 };
+    let liveBlocks = 0;
+    let levelDb = -Infinity;
+
+    const interrupt = () => {
+        liveBlocks = 0;
+        levelDb = -Infinity;
+        onBreak();
+    };
+
+    // At rates such as 22,050 Hz a block is no whole number of samples, so sizes alternate.
+    const blockSize = () =>
+        Math.round(((blockOfSecond + 1) * rate) / BLOCKS_PER_SECOND) -
+        Math.round((blockOfSecond * rate) / BLOCKS_PER_SECOND);
+
+    const endBlock = (atMs) => {
+        // The variance, since a constant offset is not sound.
+        const power = block.squares / block.filled - (block.sum / block.filled) ** 2;
+        block.filled = block.sum = block.squares = 0;
+        blockOfSecond = (blockOfSecond + 1) % BLOCKS_PER_SECOND;
+        if (!(power > SILENT_POWER)) return interrupt();
+
+        powers[liveBlocks++ % powers.length] = power;
+        if (liveBlocks < SETTLE_BLOCKS) return;
+        let total = 0;
+        for (let i = 0; i < powers.length; i++) total += powers[i];
+        const windowDb = 10 * Math.log10(total / powers.length);
+        levelDb = Math.max(windowDb, levelDb - DECAY_PER_BLOCK);
+        onLevel(atMs, levelDb);
+    };
+
+    const measure = ({ atMs, samples, sampleRate }) => {
+        if (sampleRate !== rate || Math.abs(atMs - expectedAtMs) > SOUND.dropOutMs) {
+            rate = sampleRate;
+            block = { filled: 0, sum: 0, squares: 0 };
+            interrupt();
+        }
+        const msPerSample = SECOND / rate;
+        expectedAtMs = atMs + samples.length * msPerSample;
+
+        for (let from = 0; from < samples.length;) {
+            const size = blockSize();
+            const to = Math.min(samples.length, from + size - block.filled);
+            let { sum, squares } = block;
+            for (let i = from; i < to; i++) {
+                const sample = samples[i];
+                sum += sample;
+                squares += sample * sample;
+            }
+            block.sum = sum;
+            block.squares = squares;
+            block.filled += to - from;
+            from = to;
+            if (block.filled === size) endBlock(atMs + (to - size) * msPerSample);
+        }
+        return liveBlocks > 0;
+    };
+
+    return { measure };
+};
