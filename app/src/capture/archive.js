@@ -1,0 +1,128 @@
+import pLimit from "p-limit";
+
+import { EVENTS } from "../config.js";
+
+const MEDIA = "media";
+
+// Media is filed by the hour, so that no folder is too long to list at one go.
+const hourOf = (time) => time.slice(0, "2027-01-06T08".length);
+
+/** An event's place in time. Paging resumes from it. */
+export const sortKeyOf = ({ detectedAt, id }) => `${detectedAt} ${id}`;
+
+/** The file name of an event's photo (0 to 2). */
+export const photoName = ({ id, detectedAt }, index) =>
+    `${MEDIA}/${hourOf(detectedAt)}/${id}-${index}.jpg`;
+
+/** The file name of an event's clip. */
+export const clipName = ({ id, detectedAt }) =>
+    `${MEDIA}/${hourOf(detectedAt)}/${id}.mp4`;
+
+const fileNamesOf = ({ photos, clip }) =>
+    [...photos, ...(clip ? [clip] : [])].map(({ localUri }) => localUri);
+
+/**
+ * The stored DetectionEvents and their media. Changes run one at a time, so a deleted event
+ * cannot come back. A file is written before the record names it and removed after, so a kill
+ * leaves at worst an orphan for `purge`.
+ */
+export const createArchive = ({ openCollection, files, now }) => {
+    const events = openCollection("events", sortKeyOf);
+    const listeners = new Set();
+    const inTurn = pLimit(1);
+
+    const announce = (type, event) =>
+        listeners.forEach((listener) => listener({ type, event }));
+
+    const save = async (type, event) => {
+        await events.put(event);
+        announce(type, event);
+        return event;
+    };
+
+    const erase = async (type, event) => {
+        await events.remove(event.id);
+        announce(type, event);
+        for (const name of fileNamesOf(event)) await files.remove(name);
+    };
+
+    const isLive = (event) => Date.parse(event.expiresAt) > now();
+
+    const eraseSomeExpired = async () => {
+        const oldest = await events.range({ limit: EVENTS.pageSize });
+        const expired = oldest.filter((event) => !isLive(event));
+        for (const event of expired) await erase("expired", event);
+        return expired.length === EVENTS.pageSize;
+    };
+
+    const removeOrphans = async (hour) => {
+        const folder = `${MEDIA}/${hour}`;
+        const owners = await events.range({ from: hour, before: `${hour}~` });
+        const owned = new Set(owners.flatMap(fileNamesOf));
+        if (owned.size === 0) return files.remove(folder);
+        for (const entry of await files.list(folder)) {
+            if (!owned.has(`${folder}/${entry}`))
+                await files.remove(`${folder}/${entry}`);
+        }
+    };
+
+    return {
+        /** The unexpired event with this id, or null. */
+        get: async (id) => {
+            const event = await events.get(id);
+            return event && isLive(event) ? event : null;
+        },
+
+        /** `{ events, next }`, newest first. Pass `next` as `cursor` until it is null. */
+        page: async ({ cursor, limit = EVENTS.pageSize } = {}) => {
+            const found = await events.range({
+                before: cursor ?? undefined,
+                limit,
+                descending: true
+            });
+            const live = found.filter(isLive);
+            return {
+                events: live,
+                next: live.length === limit ? sortKeyOf(live.at(-1)) : null
+            };
+        },
+
+        /** How many events were detected from one ISO time up to another. */
+        count: (from, before) => events.count({ from, before }),
+
+        add: (event) => inTurn(() => save("added", event)),
+
+        /**
+         * Merges in the fields that `change(event)` returns, after writing `file`
+         * (`{ name, bytes }`) if one is given. Resolves to null if the event is gone.
+         */
+        update: (id, change, file) =>
+            inTurn(async () => {
+                const event = await events.get(id);
+                if (!event) return null;
+                if (file) await files.write(file.name, file.bytes);
+                return save("updated", { ...event, ...change(event) });
+            }),
+
+        remove: (id) =>
+            inTurn(async () => {
+                const event = await events.get(id);
+                if (event) await erase("removed", event);
+            }),
+
+        /** Deletes expired events and files that no event names, in short turns. */
+        purge: async () => {
+            while (await inTurn(eraseSomeExpired));
+            for (const hour of await files.list(MEDIA)) await inTurn(removeOrphans, hour);
+        },
+
+        /**
+         * Calls `listener({ type, event })` after each change, where `type` is "added",
+         * "updated", "removed" or "expired". Returns the way to stop.
+         */
+        subscribe: (listener) => {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        }
+    };
+};

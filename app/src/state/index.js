@@ -1,0 +1,57 @@
+import { combineSlices, configureStore, createAction } from "@reduxjs/toolkit";
+
+import { linkSlice } from "./linkSlice";
+import { lockSlice } from "./lockSlice";
+import { monitorSlice, paused } from "./monitorSlice";
+import { noticesSlice } from "./noticesSlice";
+import { createSaver, readSlices } from "./persistence";
+import { presenceSlice } from "./presenceSlice";
+import { profileSlice } from "./profileSlice";
+import { sensorsSlice } from "./sensorsSlice";
+import { settingsSlice } from "./settingsSlice";
+import { tasksSlice } from "./tasksSlice";
+
+const DURABLE = [
+    monitorSlice,
+    profileSlice,
+    settingsSlice,
+    tasksSlice,
+    linkSlice,
+    noticesSlice,
+    presenceSlice
+];
+const durableNames = DURABLE.map(({ name }) => name);
+
+const sliceReducer = combineSlices(...DURABLE, sensorsSlice, lockSlice);
+const restored = createAction("restored");
+
+// A field that was added after the data was stored keeps its default.
+const overDefaults = (state, slices) => {
+    const merged = Object.entries(slices).map(([name, slice]) => [
+        name,
+        { ...state[name], ...slice }
+    ]);
+    return { ...state, ...Object.fromEntries(merged) };
+};
+
+export const store = configureStore({
+    reducer: (state, action) =>
+        restored.match(action)
+            ? overDefaults(state, action.payload)
+            : sliceReducer(state, action)
+});
+
+/** Resolves once every change so far is stored. Changes are also saved without it. */
+export const saveState = createSaver(durableNames, store.getState);
+
+let restoring;
+
+/** Loads the stored state, once. Nothing may read or change the store before it resolves. */
+export const restoreState = () =>
+    (restoring ??= readSlices(durableNames).then((slices) => {
+        store.dispatch(restored(slices));
+        // A new process is not watching, whatever the last one was doing.
+        if (store.getState().monitor.state === "armed") store.dispatch(paused());
+        store.subscribe(saveState);
+        return saveState();
+    }));

@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const noticesSlice = createSlice({
+    name: "notices",
+    initialState: {},
+    reducers: {}
+});

@@ -1,0 +1,30 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+/** What the sensors and the storage are doing now. None of it outlives the process. */
+export const sensorsSlice = createSlice({
+    name: "sensors",
+    initialState: {
+        // Each "off", "starting", "on", "down" or "denied".
+        motion: "off",
+        sound: "off",
+        // "clear", "dark" or "covered".
+        view: "clear",
+        // Whether the camera's frames are taller than wide; null before the first.
+        upright: null,
+        // "ok", "low", or "full" when clips are no longer kept.
+        space: "ok",
+        // Whether the system may evict stored events, as a browser can.
+        evictable: false,
+        // Why the last event could not be stored whole, or null.
+        failure: null,
+        // Seconds left of "Time to leave", or null.
+        leavingInSec: null
+    },
+    reducers: {
+        sensorsChanged: (sensors, { payload }) => {
+            Object.assign(sensors, payload);
+        }
+    }
+});
+
+export const { sensorsChanged } = sensorsSlice.actions;

@@ -1,0 +1,17 @@
+import { createSlice } from "@reduxjs/toolkit";
+import { DEFAULT_HOME_SETTINGS } from "home-camera-server/contract";
+
+/** HomeSettings, and the two settings that belong to where this phone stands. */
+export const settingsSlice = createSlice({
+    name: "settings",
+    initialState: {
+        ...DEFAULT_HOME_SETTINGS,
+        leaveDelaySec: 0,
+        ignoredCells: { sideways: [], upright: [] }
+    },
+    reducers: {
+        settingsChanged: (settings, { payload }) => ({ ...settings, ...payload })
+    }
+});
+
+export const { settingsChanged } = settingsSlice.actions;
