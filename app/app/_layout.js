@@ -1,0 +1,5 @@
+import AppRoot from "@/components/Shell/AppRoot";
+
+export default function Layout() {
+    return <AppRoot />;
+}

@@ -1,0 +1,5 @@
+import FirstScreen from "@/components/Shell/FirstScreen";
+
+export default function Page() {
+    return <FirstScreen />;
+}

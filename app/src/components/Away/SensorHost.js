@@ -1,0 +1,3 @@
+const SensorHost = () => null;
+
+export default SensorHost;

@@ -1,0 +1,3 @@
+const StatusBanner = () => null;
+
+export default StatusBanner;

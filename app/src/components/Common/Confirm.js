@@ -1,0 +1,71 @@
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+
+import { RADIUS, colors, space } from "@/theme";
+
+import Button from "./Button";
+import Label from "./Label";
+
+// Without this an iPhone turns a modal upright, whichever way it stands.
+const ORIENTATIONS = ["portrait", "landscape"];
+
+/** A question, shown for as long as it is rendered. */
+const Confirm = ({
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = "Cancel",
+    kind = "primary",
+    onConfirm,
+    onCancel
+}) => (
+    <Modal transparent supportedOrientations={ORIENTATIONS} onRequestClose={onCancel}>
+        <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+            <View style={styles.dialog}>
+                <Label role="heading" size="heading">
+                    {title}
+                </Label>
+                <Label tone="muted">{message}</Label>
+                <View style={styles.buttons}>
+                    <Button
+                        label={cancelLabel}
+                        onPress={onCancel}
+                        style={styles.button}
+                    />
+                    <Button
+                        label={confirmLabel}
+                        kind={kind}
+                        onPress={onConfirm}
+                        style={styles.button}
+                    />
+                </View>
+            </View>
+        </ScrollView>
+    </Modal>
+);
+
+const styles = StyleSheet.create({
+    scrim: { backgroundColor: colors.scrim },
+    centre: {
+        flexGrow: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        padding: space.lg
+    },
+    dialog: {
+        width: "100%",
+        maxWidth: 400,
+        gap: space.md,
+        padding: space.lg,
+        borderRadius: RADIUS * 2,
+        backgroundColor: colors.raised
+    },
+    buttons: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        gap: space.md,
+        marginTop: space.sm
+    },
+    button: { flexGrow: 1 }
+});
+
+export default Confirm;

@@ -1,0 +1,3 @@
+const Dashboard = () => null;
+
+export default Dashboard;

@@ -1,0 +1,3 @@
+const AutoSwitchRow = () => null;
+
+export default AutoSwitchRow;

@@ -1,0 +1,3 @@
+const MainHome = () => null;
+
+export default MainHome;

@@ -1,0 +1,3 @@
+const OfflineBadge = () => null;
+
+export default OfflineBadge;

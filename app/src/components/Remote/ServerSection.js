@@ -1,0 +1,3 @@
+const ServerSection = () => null;
+
+export default ServerSection;

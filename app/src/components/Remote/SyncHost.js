@@ -1,0 +1,3 @@
+const SyncHost = () => null;
+
+export default SyncHost;

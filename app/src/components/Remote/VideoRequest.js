@@ -1,0 +1,3 @@
+const VideoRequest = () => null;
+
+export default VideoRequest;

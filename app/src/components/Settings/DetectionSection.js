@@ -1,0 +1,3 @@
+const DetectionSection = () => null;
+
+export default DetectionSection;

@@ -1,0 +1,3 @@
+const KeepAwakeRow = () => null;
+
+export default KeepAwakeRow;

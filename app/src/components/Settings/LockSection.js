@@ -1,0 +1,3 @@
+const LockSection = () => null;
+
+export default LockSection;

@@ -1,0 +1,3 @@
+const Setup = () => null;
+
+export default Setup;

@@ -1,0 +1,58 @@
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { StatusBar } from "expo-status-bar";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import { Toaster } from "sonner-native";
+
+import SensorHost from "@/components/Away/SensorHost";
+import StatusBanner from "@/components/Away/StatusBanner";
+import Placeholder from "@/components/Common/Placeholder";
+import SyncHost from "@/components/Remote/SyncHost";
+import { useLaunch } from "@/hooks/useLaunch";
+import { store } from "@/state";
+import { persistOptions, queryClient } from "@/state/queryClient";
+import { FONT, colors } from "@/theme";
+
+import Navigator from "./Navigator";
+
+const TOAST = {
+    titleStyle: { fontFamily: FONT },
+    descriptionStyle: { fontFamily: FONT }
+};
+
+const AppRoot = () => {
+    const { ready, error } = useLaunch();
+
+    if (error)
+        return <Placeholder title="Home Camera cannot start" hint={error.message} />;
+    if (!ready) return null;
+
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <Provider store={store}>
+                <PersistQueryClientProvider
+                    client={queryClient}
+                    persistOptions={persistOptions}
+                >
+                    <StatusBar style="light" />
+                    <StatusBanner />
+                    {/* Its own provider, so that screens below the banner get no top inset. */}
+                    <SafeAreaProvider>
+                        <Navigator />
+                    </SafeAreaProvider>
+                    <SensorHost />
+                    <SyncHost />
+                    <Toaster theme="dark" position="bottom-center" toastOptions={TOAST} />
+                </PersistQueryClientProvider>
+            </Provider>
+        </GestureHandlerRootView>
+    );
+};
+
+const styles = StyleSheet.create({
+    root: { flex: 1, backgroundColor: colors.ground }
+});
+
+export default AppRoot;
