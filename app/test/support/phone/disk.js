@@ -1,10 +1,11 @@
-import { writeFileSync } from "node:fs";
+import { randomUUID } from "node:crypto";
+import { mkdirSync, writeFileSync } from "node:fs";
 import { basename } from "node:path";
+import { pathToFileURL } from "node:url";
 
-import { system } from "./system.js";
+import { containerPath, system } from "./system.js";
 
-/** The error that iOS gives for a write to a full disk. */
-export const outOfSpace = (path) =>
+const outOfSpace = (path) =>
     new Error(
         `You can’t save the file “${basename(path)}” because the volume “User” is out of space.`
     );
@@ -14,4 +15,22 @@ export const writeToDisk = (path, bytes, flag = "w") => {
     const fits = bytes.length <= system.freeBytes;
     writeFileSync(path, fits ? bytes : bytes.subarray(0, system.freeBytes), { flag });
     if (!fits) throw outOfSpace(path);
+};
+
+/** A new name in a folder of Caches. The folder is made if it is missing. */
+export const newCachePath = (folder, extension) => {
+    const parent = containerPath("Library/Caches", folder);
+    mkdirSync(parent, { recursive: true });
+    return `${parent}/${randomUUID().toUpperCase()}${extension}`;
+};
+
+/** Saves a JPEG in a folder of Caches, whole or not at all, and returns its address. */
+export const saveImage = (folder, bytes) => {
+    const path = newCachePath(folder, ".jpg");
+    if (bytes.length > system.freeBytes) {
+        const { message } = outOfSpace(path);
+        throw new Error(`Writing image data to the file has failed: ${message}`);
+    }
+    writeFileSync(path, bytes);
+    return pathToFileURL(path).href;
 };

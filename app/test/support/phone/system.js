@@ -2,18 +2,60 @@ import { mkdirSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+/** A phone in good order, upright in a still and quiet room. Times are in milliseconds. */
+export const factorySettings = () => ({
+    freeBytes: 20e9,
+    /** "granted", "denied" or "undetermined", and what the owner says when asked. */
+    permissions: { camera: "granted", microphone: "granted" },
+    answers: { camera: "granted", microphone: "granted" },
+    /** "portrait", "portraitUpsideDown", "landscapeLeft" or "landscapeRight". */
+    orientation: "portrait",
+    /** How long an asynchronous native call takes, by the call's name. */
+    latency: {
+        "camera.ready": 300,
+        // These two make the gap between segments.
+        "camera.start": 170,
+        "camera.finish": 30,
+        "audio.start": 50,
+        "audio.buffer": 10
+    },
+    /** How much faster than the phone's clock the microphone's runs, in parts per million. */
+    audioDriftPpm: 0,
+    /** Off, equal scenes give equal files, which spares ffmpeg in long runs. */
+    timeCode: true,
+    /** Each is given `(name, detail)` before a native call acts, and may throw. */
+    observers: new Set(),
+
+    appState: "active",
+    onCall: false,
+    cameraTaken: false,
+    /** What befalls the next recordings, in order: "fail" or "damage". */
+    recordingFaults: [],
+    /** Every recording made while the time code is on. */
+    recordings: [],
+    waves: [],
+    claps: []
+});
+
+/** One run of the app, with the native things that end with it. */
+export const newProcess = () => ({
+    alive: true,
+    onExit: new Set(),
+    appStateListeners: new Set(),
+    cameraSessions: new Set(),
+    audioStreams: new Set(),
+    imageReferences: new Set()
+});
+
 /**
  * The part of the simulated iPhone that outlives the app's JavaScript. It hangs on the
  * global object, so that it also outlives `jest.resetModules()`.
  */
 export const system = (globalThis[Symbol.for("simulated iPhone")] ??= {
+    ...factorySettings(),
     container: null,
-    process: { alive: true, onExit: new Set() },
-    freeBytes: 20e9,
-    /** Milliseconds that an asynchronous native call takes, by the call's name. */
-    latency: {},
-    /** Each is given `(name, detail)` before a native call acts, and may throw. */
-    observers: new Set()
+    process: newProcess(),
+    memos: {}
 });
 
 /** The run of the app that loaded this module. Once it is killed, it can change nothing. */
@@ -60,4 +102,27 @@ export const nativeCallAsync = async (name, detail, work) => {
     } finally {
         if (!ownProcess.alive) await never();
     }
+};
+
+/** Runs `work` later on the native side, unless the process has been killed by then. */
+export const nativeTimer = (delayMs, work) =>
+    setTimeout(() => ownProcess.alive && work(), delayMs);
+
+/** Tells the observers of something that the hardware did. */
+export const announce = (name, detail) => nativeCall(name, detail, () => {});
+
+/** The get and request calls of an Expo permission. iOS asks the owner only once. */
+export const permissionCalls = (name) => {
+    const get = async () => {
+        const status = system.permissions[name];
+        const canAskAgain = status !== "denied";
+        return { status, granted: status === "granted", canAskAgain, expires: "never" };
+    };
+    const request = () => {
+        if (system.permissions[name] === "undetermined") {
+            system.permissions[name] = system.answers[name];
+        }
+        return get();
+    };
+    return { get, request };
 };
