@@ -1,0 +1,51 @@
+import {
+    EntityTypes,
+    EventStatus,
+    ReminderStatus,
+    getCalendarPermissions,
+    getCalendars,
+    getRemindersPermissions,
+    listEvents,
+    requestCalendarPermissions,
+    requestRemindersPermissions
+} from "expo-calendar";
+
+const UNTITLED = "Untitled";
+
+/** "granted" when both Calendar and Reminders are allowed. Each works without the other. */
+export const calendarPermission = async ({ ask } = {}) => {
+    const statuses = [
+        await (ask ? requestCalendarPermissions() : getCalendarPermissions()),
+        await (ask ? requestRemindersPermissions() : getRemindersPermissions())
+    ].map(({ status }) => status);
+    return ["undetermined", "denied", "granted"].find((each) => statuses.includes(each));
+};
+
+/**
+ * The events that touch the time between two Dates, earliest first, each
+ * `{ title, allDay, startsAt, endsAt }`. Null when the calendar may not be read.
+ */
+export const calendarEvents = async (from, to) => {
+    if (!(await getCalendarPermissions()).granted) return null;
+    const events = await listEvents(await getCalendars(EntityTypes.EVENT), from, to);
+    return events
+        .filter(({ status }) => status !== EventStatus.CANCELED)
+        .map(({ title, allDay, startDate, endDate }) => ({
+            title: title || UNTITLED,
+            allDay,
+            startsAt: startDate,
+            endsAt: endDate
+        }));
+};
+
+/** The unfinished reminders due between two Dates, each `{ title, dueAt }`. */
+export const openReminders = async (from, to) => {
+    if (!(await getRemindersPermissions()).granted) return [];
+    const lists = await getCalendars(EntityTypes.REMINDER);
+    const reminders = await Promise.all(
+        lists.map((list) => list.listReminders(from, to, ReminderStatus.INCOMPLETE))
+    );
+    return reminders
+        .flat()
+        .map(({ title, dueDate }) => ({ title: title || UNTITLED, dueAt: dueDate }));
+};
