@@ -7,7 +7,7 @@ import { join } from "node:path";
 import { system } from "./system.js";
 
 const CACHE = join(__dirname, "../../../../node_modules/.cache/simulated-iphone");
-const MEMO_ENTRIES = { movies: 400, frames: 150, images: 6000 };
+const MEMO_ENTRIES = { movies: 200, rooms: 240, frames: 100, scaled: 100, reels: 100 };
 
 /** A short name for some bytes or text. */
 export const digest = (content) => createHash("sha1").update(content).digest("hex");
@@ -59,29 +59,67 @@ export const runOn = (input, line) => {
     return { ...result, output: Buffer.from(result.output, "base64") };
 };
 
+const TO_JPEGS = "-threads 1 -c:v mjpeg -q:v 2 -f image2pipe OUT";
+
+/** Pairs ffmpeg's stream of JPEGs with the lines that its showinfo filter logs. */
+const framesOf = ({ log, output }) => {
+    const boundary = Buffer.from("ffd9ffd8", "hex");
+    let from = 0;
+    return Array.from(
+        log.matchAll(/ pts_time:(\S+) .* s:(\d+)x(\d+) /g),
+        ([, seconds, width, height]) => {
+            const found = output.indexOf(boundary, from);
+            const to = found < 0 ? output.length : found + 2;
+            const jpeg = output.subarray(from, to);
+            from = to;
+            return { atMs: seconds * 1000, width: +width, height: +height, jpeg };
+        }
+    );
+};
+
 /**
  * Decodes a movie, upright, into `{ frames: [{ atMs, width, height, jpeg }], errors }`.
  * A file that can't be opened has no frames.
  */
-export const decodeMovie = (bytes) =>
-    memo("frames", digest(bytes), () => {
-        const { log, output } = runOn(
-            bytes,
-            `ffmpeg -loglevel level+info -nostats -threads 1 -copyts -i IN -map 0:v:0
-             -vsync passthrough -enc_time_base 1/90000 -vf showinfo -threads 1
-             -c:v mjpeg -q:v 2 -f image2pipe OUT`
-        );
-        const boundary = Buffer.from("ffd9ffd8", "hex");
-        let from = 0;
-        const frames = Array.from(
-            log.matchAll(/ pts_time:(\S+) .* s:(\d+)x(\d+) /g),
-            ([, seconds, width, height]) => {
-                const found = output.indexOf(boundary, from);
-                const to = found < 0 ? output.length : found + 2;
-                const jpeg = output.subarray(from, to);
-                from = to;
-                return { atMs: seconds * 1000, width: +width, height: +height, jpeg };
-            }
-        );
-        return { frames, errors: log.match(/^.*\[(error|fatal)\].*$/gm) ?? [] };
-    });
+export const decodeMovie = (bytes) => {
+    const result = runOn(
+        bytes,
+        `ffmpeg -loglevel level+info -nostats -threads 1 -copyts -i IN -map 0:v:0
+         -vsync passthrough -enc_time_base 1/90000 -vf showinfo ${TO_JPEGS}`
+    );
+    const errors = result.log.match(/^.*\[(error|fatal)\].*$/gm) ?? [];
+    return { frames: framesOf(result), errors };
+};
+
+/** The frame of a movie that shows at `atMs`, or the last one for a time past the end. */
+export const frameAt = (bytes, atMs) => {
+    const name = digest(bytes);
+    const frames = memo("frames", name, () => decodeMovie(bytes).frames);
+    // ffmpeg rounds the times that it logs.
+    const index = frames.findLastIndex((frame) => frame.atMs <= atMs + 0.01);
+    if (index < 0) return null;
+    memo("reels", digest(frames[index].jpeg), () => ({ name, frames, index }));
+    return frames[index];
+};
+
+/**
+ * A JPEG after some of ffmpeg's filters, as `{ width, height, jpeg }`. ffmpeg is slow to
+ * start, so a frame from `frameAt` is filtered together with the rest of its movie.
+ */
+export const filterImage = (jpeg, filters) => {
+    const own = digest(jpeg);
+    const { name, frames, index } = memo("reels", own, () => ({
+        name: own,
+        frames: [{ jpeg }],
+        index: 0
+    }));
+    const graph = [...filters, "showinfo"].join();
+    return memo("scaled", name + graph, () =>
+        framesOf(
+            runOn(
+                Buffer.concat(frames.map((frame) => frame.jpeg)),
+                `ffmpeg -nostats -threads 1 -f mjpeg -i IN -vf ${graph} ${TO_JPEGS}`
+            )
+        )
+    )[index];
+};
