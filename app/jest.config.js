@@ -14,6 +14,7 @@ const untranspiled = [
     "lucide-react-native",
     "mediabunny",
     "p-limit",
+    "p-timeout",
     "react-redux",
     "sonner-native",
     "standard-navigation",
