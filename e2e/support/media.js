@@ -24,7 +24,7 @@ export const makeVideo = (
     const graph = [
         `color=gray:s=${width}x${height}:r=10:d=0.1,geq=lum='16+${wall}':cb=122:cr=134,` +
             `loop=${seconds * 10 - 1}:1,setpts=N/10/TB[room]`,
-        `color=0x301810:${source(`${width / 5}x${height * 0.7}`)}[hand]`,
+        `color=0x301810:${source(`${width / 5}x${(height * 7) / 10}`)}[hand]`,
         `[room][hand]overlay=x='W*0.3*abs(mod(t*2.3,2)-1)':y=H*0.2:` +
             `enable='${during(waves)}',noise=alls=3:allf=t`
     ].join(";");
