@@ -11,6 +11,7 @@ export default defineConfig([
             // The bundlers and Node resolve every import in the tests. These rules know
             // nothing of the "@/" alias, platform files or export maps.
             "import/no-unresolved": "off",
+            "import/namespace": "off",
             "import/no-named-as-default": "off",
             "import/no-named-as-default-member": "off"
         }

@@ -1,3 +1,5 @@
 import fc from "fast-check";
 
+import "./phone/cleanUp.js";
+
 fc.configureGlobal({ seed: 20270106, numRuns: 60 });

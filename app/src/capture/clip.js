@@ -1,0 +1,94 @@
+import {
+    BufferTarget,
+    EncodedVideoPacketSource,
+    Mp4OutputFormat,
+    Output
+} from "mediabunny";
+
+import { CAPTURE, SECOND } from "../config.js";
+import { durationOf, readFootage } from "./footage.js";
+import { nearestMoments } from "./nearest.js";
+
+// Times in this file are seconds from the trigger.
+const START = -CAPTURE.preRollMs / SECOND;
+const END = CAPTURE.postRollMs / SECOND;
+const SHORTEST_FRAME = 0.005;
+
+/** Reads the segments that are whole. A damaged one costs only itself. */
+const readWhole = async (segments) => {
+    const read = [];
+    for (const { offsetMs, durationMs, bytes } of segments) {
+        const footage = await readFootage(bytes).catch(() => null);
+        if (!footage) continue;
+        const packets = footage.packets.map((packet) =>
+            packet.clone({ timestamp: packet.timestamp + offsetMs / SECOND })
+        );
+        read.push({ ...footage, offsetMs, durationMs, packets });
+    }
+    return read;
+};
+
+/** Cutting in decoding order never takes away a frame that a kept one depends on. */
+const cutAt = (packets, until) => {
+    const index = packets.findIndex(
+        ({ timestamp }) => timestamp > until - SHORTEST_FRAME
+    );
+    return index < 0 ? packets : packets.slice(0, index);
+};
+
+/** From the last key frame that is shown by `start`, less frames that lean on earlier ones. */
+const fromKeyFrame = (packets, start) => {
+    const index = packets.findLastIndex(
+        ({ type, timestamp }) => type === "key" && timestamp <= start
+    );
+    const rest = packets.slice(Math.max(index, 0));
+    return rest.filter(({ timestamp }) => timestamp >= rest[0].timestamp);
+};
+
+const mux = async ({ decoderConfig, rotation }, packets, start) => {
+    const output = new Output({
+        format: new Mp4OutputFormat({ fastStart: "in-memory" }),
+        target: new BufferTarget()
+    });
+    const source = new EncodedVideoPacketSource("avc");
+    output.addVideoTrack(source, { rotation });
+    await output.start();
+
+    const last = packets.reduce((a, b) => (b.timestamp > a.timestamp ? b : a));
+    const endsInGap = END - last.timestamp <= CAPTURE.longestGapMs / SECOND;
+    for (const [index, packet] of packets.entries()) {
+        const timestamp = packet.timestamp - start;
+        const duration =
+            packet === last && endsInGap ? END - last.timestamp : packet.duration;
+        const meta = index === 0 ? { decoderConfig } : undefined;
+        await source.add(packet.clone({ timestamp, duration }), meta);
+    }
+    await output.finalize();
+    return new Uint8Array(output.target.buffer);
+};
+
+/**
+ * Joins segments (`{ offsetMs, durationMs, bytes }`, in order, offsets from the trigger) into
+ * one MP4 of picture only, without re-encoding. Gaps keep their real time, and an edit list
+ * hides what lies between the first key frame and the pre-roll's start. The segment nearest the
+ * trigger sets the rotation and the format. Resolves to `{ bytes, durationSec, preRollSec }`,
+ * or to null if no segment is usable.
+ */
+export const joinClip = async (segments) => {
+    const whole = (await readWhole(segments)).filter(
+        ({ offsetMs, durationMs, packets }) =>
+            offsetMs + durationMs > -CAPTURE.preRollMs && cutAt(packets, END).length > 0
+    );
+    if (whole.length === 0) return null;
+
+    const anchor = nearestMoments(whole, 0)[0].segment;
+    const joinable = whole.filter(({ format }) => format === anchor.format);
+    const start = Math.max(START, joinable[0].offsetMs / SECOND);
+    const packets = joinable.flatMap((segment, index) =>
+        cutAt(segment.packets, joinable[index + 1]?.packets[0].timestamp ?? END)
+    );
+
+    const bytes = await mux(anchor, fromKeyFrame(packets, start), start);
+    const durationSec = (await durationOf(bytes)) / SECOND;
+    return { bytes, durationSec, preRollSec: Math.min(Math.max(0, -start), durationSec) };
+};

@@ -1,0 +1,96 @@
+import { WATCHDOG } from "../config.js";
+import { createAudioClock } from "./audioClock.js";
+import { createEngine } from "./engine.js";
+import { createFreezeCheck } from "./freeze.js";
+import { createWatchdog } from "./watchdog.js";
+
+/**
+ * Runs the camera and the microphone into an engine, each under a watchdog, until `stop()`.
+ * The `observer` is the engine's, with `onStatus(sensor, status, reason)` besides.
+ */
+export const startWatch = ({ camera, microphone, now, settings, keeper, observer }) => {
+    const isFrozen = createFreezeCheck();
+
+    const engine = createEngine({
+        settings,
+        keeper,
+        observer: {
+            onError: observer.onError,
+            onSegment: (segment) => {
+                motion.beat("segment", segment.atMs + segment.durationMs);
+                observer.onSegment?.(segment);
+            },
+            onMotion: (reading, frame) => {
+                // Darkness can repeat to the bit, and a live camera tells of a freeze itself.
+                const canFreeze = !camera.hasLiveFrames && reading.view === "clear";
+                if (canFreeze && isFrozen(frame))
+                    motion.fail("The picture is frozen.", frame.atMs);
+                else motion.beat("frame", frame.atMs, reading.ready);
+                observer.onMotion(reading, frame);
+            },
+            onSound: (reading, buffer) => {
+                if (!reading.silent) sound.beat("sound", now(), reading.ready);
+                observer.onSound(reading, buffer);
+            }
+        }
+    });
+
+    // A starting camera may take the audio session, so the microphone follows it.
+    let microphoneTimer = setTimeout(() => startMicrophone(), WATCHDOG.microphoneDelayMs);
+    const startMicrophone = () => {
+        if (microphoneTimer === null) return;
+        clearTimeout(microphoneTimer);
+        microphoneTimer = null;
+        sound.start();
+    };
+
+    const motion = createWatchdog({
+        signs: ["segment", "frame"],
+        permission: camera.permission,
+        open: (onFault) =>
+            camera.open({
+                now,
+                onReady: startMicrophone,
+                onSegment: engine.addSegment,
+                onFrame: engine.addFrame,
+                onFault
+            }),
+        now,
+        onStatus: (status, reason) => observer.onStatus("motion", status, reason)
+    });
+
+    const sound = createWatchdog({
+        signs: ["sound"],
+        permission: microphone.permission,
+        open: (onFault) => {
+            const timeOf = createAudioClock();
+            const onBuffer = (buffer) =>
+                engine.addSound({ ...buffer, atMs: timeOf(buffer, now()) });
+            return microphone.open({ onBuffer, onFault });
+        },
+        now,
+        onStatus: (status, reason) => observer.onStatus("sound", status, reason)
+    });
+
+    const ticker = setInterval(() => {
+        motion.tick();
+        sound.tick();
+        engine.tick(now());
+    }, WATCHDOG.tickMs);
+
+    motion.start();
+
+    return {
+        configure: engine.configure,
+
+        /** Resolves when what was captured is stored and the temporary files are gone. */
+        stop: async () => {
+            clearInterval(ticker);
+            clearTimeout(microphoneTimer);
+            microphoneTimer = null;
+            await Promise.all([motion.stop(), sound.stop()]);
+            await engine.stop();
+            camera.sweep();
+        }
+    };
+};

@@ -1,0 +1,88 @@
+import { WATCHDOG } from "../config.js";
+
+/**
+ * Keeps one sensor running and tells the truth about it. The sensor is "on" only while each of
+ * its `signs` of life (keys of `WATCHDOG.quietMs`) keeps coming; otherwise it is restarted.
+ * `open(onFault)` starts it and returns `{ close() }`, which must not hang.
+ * `onStatus(status, reason)` hears of
+ * "starting", "on", "down" and "denied".
+ */
+export const createWatchdog = ({ signs, permission, open, now, onStatus }) => {
+    let status;
+    let run = null;
+    // When to start the sensor next; null while it runs, or is being started or closed.
+    let startAtMs = null;
+    let closing = Promise.resolve();
+    let isStopped = false;
+
+    const report = (next, reason = null) => {
+        if (next !== status && !isStopped) onStatus((status = next), reason);
+    };
+
+    const close = () => {
+        const { session } = run;
+        run = null;
+        // A sensor that fails to close is replaced all the same.
+        closing = session.close().catch(() => {});
+        return closing;
+    };
+
+    const restart = async (reason, delayMs) => {
+        report("down", reason);
+        if (run) await close();
+        startAtMs = now() + delayMs;
+    };
+
+    const start = async () => {
+        startAtMs = null;
+        try {
+            const isDenied = (await permission()) === "denied";
+            if (isStopped) return;
+            if (isDenied) {
+                report("denied");
+                startAtMs = now() + WATCHDOG.retryMs;
+                return;
+            }
+            if (status === "denied") report("starting");
+            const mine = { openedAtMs: now(), seenAtMs: {} };
+            mine.session = open((error) => {
+                if (run === mine) restart(error.message, WATCHDOG.retryMs);
+            });
+            run = mine;
+        } catch (error) {
+            restart(error.message, WATCHDOG.retryMs);
+        }
+    };
+
+    const isOverdue = (sign) =>
+        now() - (run.seenAtMs[sign] ?? run.openedAtMs + WATCHDOG.startGraceMs) >
+        WATCHDOG.quietMs[sign];
+
+    report("starting");
+
+    return {
+        start,
+
+        /** Notes a sign of life in what was sensed up to `atMs`. `isReady` if it could fire. */
+        beat: (sign, atMs, isReady = false) => {
+            if (!run || atMs < run.openedAtMs) return;
+            run.seenAtMs[sign] = now();
+            if (isReady && signs.every((each) => each in run.seenAtMs)) report("on");
+        },
+
+        /** Restarts the sensor for a fault in what it sensed at `atMs`. */
+        fail: (reason, atMs) => {
+            if (run && atMs >= run.openedAtMs) restart(reason, 0);
+        },
+
+        tick: () => {
+            if (run && signs.some(isOverdue)) restart("It stopped responding.", 0);
+            else if (startAtMs !== null && now() >= startAtMs) start();
+        },
+
+        stop: () => {
+            isStopped = true;
+            return run ? close() : closing;
+        }
+    };
+};
