@@ -1,0 +1,39 @@
+import { SECOND, VIDEO } from "@/config";
+
+import { files } from "./files";
+
+/** A video element that iOS lets play without a tap. */
+export const createVideo = () =>
+    Object.assign(document.createElement("video"), { muted: true, playsInline: true });
+
+const once = (video, type) =>
+    new Promise((resolve, reject) => {
+        video.addEventListener(type, resolve, { once: true });
+        video.onerror = () => reject(new Error("The browser cannot read the recording."));
+    });
+
+/** The browser's twin of `stillAt` in stills.js. */
+export const stillAt = async (name, timeMs) => {
+    const { uri, release } = await files.open(name);
+    const video = Object.assign(createVideo(), { preload: "auto", src: uri });
+    const canvas = document.createElement("canvas");
+    try {
+        video.load();
+        await once(video, "loadedmetadata");
+        // Never 0, which is where it already is: Safari decodes a frame only for a real seek.
+        video.currentTime = Math.max(timeMs, 1) / SECOND;
+        await once(video, "seeked");
+        Object.assign(canvas, { width: video.videoWidth, height: video.videoHeight });
+        canvas.getContext("2d").drawImage(video, 0, 0);
+        const jpeg = await new Promise((resolve) =>
+            canvas.toBlob(resolve, "image/jpeg", VIDEO.photoQuality)
+        );
+        return new Uint8Array(await jpeg.arrayBuffer());
+    } finally {
+        // Safari frees decoders and canvases late, and limits how many there may be.
+        canvas.width = 0;
+        video.removeAttribute("src");
+        video.load();
+        release();
+    }
+};
