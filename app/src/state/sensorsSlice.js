@@ -7,6 +7,9 @@ export const sensorsSlice = createSlice({
         // Each "off", "starting", "on", "down" or "denied".
         motion: "off",
         sound: "off",
+        // Why each is down, or null.
+        motionFault: null,
+        soundFault: null,
         // "clear", "dark" or "covered".
         view: "clear",
         // Whether the camera's frames are taller than wide; null before the first.

@@ -1,0 +1,10 @@
+import { useSyncExternalStore } from "react";
+
+import { meters } from "@/state/meters";
+
+/**
+ * The latest reading of "motion" (`{ level, movedCells }`) or "sound" (`{ level }`), or null.
+ * A level of 1 is the trigger line. It changes many times a second: use it in a leaf.
+ */
+export const useMeter = (sensor) =>
+    useSyncExternalStore(meters[sensor].subscribe, meters[sensor].get);

@@ -1,0 +1,81 @@
+import { AppState } from "react-native";
+
+import { SECOND } from "@/config";
+import { camera } from "@/device/camera";
+import { microphone } from "@/device/microphone";
+
+import { armed, disarmed, paused } from "./monitorSlice";
+import { sensorsChanged } from "./sensorsSlice";
+
+let countdown = null;
+// Counts requests, so that one still waiting for a permission yields to a later one.
+let requests = 0;
+
+/** Face ID and Siri make the app "inactive", and the sensors keep running through that. */
+export const isInBackground = () => AppState.currentState === "background";
+
+/** Asks for both sensors, one question at a time. Resolves to whether either may be used. */
+export const maySense = async ({ ask }) => {
+    const answers = [
+        await camera.permission({ ask }),
+        await microphone.permission({ ask })
+    ];
+    return answers.some((answer) => answer !== "denied");
+};
+
+const endCountdown = (dispatch) => {
+    clearInterval(countdown);
+    countdown = null;
+    dispatch(sensorsChanged({ leavingInSec: null }));
+};
+
+const takeEffect = (dispatch, changedBy) => {
+    dispatch(armed(changedBy));
+    endCountdown(dispatch);
+};
+
+const countDown = (dispatch, seconds) => {
+    let leavingInSec = seconds;
+    dispatch(sensorsChanged({ leavingInSec }));
+    countdown = setInterval(() => {
+        if (--leavingInSec > 0) dispatch(sensorsChanged({ leavingInSec }));
+        else takeEffect(dispatch, "manual");
+    }, SECOND);
+};
+
+/**
+ * Arms this phone, or resumes it. A manual arm from idle first counts down "Time to leave".
+ * Rejects, with the reason, if the phone cannot watch.
+ */
+export const arm = (changedBy) => async (dispatch, getState) => {
+    const request = ++requests;
+    const isManual = changedBy === "manual";
+    // Nobody may be there to answer a question, unless the owner has just tapped.
+    if (!(await maySense({ ask: isManual }))) {
+        throw new Error(
+            "Away mode needs the camera or the microphone, and both are denied."
+        );
+    }
+    if (isInBackground()) throw new Error("Away mode starts only while the app is open.");
+
+    const { monitor, settings } = getState();
+    if (request !== requests || monitor.state === "armed") return;
+    if (!isManual || monitor.state === "paused" || settings.leaveDelaySec === 0) {
+        takeEffect(dispatch, changedBy);
+    } else if (countdown === null) {
+        countDown(dispatch, settings.leaveDelaySec);
+    }
+};
+
+/** Disarms this phone, or cancels the countdown. */
+export const disarm = (changedBy) => (dispatch, getState) => {
+    requests++;
+    if (getState().monitor.state !== "idle") dispatch(disarmed(changedBy));
+    endCountdown(dispatch);
+};
+
+/** Pauses an armed phone. One that was counting down is paused too, so that it offers Resume. */
+export const pause = () => (dispatch, getState) => {
+    if (countdown !== null) takeEffect(dispatch, "manual");
+    if (getState().monitor.state === "armed") dispatch(paused());
+};

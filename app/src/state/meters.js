@@ -1,0 +1,4 @@
+import { createSignal } from "@/utils/signal";
+
+/** Each sensor's latest reading, or null. They change too often to go through Redux. */
+export const meters = { motion: createSignal(null), sound: createSignal(null) };
