@@ -1,14 +1,5 @@
-import { fileURLToPath } from "node:url";
+#!/usr/bin/env node
+import { startServer } from "./lib/server.js";
+import { runCommand } from "./lib/startup/command.js";
 
-import express from "express";
-
-const web = fileURLToPath(new URL("web", import.meta.url));
-
-const server = express()
-    .use(express.static(web))
-    .get("/{*path}", (request, response) =>
-        response.sendFile("index.html", { root: web })
-    )
-    .listen(process.env.PORT ?? 5000, "127.0.0.1", () => {
-        console.log(`Open http://127.0.0.1:${server.address().port}/`);
-    });
+await runCommand(startServer);

@@ -1,0 +1,51 @@
+import { settingsBody, stateBody, stateQuery } from "../schemas.js";
+
+/** The poll, the sub phone's reports and the shared settings. */
+export const stateController = (context) => {
+    const { accounts, devices, changes, commands, events, monitor } = context;
+
+    const describe = (accountId, rows) => {
+        const ofKind = (...kinds) => rows.filter(({ kind }) => kinds.includes(kind));
+        const ids = (...kinds) => [...new Set(ofKind(...kinds).map(({ id }) => id))];
+        const present = (model, list) =>
+            list.flatMap((id) => model.find(accountId, id) ?? []);
+        const newIds = ids("newEvent");
+        return {
+            modes: ofKind("mode").map(({ id, data }) => ({ id, ...JSON.parse(data) })),
+            commands: present(commands, ids("command")),
+            events: present(events, ids("newEvent", "event")).map((event) => ({
+                ...event,
+                isNew: newIds.includes(event.id)
+            })),
+            deletedEventIds: ids("deleted")
+        };
+    };
+
+    return {
+        poll: ({ device: { accountId }, query }) => {
+            const { rows, ...position } = changes.since(
+                accountId,
+                stateQuery.parse(query).cursor
+            );
+            return {
+                accountId,
+                devices: devices.profiles(accountId),
+                state: monitor.current(accountId),
+                settings: accounts.settings(accountId),
+                changes: describe(accountId, rows),
+                ...position
+            };
+        },
+
+        report: ({ device, body }) => {
+            monitor.report(device, stateBody.parse(body));
+            return { state: monitor.current(device.accountId) };
+        },
+
+        readSettings: ({ device }) => ({ settings: accounts.settings(device.accountId) }),
+
+        mergeSettings: ({ device, body }) => ({
+            settings: accounts.mergeSettings(device.accountId, settingsBody.parse(body))
+        })
+    };
+};

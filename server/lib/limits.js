@@ -1,0 +1,19 @@
+/** The server's own limits. Those that phones share are in contract.js. */
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const MB = 1_000_000;
+
+export const RETENTION_MS = 7 * DAY_MS;
+export const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
+export const CLOCK_TOLERANCE_MS = MINUTE_MS;
+
+export const TOKENS = { lifetimeMs: 30 * DAY_MS, perDevice: 10 };
+export const PAIRING_CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const WRONG_CODES = { limit: 10, windowMs: 10 * MINUTE_MS };
+
+export const MAX_BYTES = { json: 16_000, photo: 5 * MB, clip: 25 * MB };
+export const PAGE = { events: 30, mostEvents: 100, commands: 100, changes: 200 };
+
+// The time-out is under the phones' 10 s, so that they hear the cause.
+export const WEATHER = { freshMs: 10 * MINUTE_MS, timeoutMs: 8000, maxBytes: 2 * MB };

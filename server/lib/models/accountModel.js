@@ -1,0 +1,57 @@
+import { randomUUID } from "node:crypto";
+
+import { PAIRING_CODE_LIFETIME_MS } from "../limits.js";
+import { hashCode, makeCode } from "../secrets.js";
+import { toIso } from "../time.js";
+
+/** Accounts, with their shared settings and their one pairing code. */
+export const accountModel = ({ db, now }) => {
+    const settings = (id) =>
+        JSON.parse(db.get("SELECT settings FROM accounts WHERE id = ?", id).settings);
+
+    return {
+        create: () => {
+            const id = randomUUID();
+            db.run("INSERT INTO accounts (id) VALUES (?)", id);
+            return id;
+        },
+
+        /** Everything that the account holds goes with it. */
+        remove: (id) => db.run("DELETE FROM accounts WHERE id = ?", id),
+
+        settings,
+
+        mergeSettings: (id, fields) => {
+            const merged = { ...settings(id), ...fields };
+            const sql = "UPDATE accounts SET settings = ? WHERE id = ?";
+            db.run(sql, JSON.stringify(merged), id);
+            return merged;
+        },
+
+        issueCode: (id) => {
+            const code = makeCode(2);
+            const expiresAt = now() + PAIRING_CODE_LIFETIME_MS;
+            const sql = "REPLACE INTO pairingCodes VALUES (?, ?, ?, NULL)";
+            db.run(sql, id, hashCode(code), expiresAt);
+            return { code, expiresAt: toIso(expiresAt) };
+        },
+
+        findCode: (typed) =>
+            db.get(
+                "SELECT * FROM pairingCodes WHERE hash = ? AND expiresAt > ?",
+                hashCode(typed),
+                now()
+            ),
+
+        useCode: (id, deviceId) =>
+            db.run(
+                "UPDATE pairingCodes SET usedBy = ? WHERE accountId = ?",
+                deviceId,
+                id
+            ),
+
+        revokeCode: (id) => db.run("DELETE FROM pairingCodes WHERE accountId = ?", id),
+
+        purge: () => db.run("DELETE FROM pairingCodes WHERE expiresAt <= ?", now())
+    };
+};

@@ -1,0 +1,49 @@
+import { PAGE, RETENTION_MS, TOMBSTONE_LIFETIME_MS } from "../limits.js";
+
+/**
+ * The log that phones poll. Kinds are "mode", "command", "newEvent", "event" and
+ * "deleted", which is also the tombstone. Logging a thing again moves it to the end.
+ * One sequence serves all accounts, so a cursor stays good when a phone is paired.
+ */
+export const changeModel = ({ db, now }) => ({
+    log: (accountId, kind, id, data) =>
+        db.run(
+            "REPLACE INTO changes VALUES (NULL, ?, ?, ?, ?, ?)",
+            accountId,
+            kind,
+            id,
+            data ? JSON.stringify(data) : null,
+            now() + (kind === "deleted" ? TOMBSTONE_LIFETIME_MS : RETENTION_MS)
+        ),
+
+    since: (accountId, cursor) => {
+        const head = db.get("SELECT seq FROM sqlite_sequence")?.seq ?? 0;
+        const rows = db.all(
+            "SELECT * FROM changes WHERE accountId = ? AND seq > ? ORDER BY seq LIMIT ?",
+            accountId,
+            cursor ?? head,
+            PAGE.changes
+        );
+        const more = rows.length === PAGE.changes;
+        return { rows, more, cursor: String(more ? rows.at(-1).seq : head) };
+    },
+
+    hasTombstone: (accountId, id) =>
+        db.get(
+            "SELECT 1 FROM changes WHERE accountId = ? AND kind = 'deleted' AND id = ?",
+            accountId,
+            id
+        ) !== undefined,
+
+    tombstones: (accountId) =>
+        db
+            .all(
+                "SELECT id FROM changes WHERE accountId = ? AND kind = 'deleted'",
+                accountId
+            )
+            .map(({ id }) => id),
+
+    clear: (accountId) => db.run("DELETE FROM changes WHERE accountId = ?", accountId),
+
+    purge: () => db.run("DELETE FROM changes WHERE expiresAt <= ?", now())
+});

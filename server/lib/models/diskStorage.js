@@ -1,0 +1,37 @@
+import { mkdirSync, readdirSync } from "node:fs";
+import { open, rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+
+import { StartError } from "../errors.js";
+import { openDatabase } from "./database.js";
+
+const OUR_FILE = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
+const syncFolder = async (path) => {
+    if (process.platform === "win32") return;
+    const folder = await open(path);
+    await folder.sync().finally(() => folder.close());
+};
+
+const filesIn = (folder) => ({
+    /** Resolves once the file would survive a power cut. */
+    write: async (id, bytes) => {
+        await writeFile(join(folder, id), bytes, { flush: true, mode: 0o600 });
+        await syncFolder(folder);
+    },
+    read: async (id, range) => (await open(join(folder, id))).createReadStream(range),
+    remove: (id) => rm(join(folder, id), { force: true }),
+    list: () => readdirSync(folder).filter((name) => OUR_FILE.test(name))
+});
+
+/** The database and the media files in `dataDir`, which is made if need be. */
+export const openDiskStorage = (dataDir) => {
+    const media = join(dataDir, "media");
+    try {
+        mkdirSync(media, { recursive: true, mode: 0o700 });
+        const db = openDatabase(join(dataDir, "home.db"));
+        return { db, files: filesIn(media), location: dataDir };
+    } catch (error) {
+        throw new StartError(`DATA_DIR ${dataDir} cannot be used: ${error.message}`);
+    }
+};

@@ -1,0 +1,149 @@
+import { ApiError } from "../errors.js";
+import { RETENTION_MS } from "../limits.js";
+import { clockSkew, toIso } from "../time.js";
+
+const LIVE = "SELECT * FROM events WHERE accountId = ? AND expiresAt > ?";
+
+const larger = (a, b) => (a === null || b === null ? (a ?? b) : Math.max(a, b));
+
+/** What a repeated post may change. Posts can arrive in any order, so none undoes another. */
+const merge = (stored, posted) => ({
+    trigger: stored.trigger === posted.trigger ? stored.trigger : "both",
+    motionScore: larger(stored.motionScore, posted.motionScore),
+    soundDbAboveBaseline: larger(
+        stored.soundDbAboveBaseline,
+        posted.soundDbAboveBaseline
+    ),
+    clipStatus: posted.clipStatus === "pending" ? stored.clipStatus : posted.clipStatus,
+    clip: posted.clip ?? stored.clip
+});
+
+const toPhoto = ({ id, eventId, slot }) => ({
+    id,
+    eventId,
+    index: Number(slot),
+    cloudAssetId: id,
+    url: `/events/${eventId}/photos/${slot}`
+});
+
+const toClip = (row, file) =>
+    row.clip || file
+        ? {
+              ...(JSON.parse(row.clip) ?? { id: file.id }),
+              eventId: row.id,
+              hasAudio: false,
+              cloudAssetId: file?.id ?? null,
+              url: file ? `/events/${row.id}/clip` : null
+          }
+        : null;
+
+/** DetectionEvents. One that is past `expiresAt` is gone at once, purged yet or not. */
+export const eventModel = ({ db, now }, { changes, commands, media }) => {
+    const toEvent = (row) => {
+        const { accountId, ...fields } = row;
+        const files = media.ofEvent(accountId, row.id);
+        const clipFile = files.find(({ slot }) => slot === "clip");
+        const photos = files.filter((file) => file !== clipFile).map(toPhoto);
+        const withoutClip = photos.length > 0 ? "photosSynced" : "local";
+        return {
+            ...fields,
+            detectedAt: toIso(row.detectedAt),
+            expiresAt: toIso(row.expiresAt),
+            syncState: clipFile ? "videoSynced" : withoutClip,
+            photos,
+            clipStatus: clipFile ? "kept" : row.clipStatus,
+            clip: toClip(row, clipFile),
+            videoRequest: commands.videoRequest(accountId, row.id)
+        };
+    };
+
+    const stored = (accountId, id) =>
+        db.get("SELECT * FROM events WHERE accountId = ? AND id = ?", accountId, id);
+
+    const refuseIfGone = (accountId, id, expiresAt) => {
+        if (changes.hasTombstone(accountId, id)) {
+            throw new ApiError("deleted", "This event was deleted.");
+        }
+        if (expiresAt <= now()) throw new ApiError("expired", "This event has expired.");
+    };
+
+    const insert = ({ id: subDeviceId, accountId }, posted) => {
+        const skew = clockSkew(posted.sentAt, now());
+        const detectedAt = Math.max(0, posted.detectedAt + skew);
+        const expiresAt = Math.min(posted.expiresAt + skew, now() + RETENTION_MS);
+        refuseIfGone(accountId, posted.id, expiresAt);
+        db.run(
+            `INSERT INTO events VALUES (
+                :accountId, :id, :subDeviceId, :detectedAt, :expiresAt, :trigger,
+                :motionScore, :soundDbAboveBaseline, :clipStatus, :clip)`,
+            { ...posted, accountId, subDeviceId, detectedAt, expiresAt }
+        );
+        changes.log(accountId, "newEvent", posted.id);
+    };
+
+    const update = (row, posted) => {
+        refuseIfGone(row.accountId, row.id, row.expiresAt);
+        const merged = merge(row, posted);
+        if (Object.keys(merged).every((field) => merged[field] === row[field])) return;
+        db.run(
+            `UPDATE events SET
+                "trigger" = :trigger, motionScore = :motionScore, clip = :clip,
+                soundDbAboveBaseline = :soundDbAboveBaseline, clipStatus = :clipStatus
+             WHERE accountId = :accountId AND id = :id`,
+            { ...row, ...merged }
+        );
+        changes.log(row.accountId, "event", row.id);
+    };
+
+    return {
+        save: (sub, { clip, ...fields }) => {
+            const posted = { ...fields, clip: clip && JSON.stringify(clip) };
+            const row = stored(sub.accountId, posted.id);
+            if (row) update(row, posted);
+            else insert(sub, posted);
+        },
+
+        find: (accountId, id) => {
+            const row = db.get(`${LIVE} AND id = ?`, accountId, now(), id);
+            return row ? toEvent(row) : null;
+        },
+
+        /** The event, or the error that says why there is none. */
+        require: (accountId, id) => {
+            const row = stored(accountId, id);
+            refuseIfGone(accountId, id, row?.expiresAt ?? Infinity);
+            if (!row) throw new ApiError("notFound", "There is no such event.");
+            return toEvent(row);
+        },
+
+        page: (accountId, { limit, before = `${Number.MAX_SAFE_INTEGER}_` }) => {
+            const [detectedAt, id] = before.split("_");
+            const rows = db.all(
+                `${LIVE} AND (detectedAt, id) < (?, ?)
+                 ORDER BY detectedAt DESC, id DESC LIMIT ?`,
+                [accountId, now(), Number(detectedAt), id, limit + 1]
+            );
+            const last = rows[limit - 1];
+            return {
+                events: rows.slice(0, limit).map(toEvent),
+                next: rows.length > limit ? `${last.detectedAt}_${last.id}` : null
+            };
+        },
+
+        remove: (accountId, id) => {
+            db.run("DELETE FROM events WHERE accountId = ? AND id = ?", accountId, id);
+            commands.fail(accountId, "cancelled", ({ eventId }) => eventId === id);
+            changes.log(accountId, "deleted", id);
+        },
+
+        /** Media rows follow their event. One that both accounts hold stays as it is. */
+        move: (fromId, toId) =>
+            db.run(
+                "UPDATE OR IGNORE events SET accountId = ? WHERE accountId = ?",
+                toId,
+                fromId
+            ),
+
+        purge: () => db.run("DELETE FROM events WHERE expiresAt <= ?", now())
+    };
+};

@@ -1,0 +1,100 @@
+/**
+ * Step N takes the database from format N - 1 to N. A released step is never edited.
+ * Times are milliseconds since 1970 by the server's clock.
+ */
+export const MIGRATIONS = [
+    `
+    CREATE TABLE accounts (
+        id TEXT PRIMARY KEY,
+        settings TEXT NOT NULL DEFAULT '{}'
+    );
+
+    CREATE TABLE devices (
+        id TEXT PRIMARY KEY,
+        accountId TEXT REFERENCES accounts, -- null once unpaired
+        secretHash TEXT NOT NULL,
+        role TEXT NOT NULL,
+        name TEXT NOT NULL,
+        lastSeenAt INTEGER NOT NULL,
+        appForeground INTEGER NOT NULL,
+        monitor TEXT,
+        UNIQUE (accountId, role)
+    );
+
+    CREATE TABLE tokens (
+        hash TEXT PRIMARY KEY,
+        deviceId TEXT NOT NULL REFERENCES devices,
+        expiresAt INTEGER NOT NULL
+    );
+
+    CREATE TABLE pairingCodes (
+        accountId TEXT PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
+        hash TEXT NOT NULL,
+        expiresAt INTEGER NOT NULL,
+        usedBy TEXT
+    );
+
+    CREATE TABLE commands (
+        seq INTEGER PRIMARY KEY,
+        accountId TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,
+        id TEXT NOT NULL,
+        type TEXT NOT NULL,
+        eventId TEXT,
+        changedBy TEXT NOT NULL,
+        issuedAt INTEGER NOT NULL,
+        expiresAt INTEGER NOT NULL,
+        status TEXT NOT NULL,
+        failure TEXT,
+        detail TEXT,
+        UNIQUE (accountId, id)
+    );
+    CREATE INDEX commandsByStatus ON commands (accountId, status);
+    CREATE INDEX commandsByEvent ON commands (accountId, eventId);
+
+    CREATE TABLE events (
+        accountId TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,
+        id TEXT NOT NULL,
+        subDeviceId TEXT NOT NULL,
+        detectedAt INTEGER NOT NULL,
+        expiresAt INTEGER NOT NULL,
+        "trigger" TEXT NOT NULL,
+        motionScore REAL,
+        soundDbAboveBaseline REAL,
+        clipStatus TEXT NOT NULL,
+        clip TEXT,
+        PRIMARY KEY (accountId, id)
+    );
+    CREATE INDEX eventsByTime ON events (accountId, detectedAt, id);
+    CREATE INDEX eventsByExpiry ON events (expiresAt);
+
+    CREATE TABLE media (
+        id TEXT PRIMARY KEY, -- also the file's name
+        accountId TEXT NOT NULL,
+        eventId TEXT NOT NULL,
+        slot TEXT NOT NULL, -- '0', '1', '2' or 'clip'
+        bytes INTEGER NOT NULL,
+        UNIQUE (accountId, eventId, slot),
+        FOREIGN KEY (accountId, eventId) REFERENCES events
+            ON DELETE CASCADE ON UPDATE CASCADE
+    );
+    CREATE INDEX mediaSizes ON media (accountId, bytes);
+
+    -- However a media row goes, its file is noted for removal in the same transaction.
+    CREATE TABLE discardedFiles (id TEXT PRIMARY KEY);
+    CREATE TRIGGER discardFile AFTER DELETE ON media BEGIN
+        INSERT INTO discardedFiles VALUES (OLD.id);
+    END;
+
+    CREATE TABLE changes (
+        seq INTEGER PRIMARY KEY AUTOINCREMENT,
+        accountId TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,
+        kind TEXT NOT NULL,
+        id TEXT NOT NULL,
+        data TEXT,
+        expiresAt INTEGER NOT NULL,
+        UNIQUE (accountId, kind, id)
+    );
+    CREATE INDEX changesInOrder ON changes (accountId, seq);
+    CREATE INDEX changesByExpiry ON changes (expiresAt);
+    `
+];

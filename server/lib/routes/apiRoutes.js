@@ -1,0 +1,66 @@
+import { Router, json } from "express";
+
+import { accessController } from "../controllers/accessController.js";
+import { commandController } from "../controllers/commandController.js";
+import { eventController } from "../controllers/eventController.js";
+import { CLIP, PHOTO, mediaController } from "../controllers/mediaController.js";
+import { stateController } from "../controllers/stateController.js";
+import { MAX_BYTES } from "../limits.js";
+import { toIso } from "../time.js";
+import { limitGuesses, signedIn } from "./guards.js";
+
+/** Every route of the API. docs/server.md describes them. */
+export const apiRoutes = (context) => {
+    const access = accessController(context);
+    const state = stateController(context);
+    const commands = commandController(context);
+    const events = eventController(context);
+    const media = mediaController(context);
+
+    const either = signedIn(context);
+    const main = signedIn(context, "main");
+    const sub = signedIn(context, "sub");
+    const guesses = limitGuesses(
+        (request) =>
+            request.route.path === "/pairing/join" || access.triesSetupCode(request)
+    );
+
+    /** Sends what a controller returns, or 204 if that is nothing. */
+    const answer = (controller) => async (request, response) => {
+        const body = await controller(request, response);
+        if (body) response.json({ ...body, serverTime: toIso(context.now()) });
+        else response.status(204).end();
+    };
+
+    /** The same in one transaction. Files whose rows it deleted go before the answer. */
+    const atomic = (controller) =>
+        answer(async (request) => {
+            const body = context.db.transact(() => controller(request));
+            if (request.method !== "GET") await context.media.removeDiscarded();
+            return body;
+        });
+
+    return Router()
+        .use(json({ limit: MAX_BYTES.json }))
+        .post("/auth/session", guesses, atomic(access.signIn))
+        .post("/pairing/join", guesses, atomic(access.join))
+        .post("/pairing/codes", either, atomic(access.issueCode))
+        .put("/devices/:id/heartbeat", either, atomic(access.heartbeat))
+        .delete("/devices/:id", either, atomic(access.unpair))
+        .get("/state", either, atomic(state.poll))
+        .put("/state", sub, atomic(state.report))
+        .get("/settings", either, atomic(state.readSettings))
+        .put("/settings", either, atomic(state.mergeSettings))
+        .post("/commands", main, atomic(commands.issue))
+        .get("/commands", either, atomic(commands.list))
+        .put("/commands/:id", sub, atomic(commands.finish))
+        .post("/events", sub, atomic(events.save))
+        .get("/events", either, atomic(events.list))
+        .get("/events/:id", either, atomic(events.read))
+        .delete("/events/:id", either, atomic(events.remove))
+        .put("/events/:id/photos/:index", sub, answer(media.upload(PHOTO)))
+        .get("/events/:id/photos/:index", either, media.download(PHOTO))
+        .put("/events/:id/clip", sub, answer(media.upload(CLIP)))
+        .get("/events/:id/clip", either, media.download(CLIP))
+        .get("/weather", either, answer(context.weather.current));
+};

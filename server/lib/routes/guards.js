@@ -1,0 +1,40 @@
+import { rateLimit } from "express-rate-limit";
+
+import { ApiError } from "../errors.js";
+import { MINUTE_MS, WRONG_CODES } from "../limits.js";
+
+/** Middleware that puts the signed-in phone in `request.device`, if it has `role`. */
+export const signedIn =
+    ({ db, devices, commands, monitor }, role) =>
+    (request, response, next) => {
+        const token = request.get("Authorization")?.match(/^Bearer +(\S+)$/i)?.[1];
+        const device = token && devices.findByToken(token);
+        if (!device) throw new ApiError("unauthorized", "This phone must sign in again.");
+        if (role && device.role !== role) {
+            throw new ApiError("forbidden", `Only the ${role} phone may do that.`);
+        }
+        // Time-outs are applied here rather than by a timer, so they are never late.
+        db.transact(() => {
+            commands.expire(device.accountId);
+            monitor.settle(device.accountId);
+        });
+        request.device = devices.find(device.id);
+        next();
+    };
+
+/** Middleware that stops an address from guessing codes. `isGuess` picks the requests. */
+export const limitGuesses = (isGuess) =>
+    rateLimit({
+        ...WRONG_CODES,
+        skip: (request) => !isGuess(request),
+        skipSuccessfulRequests: true,
+        requestWasSuccessful: (request, response) => response.statusCode !== 403,
+        // Forwarded addresses can be forged, so behind a proxy everyone shares one count.
+        validate: { xForwardedForHeader: false, forwardedHeader: false },
+        handler: (request, response, next) => {
+            const waitMs = request.rateLimit.resetTime - Date.now();
+            const minutes = Math.max(1, Math.ceil(waitMs / MINUTE_MS));
+            const message = `Too many wrong codes. Try again in ${minutes} min.`;
+            next(new ApiError("tooManyAttempts", message));
+        }
+    });

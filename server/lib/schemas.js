@@ -1,0 +1,114 @@
+/** The shape of every request. Times are parsed to milliseconds. */
+import { z } from "zod";
+
+import {
+    CARDS,
+    CHANGED_BY,
+    FEED_URL_MAX_LENGTH,
+    RADIUS_M,
+    ROLES,
+    ROTATE_SEC,
+    SENSITIVITIES,
+    TRIGGERS
+} from "./contract.js";
+import { PAGE } from "./limits.js";
+
+const id = z.guid("Expected a UUID").toLowerCase();
+const time = z.iso.datetime({ offset: true }).transform(Date.parse);
+const within = ({ min, max }) => z.int().min(min).max(max);
+const name = z.string().trim().min(1).max(60);
+const code = z.string().max(100);
+const sensor = z.enum(["off", "starting", "on", "down", "denied"]);
+const measure = z.number().nullable().default(null);
+
+const credentials = z.object({
+    deviceId: id,
+    secret: z.string().min(32).max(200),
+    role: z.enum(ROLES),
+    name
+});
+
+export const idParams = z.object({ id });
+export const photoParams = z.object({ id, index: z.enum(["0", "1", "2"]) });
+
+export const sessionBody = credentials.extend({ setupCode: code.nullish() });
+export const joinBody = credentials.extend({ code });
+
+export const heartbeatBody = z.object({
+    appForeground: z.boolean(),
+    name: name.optional(),
+    role: z.enum(ROLES).optional()
+});
+
+export const stateQuery = z.object({
+    cursor: z
+        .string()
+        .regex(/^\d{1,15}$/, "Expected a cursor from an earlier answer")
+        .transform(Number)
+        .optional()
+});
+
+export const stateBody = z.object({
+    state: z.enum(["idle", "armed", "paused"]),
+    changedAt: time.nullish(),
+    changedBy: z.enum(CHANGED_BY).nullable().default(null),
+    sensors: z.object({ motion: sensor, sound: sensor }),
+    sentAt: time.optional()
+});
+
+// Strict, so that the home's coordinates are refused rather than quietly dropped.
+export const settingsBody = z
+    .strictObject({
+        radiusM: within(RADIUS_M),
+        autoSwitch: z.boolean(),
+        syncToMain: z.boolean(),
+        motionSens: z.enum(SENSITIVITIES),
+        soundSens: z.enum(SENSITIVITIES),
+        keepAwake: z.boolean(),
+        rotateSec: within(ROTATE_SEC),
+        cards: z.array(z.enum(CARDS)).max(CARDS.length),
+        feedUrl: z.string().max(FEED_URL_MAX_LENGTH).nullable(),
+        lockEvents: z.boolean()
+    })
+    .partial();
+
+const command = z.object({ id, changedBy: z.enum(CHANGED_BY).default("remote") });
+
+export const commandBody = z.discriminatedUnion("type", [
+    command.extend({ type: z.enum(["arm", "disarm"]) }),
+    command.extend({ type: z.literal("requestVideo"), eventId: id })
+]);
+
+export const commandsQuery = z.object({
+    status: z.enum(["pending", "done", "failed"]).optional()
+});
+
+export const outcomeBody = z.object({
+    status: z.enum(["done", "failed"]),
+    detail: z.string().max(200).nullish()
+});
+
+export const eventBody = z.object({
+    id,
+    detectedAt: time,
+    expiresAt: time,
+    trigger: z.enum(TRIGGERS),
+    motionScore: measure,
+    soundDbAboveBaseline: measure,
+    clipStatus: z
+        .enum(["pending", "kept", "noCamera", "noSpace", "failed"])
+        .default("pending"),
+    clip: z
+        .object({ id, durationSec: z.number(), preRollSec: z.number() })
+        .nullable()
+        .default(null),
+    sentAt: time.optional()
+});
+
+export const eventsQuery = z.object({
+    limit: z.coerce.number().int().min(1).max(PAGE.mostEvents).default(PAGE.events),
+    before: z
+        .string()
+        .regex(/^\d{1,15}_[\da-f-]{36}$/, "Expected `next` from an earlier page")
+        .optional()
+});

@@ -1,0 +1,58 @@
+import { CronJob } from "cron";
+
+import { createApp } from "./app.js";
+import { openDiskStorage } from "./models/diskStorage.js";
+import { createModels } from "./models/index.js";
+import { createSetupCode } from "./secrets.js";
+import { loadTls } from "./startup/certificate.js";
+import { listen } from "./startup/listen.js";
+
+export { readConfig } from "./startup/config.js";
+
+/**
+ * Starts the server.
+ * @param config from `readConfig`
+ * @param [parts.now] the clock, in milliseconds
+ * @param [parts.storage] `{ db, files, location }`; by default those in DATA_DIR
+ * @param [parts.beforeApi] middleware that API calls meet first
+ * @param [parts.onNewSetupCode] called when an unpairing has replaced the code
+ */
+export const startServer = async (config, parts = {}) => {
+    const { now = Date.now, beforeApi = [], onNewSetupCode } = parts;
+    const storage = parts.storage ?? openDiskStorage(config.dataDir);
+    const base = { ...storage, now, config };
+    const models = createModels(base);
+    const setupCode = createSetupCode(onNewSetupCode);
+
+    let listeners;
+    try {
+        const tls = await loadTls(config);
+        const context = { ...base, ...models, setupCode, authority: tls?.authority };
+        listeners = await listen(createApp(context, beforeApi), config, tls);
+    } catch (error) {
+        storage.db.close();
+        throw error;
+    }
+
+    // Only now: had the port been busy, another server could be writing these files.
+    await models.media.removeUnclaimed();
+    await models.purge();
+    const purges = CronJob.from({
+        cronTime: "* * * * *",
+        onTick: models.purge,
+        errorHandler: console.error,
+        waitForCompletion: true,
+        start: true
+    });
+
+    return {
+        urls: listeners.urls,
+        location: storage.location,
+        setupCode: setupCode.current,
+        purge: models.purge,
+        stop: async () => {
+            await Promise.all([purges.stop(), listeners.close()]);
+            storage.db.close();
+        }
+    };
+};

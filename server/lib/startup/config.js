@@ -1,0 +1,109 @@
+import { existsSync, readFileSync } from "node:fs";
+import { homedir } from "node:os";
+import { join, resolve, sep } from "node:path";
+import { fileURLToPath } from "node:url";
+
+import dotenv from "dotenv";
+import { z } from "zod";
+
+import { StartError } from "../errors.js";
+import { MB } from "../limits.js";
+
+const PACKAGE = fileURLToPath(new URL("../..", import.meta.url));
+
+/** Where .env and the data live. An update replaces an installed package's own folder. */
+const HOME = PACKAGE.split(sep).includes("node_modules")
+    ? join(homedir(), ".home-camera-server")
+    : PACKAGE;
+
+export const ENV_FILE = join(HOME, ".env");
+
+const PATHS = ["DATA_DIR", "TLS_CERT", "TLS_KEY"];
+const TOGETHER = [
+    ["TLS_CERT", "TLS_KEY"],
+    ["WEATHER_URL", "WEATHER_TEMP_PATH", "WEATHER_CODE_PATH"]
+];
+
+const wholeNumber = (min, max, error) =>
+    z
+        .string()
+        .regex(/^\d+$/, error)
+        .transform(Number)
+        .pipe(z.number().min(min, error).max(max, error));
+
+const port = wholeNumber(0, 65535, "must be a number from 0 to 65535");
+
+const schema = z
+    .object({
+        HOST: z.union([z.ipv4(), z.ipv6(), z.hostname()], {
+            error: "must be an address such as 127.0.0.1, with no scheme or port"
+        }),
+        PORT: port,
+        HTTPS_PORT: port,
+        DATA_DIR: z.string(),
+        QUOTA_MB: wholeNumber(1, 1e9, "must be a whole number of megabytes, from 1"),
+        TLS_CERT: z.string(),
+        TLS_KEY: z.string(),
+        WEATHER_URL: z.url({
+            protocol: /^https?$/,
+            error: "must be a whole URL that starts with http:// or https://"
+        }),
+        WEATHER_TEMP_PATH: z.string(),
+        WEATHER_CODE_PATH: z.string()
+    })
+    .partial();
+
+const NAMES = Object.keys(schema.shape);
+
+/** Our settings among `values`: blank means unset, and paths start from `folder`. */
+const pick = (values, folder) =>
+    Object.fromEntries(
+        NAMES.flatMap((name) => {
+            const value = values[name]?.trim();
+            if (!value) return [];
+            if (!PATHS.includes(name)) return [[name, value]];
+            return [[name, resolve(folder, value.replace(/^~(?=\/|$)/, homedir))]];
+        })
+    );
+
+/** The settings in a .env file, if there is one. A misspelt name is an error. */
+export const readEnvFile = (path) => {
+    if (!existsSync(path)) return {};
+    const values = dotenv.parse(readFileSync(path));
+    const unknown = Object.keys(values).find((name) => !NAMES.includes(name));
+    if (unknown) {
+        throw new StartError(
+            `${path} sets ${unknown}, which is none of ${NAMES.join(", ")}.`
+        );
+    }
+    return pick(values, join(path, ".."));
+};
+
+/** Checks the settings and fills in defaults. `env` wins over `saved`, from a .env file. */
+export const readConfig = (env, { lan = false, saved } = {}) => {
+    const { data, error } = schema.safeParse({ ...saved, ...pick(env, process.cwd()) });
+    if (error) {
+        const [{ path, message }] = error.issues;
+        throw new StartError(`${path[0]} ${message}.`);
+    }
+    for (const names of TOGETHER) {
+        const given = names.find((name) => name in data);
+        const missing = names.find((name) => !(name in data));
+        if (given && missing) throw new StartError(`${given} needs ${missing} as well.`);
+    }
+    return {
+        lan,
+        host: data.HOST ?? (lan ? "0.0.0.0" : "127.0.0.1"),
+        port: data.PORT ?? 5000,
+        httpsPort: data.HTTPS_PORT ?? (data.PORT === 0 ? 0 : 5443),
+        dataDir: data.DATA_DIR ?? join(HOME, "data"),
+        webDir: join(PACKAGE, "web"),
+        quotaBytes: (data.QUOTA_MB ?? 5000) * MB,
+        tlsFiles: data.TLS_CERT && { cert: data.TLS_CERT, key: data.TLS_KEY },
+        weather: data.WEATHER_URL && {
+            url: data.WEATHER_URL,
+            tempPath: data.WEATHER_TEMP_PATH,
+            codePath: data.WEATHER_CODE_PATH
+        }
+    };
+};
