@@ -6,7 +6,7 @@ import {
 } from "mediabunny";
 
 import { CAPTURE, SECOND } from "../config.js";
-import { durationOf, readFootage } from "./footage.js";
+import { readFootage } from "./footage.js";
 import { nearestMoments } from "./nearest.js";
 
 // Times in this file are seconds from the trigger.
@@ -45,6 +45,18 @@ const fromKeyFrame = (packets, start) => {
     return rest.filter(({ timestamp }) => timestamp >= rest[0].timestamp);
 };
 
+/** Shows the last frame until the clip's end if that falls in a gap, and no longer. */
+const fitEnd = (packets) => {
+    const last = packets.reduce((a, b) => (b.timestamp > a.timestamp ? b : a));
+    const rest = END - last.timestamp;
+    const duration = rest <= CAPTURE.longestGapMs / SECOND ? rest : last.duration;
+    // An MP4 takes its last frame's length from the packet that is decoded last.
+    const fitted = packets.map((packet) =>
+        packet === last || packet === packets.at(-1) ? packet.clone({ duration }) : packet
+    );
+    return { packets: fitted, end: last.timestamp + duration };
+};
+
 const mux = async ({ decoderConfig, rotation }, packets, start) => {
     const output = new Output({
         format: new Mp4OutputFormat({ fastStart: "in-memory" }),
@@ -53,19 +65,15 @@ const mux = async ({ decoderConfig, rotation }, packets, start) => {
     const source = new EncodedVideoPacketSource("avc");
     output.addVideoTrack(source, { rotation });
     await output.start();
-
-    const last = packets.reduce((a, b) => (b.timestamp > a.timestamp ? b : a));
-    const endsInGap = END - last.timestamp <= CAPTURE.longestGapMs / SECOND;
     for (const [index, packet] of packets.entries()) {
-        const timestamp = packet.timestamp - start;
-        const duration =
-            packet === last && endsInGap ? END - last.timestamp : packet.duration;
         const meta = index === 0 ? { decoderConfig } : undefined;
-        await source.add(packet.clone({ timestamp, duration }), meta);
+        await source.add(packet.clone({ timestamp: packet.timestamp - start }), meta);
     }
     await output.finalize();
     return new Uint8Array(output.target.buffer);
 };
+
+const toThousandths = (seconds) => Math.round(seconds * SECOND) / SECOND;
 
 /**
  * Joins segments (`{ offsetMs, durationMs, bytes }`, in order, offsets from the trigger) into
@@ -84,11 +92,14 @@ export const joinClip = async (segments) => {
     const anchor = nearestMoments(whole, 0)[0].segment;
     const joinable = whole.filter(({ format }) => format === anchor.format);
     const start = Math.max(START, joinable[0].offsetMs / SECOND);
-    const packets = joinable.flatMap((segment, index) =>
+    const joined = joinable.flatMap((segment, index) =>
         cutAt(segment.packets, joinable[index + 1]?.packets[0].timestamp ?? END)
     );
+    const { packets, end } = fitEnd(fromKeyFrame(joined, start));
 
-    const bytes = await mux(anchor, fromKeyFrame(packets, start), start);
-    const durationSec = (await durationOf(bytes)) / SECOND;
-    return { bytes, durationSec, preRollSec: Math.min(Math.max(0, -start), durationSec) };
+    return {
+        bytes: await mux(anchor, packets, start),
+        durationSec: toThousandths(end - start),
+        preRollSec: toThousandths(Math.max(0, Math.min(end, 0) - start))
+    };
 };
