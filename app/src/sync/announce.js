@@ -1,0 +1,71 @@
+import { SYNC } from "@/config";
+
+import { changeLink, currentLink, onServerClock } from "./link";
+import { notifier } from "./notifier";
+import {
+    describeDetections,
+    describeFailure,
+    describeMode,
+    describePending
+} from "./wording";
+
+const MOST_AT_ONCE = 3;
+
+const byTime = (a, b) => Date.parse(a.at) - Date.parse(b.at);
+
+/** Tells the owner, once, that a command is waiting for the sub phone. */
+export const announcePending = (command) => {
+    const { title, body } = describePending(command);
+    return notifier.notify(title, body, { id: `${command.id} pending` });
+};
+
+const failureNotices = (commands, serverTime) =>
+    commands
+        .filter(({ status, failure }) => status === "failed" && failure !== "superseded")
+        .map((command) => ({
+            ...describeFailure(command),
+            id: `${command.id} failed`,
+            at: command.failure === "expired" ? command.expiresAt : serverTime
+        }));
+
+// Stored events arrive newest first when sending is turned on, and only the first are news.
+const detectionNotices = (events) => {
+    const { announcedUntil } = currentLink();
+    const fresh = events.filter(
+        ({ isNew, detectedAt }) => isNew && detectedAt > announcedUntil
+    );
+    if (fresh.length === 0) return [];
+    const at = fresh
+        .map(({ detectedAt }) => detectedAt)
+        .sort()
+        .at(-1);
+    return [{ ...describeDetections(fresh), id: `detected ${at}`, at }];
+};
+
+/** Gives the main phone's notices for one answer of `GET /state`. */
+export const announce = async ({ changes, more, serverTime }) => {
+    const detections = detectionNotices(changes.events);
+    const notices = [
+        ...changes.modes.map((mode) => ({
+            ...describeMode(mode),
+            id: `${currentLink().id} mode ${mode.id}`,
+            at: mode.changedAt
+        })),
+        ...failureNotices(changes.commands, serverTime),
+        ...detections
+    ].sort(byTime);
+
+    for (const [index, { title, body, id, at }] of notices.entries()) {
+        const quiet = more || index < notices.length - MOST_AT_ONCE;
+        await notifier.notify(title, body, { id, at, quiet });
+    }
+    for (const { at } of detections) {
+        changeLink({ announcedUntil: at < serverTime ? at : serverTime });
+    }
+
+    // A sub phone that is there takes a command at its next poll.
+    const { command } = currentLink();
+    if (command?.status !== "pending" || more) return;
+    const waitedMs = onServerClock() - Date.parse(command.issuedAt);
+    if (waitedMs > 2 * SYNC.pollEveryMs) await announcePending(command);
+};

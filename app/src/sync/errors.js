@@ -1,0 +1,43 @@
+import { showError } from "@/utils/showError";
+
+const MESSAGES = {
+    unreachable: "The server cannot be reached. Check the connection and the address.",
+    timeout: "The server took too long to answer.",
+    internal: "The server had a fault. Try again later.",
+    wrongServer: "This address does not answer as a Home Camera server.",
+    signedOut: "This phone is not connected to a server.",
+    stopped: "The request was stopped."
+};
+
+const OFFLINE = ["unreachable", "timeout", "internal", "wrongServer"];
+const SHOWN_BY_BADGE = [
+    ...OFFLINE,
+    ...["signedOut", "stopped", "unauthorized", "notAdmitted", "unpaired", "quotaFull"]
+];
+
+/** An error with a `code`, and a `message` for the owner. */
+export const linkError = (code, message = MESSAGES[code]) =>
+    Object.assign(new Error(message), { code });
+
+/** Whether an error means that the server is out of reach or out of order. */
+export const meansOffline = ({ code }) => OFFLINE.includes(code);
+
+/** Turns a failure of axios into a `linkError`, with the server's own code if it sent one. */
+export const readable = (error) => {
+    if (!error.isAxiosError) return error;
+    if (error.code === "ERR_CANCELED") return linkError("stopped");
+    const { status, data } = error.response ?? {};
+    if (!status) return linkError(error.code === "ETIMEDOUT" ? "timeout" : "unreachable");
+    if (data?.error?.code) return linkError(data.error.code, data.error.message);
+
+    // A proxy's own page, or the answer to a download, which comes as bytes.
+    if (status >= 500) return linkError("internal");
+    if (status === 401)
+        return linkError("unauthorized", "The server refused this phone.");
+    return linkError("refused", `The server refused the request (error ${status}).`);
+};
+
+/** A `catch` handler for background work. It leaves out what the offline badge shows. */
+export const showSyncError = (error) => {
+    if (!SHOWN_BY_BADGE.includes(error.code)) showError("Sync failed")(error);
+};

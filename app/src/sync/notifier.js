@@ -1,0 +1,25 @@
+import { AppState } from "react-native";
+import { toast } from "sonner-native";
+import { v4 as uuid } from "uuid";
+
+import { raiseNotification } from "@/device/notifications";
+import { store } from "@/state";
+import { noticeAdded } from "@/state/noticesSlice";
+import { showError } from "@/utils/showError";
+
+/** The Notifier: a stored list, with a toast in the open app and a notification otherwise. */
+export const notifier = {
+    /**
+     * A notice with an `id` is given only once. `at` is when it happened, and a `quiet` one
+     * goes only into the list.
+     */
+    notify: async (title, body, { id = uuid(), at, quiet = false } = {}) => {
+        if (store.getState().notices.list.some((notice) => notice.id === id)) return;
+        store.dispatch(
+            noticeAdded({ id, title, body, at: at ?? new Date().toISOString() })
+        );
+        if (quiet) return;
+        if (AppState.currentState === "active") toast(title, { description: body });
+        else await raiseNotification({ title, body }).catch(showError(title));
+    }
+};

@@ -1,0 +1,121 @@
+import { v4 as uuid } from "uuid";
+
+import { EVENTS } from "@/config";
+import { KEPT, queryClient } from "@/state/queryClient";
+
+import { api } from "./api";
+import { deleteOnServer, deletes } from "./deletes";
+import { currentLink, onServerClock } from "./link";
+import { mediaCache } from "./mediaCache";
+
+const KEY = "remoteEvents";
+const LIST = [KEY, "list"];
+const eventKey = (id) => [KEY, "event", id];
+
+const GONE = ["notFound", "deleted", "expired"];
+
+// An answer that was on its way during a delete must not bring the event back.
+const deleted = new Set();
+
+const isGone = ({ id, expiresMs }) =>
+    deleted.has(id) || expiresMs <= onServerClock() || currentLink().id === null;
+
+const isLive = ({ id, expiresAt }) => !isGone({ id, expiresMs: Date.parse(expiresAt) });
+
+const recallDeletes = async () =>
+    (await deletes.jobs()).forEach(({ id }) => deleted.add(id));
+
+const asShown = (event) => ({ ...event, clip: event.clip?.url ? event.clip : null });
+
+const listed = (id) =>
+    queryClient
+        .getQueryData(LIST)
+        ?.pages.flatMap(({ events }) => events)
+        .find((event) => event.id === id);
+
+/** Drops every deleted or expired event from the main phone's lists and files. */
+export const purgeRemoteEvents = async () => {
+    await recallDeletes();
+    queryClient.setQueryData(LIST, (list) => {
+        if (!list?.pages.some(({ events }) => !events.every(isLive))) return undefined;
+        const pages = list.pages.map((page) => ({
+            ...page,
+            events: page.events.filter(isLive)
+        }));
+        return { ...list, pages };
+    });
+    for (const [key, event] of queryClient.getQueriesData({ queryKey: [KEY, "event"] })) {
+        if (event && !isLive(event)) queryClient.setQueryData(key, null);
+    }
+    await mediaCache.purge(isGone);
+};
+
+/** Asks again for whatever is on the screen. */
+export const refreshRemoteEvents = () => {
+    queryClient.invalidateQueries({ queryKey: [KEY] });
+};
+
+/** Brings the main phone's lists in line with the `changes` of one poll. */
+export const applyEventChanges = async ({ events, commands, deletedEventIds }) => {
+    deletedEventIds.forEach((id) => deleted.add(id));
+    if (deletedEventIds.length > 0) await purgeRemoteEvents();
+    if (events.length > 0) {
+        queryClient.invalidateQueries({ queryKey: LIST });
+    }
+    const ids = [
+        ...events.map(({ id }) => id),
+        ...commands.map(({ eventId }) => eventId)
+    ];
+    for (const id of new Set(ids.filter(Boolean))) {
+        queryClient.invalidateQueries({ queryKey: eventKey(id) });
+    }
+};
+
+/** Asks the sub phone for an event's clip. The event's `videoRequest` follows it. */
+export const requestVideo = async (event) => {
+    const body = { id: uuid(), type: "requestVideo", eventId: event.id };
+    const { command } = (await api.post("/commands", body)).data;
+    await queryClient.cancelQueries({ queryKey: eventKey(event.id) });
+    queryClient.setQueryData(eventKey(event.id), { ...event, videoRequest: command });
+    queryClient.invalidateQueries({ queryKey: eventKey(event.id) });
+};
+
+/** The main phone's event source: what the sub phone has sent to the server. */
+export const remoteEvents = {
+    key: KEY,
+    queryOptions: KEPT,
+
+    page: async ({ cursor } = {}) => {
+        await recallDeletes();
+        const params = { limit: EVENTS.pageSize, before: cursor ?? undefined };
+        const { events, next } = (await api.get("/events", { params })).data;
+        return { events: events.filter(isLive).map(asShown), next };
+    },
+
+    get: async (id) => {
+        await recallDeletes();
+        let event;
+        try {
+            const { data } = await api.get(`/events/${encodeURIComponent(id)}`);
+            event = asShown(data.event);
+        } catch (error) {
+            if ([...GONE, "invalid"].includes(error.code)) return null;
+            event = queryClient.getQueryData(eventKey(id)) ?? listed(id);
+            if (!event) throw error;
+        }
+        return isLive(event) ? event : null;
+    },
+
+    remove: async (event) => {
+        await deleteOnServer(event);
+        deleted.add(event.id);
+        await purgeRemoteEvents();
+    },
+
+    openMedia: async (event, asset) => {
+        const media = await mediaCache.open(event, asset);
+        // It was deleted while its file was on the way.
+        if (!isLive(event)) await mediaCache.purge(isGone);
+        return media;
+    }
+};

@@ -1,0 +1,160 @@
+import { store } from "@/state";
+import { archive } from "@/state/archive";
+
+import { api } from "./api";
+import { coalesce } from "./coalesce";
+import { deleteHere, deleteOnServer } from "./deletes";
+import { showSyncError } from "./errors";
+import { currentLink, isSending } from "./link";
+import { createQueue } from "./queue";
+import { upload } from "./transfer";
+
+const BACKLOG_BATCH = 30;
+// While armed, the backlog works a fifth of the time and leaves the rest to detection.
+const ARMED_REST_FACTOR = 4;
+const LONGEST_REST_MS = 30_000;
+
+// All that can change in an event. Its `sentAs` holds the version that the server has.
+const versionOf = ({ trigger, clipStatus, photos }) =>
+    [currentLink().id, trigger, clipStatus, photos.length].join(" ");
+
+const isUnsent = (event) => event.sentAs !== versionOf(event);
+
+const postEvent = async (event, signal) => {
+    // Marked first, so that a delete follows the event even if this answer is lost.
+    if (!event.offered) await archive.update(event.id, () => ({ offered: true }));
+    const { id, detectedAt, trigger, motionScore, soundDbAboveBaseline, clip } = event;
+    const body = {
+        ...{ id, detectedAt, trigger, motionScore, soundDbAboveBaseline },
+        expiresAt: event.expiresAt,
+        clipStatus: event.clipStatus,
+        clip: clip && {
+            id: clip.id,
+            durationSec: clip.durationSec,
+            preRollSec: clip.preRollSec
+        },
+        sentAt: new Date().toISOString()
+    };
+    return (await api.post("/events", body, { signal })).data.event;
+};
+
+const noteAssets = (onServer, fields) =>
+    archive.update(onServer.id, ({ photos, clip }) => ({
+        ...fields,
+        syncState: onServer.syncState,
+        photos: photos.map((photo) => ({
+            ...photo,
+            cloudAssetId:
+                onServer.photos.find(({ index }) => index === photo.index)
+                    ?.cloudAssetId ?? photo.cloudAssetId
+        })),
+        clip: clip && {
+            ...clip,
+            cloudAssetId: onServer.clip?.cloudAssetId ?? clip.cloudAssetId
+        }
+    }));
+
+const sendPhotos = async (event, signal) => {
+    if (!isUnsent(event)) return;
+    const sentAs = versionOf(event);
+    let onServer = await postEvent(event, signal);
+    for (const { index, localUri } of event.photos) {
+        if (onServer.photos.some((photo) => photo.index === index)) continue;
+        const file = { name: localUri, type: "image/jpeg" };
+        const url = `/events/${event.id}/photos/${index}`;
+        onServer = (await upload(url, file, signal)).event;
+    }
+    await noteAssets(onServer, { sentAs });
+};
+
+const sendClip = async (event, signal) => {
+    await postEvent(event, signal);
+    const file = { name: event.clip.localUri, type: "video/mp4" };
+    await noteAssets((await upload(`/events/${event.id}/clip`, file, signal)).event);
+};
+
+const sendingQueue = (name, send) =>
+    createQueue({
+        name,
+        isOpen: isSending,
+        work: async ({ id }, signal) => {
+            const event = await archive.get(id);
+            try {
+                if (event) await send(event, signal);
+            } catch (error) {
+                if (error.code === "deleted") return deleteHere(id);
+                // Another server, or another pairing, asked for the clip.
+                if (error.code === "notRequested") return;
+                if (error.code !== "expired") throw error;
+            }
+        }
+    });
+
+// Apart, so that a slow clip never holds up the next event's photos.
+const photos = sendingQueue("photoUploads", sendPhotos);
+const clips = sendingQueue("clipUploads", sendClip);
+const queues = [photos, clips];
+
+/** Queues the clip that a command asks for. Hearing the command again keeps its back-off. */
+export const queueClip = (event, commandId) => clips.add(event, commandId);
+
+const queuePhotos = (event) => photos.add(event, versionOf(event));
+
+let backlog = { cursor: undefined };
+
+/**
+ * Goes through the archive once, newest first, for events that were stored while sending was
+ * off or just before a kill. It queues a batch only when the last one has gone.
+ */
+const sendBacklog = coalesce(async () => {
+    const pass = backlog;
+    const jobs = await photos.jobs();
+    const goesOn = () => pass === backlog && pass.cursor !== null && isSending();
+    while (goesOn() && jobs.size < BACKLOG_BATCH) {
+        const startedAt = performance.now();
+        const page = await archive.page({ cursor: pass.cursor, limit: BACKLOG_BATCH });
+        for (const event of page.events) {
+            if (isUnsent(event)) await queuePhotos(event);
+        }
+        pass.cursor = page.next;
+        await photos.drain();
+        if (store.getState().monitor.state === "armed") {
+            const restMs = (performance.now() - startedAt) * ARMED_REST_FACTOR;
+            await new Promise((end) =>
+                setTimeout(end, Math.min(restMs, LONGEST_REST_MS))
+            );
+        }
+    }
+});
+
+/** Starts whatever is due, without waiting for it. */
+export const sendUploads = () => {
+    if (!isSending()) return;
+    clips.drain().catch(showSyncError);
+    photos.drain().then(sendBacklog).catch(showSyncError);
+};
+
+/** Ends every back-off, for when the server has come back. */
+export const hurryUploads = () => Promise.all(queues.map((queue) => queue.hurry()));
+
+/** Stops what is on its way. When sending is next on, the archive is gone through again. */
+export const stopUploads = () => {
+    queues.forEach((queue) => queue.interrupt());
+    backlog = { cursor: undefined };
+};
+
+const onArchiveChange = async ({ type, event }) => {
+    if (type === "removed" || type === "expired") {
+        await Promise.all([
+            type === "removed" && event.offered && deleteOnServer(event),
+            ...queues.map((queue) => queue.drop(event.id))
+        ]);
+    } else if (isSending() && isUnsent(event)) {
+        await queuePhotos(event);
+        await photos.drain();
+    }
+};
+
+/** Queues each change of the archive as it happens. Returns the way to stop. */
+export const followArchive = () =>
+    archive.subscribe((change) => onArchiveChange(change).catch(showSyncError));
