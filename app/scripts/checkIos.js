@@ -1,0 +1,95 @@
+// What can be proved of the iPhone app without Apple's tools. Run with `node --test`.
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdtempSync, readFileSync, readdirSync, rmSync } from "node:fs";
+import { join } from "node:path";
+import { after, before, test } from "node:test";
+import { fileURLToPath } from "node:url";
+
+import plist from "@expo/plist";
+
+const APP = fileURLToPath(new URL("..", import.meta.url));
+
+// Inside the app, so that packages resolve, and apart from any ios/ folder the owner has.
+const scratch = mkdtempSync(join(APP, ".ios-check-"));
+after(() => rmSync(scratch, { recursive: true }));
+
+const expo = (cwd, ...args) =>
+    execFileSync("npx", ["expo", ...args], { cwd, stdio: "pipe" });
+
+const readPlist = (name) =>
+    plist.default.parse(readFileSync(join(scratch, "ios/HomeCamera", name), "utf8"));
+
+before(() => {
+    for (const name of ["app.json", "package.json", "assets", "plugins"]) {
+        cpSync(join(APP, name), join(scratch, name), { recursive: true });
+    }
+    expo(scratch, "prebuild", "--platform", "ios", "--no-install");
+});
+
+test("the app bundles for iOS", () => {
+    // Expo ships no Hermes compiler for Linux on Arm.
+    const hasCompiler = !(process.platform === "linux" && process.arch === "arm64");
+    const dist = join(scratch, "dist");
+    expo(
+        APP,
+        "export",
+        "--platform",
+        "ios",
+        "--output-dir",
+        dist,
+        ...(hasCompiler ? [] : ["--no-bytecode"])
+    );
+    const bundles = readdirSync(join(dist, "_expo/static/js/ios"));
+    assert.match(bundles.join(), hasCompiler ? /\.hbc$/ : /\.js$/);
+});
+
+test("Info.plist asks for what the app uses, in our own words, and for nothing else", () => {
+    const reasons = Object.entries(readPlist("Info.plist")).filter(([key]) =>
+        key.endsWith("UsageDescription")
+    );
+    assert.deepEqual(
+        reasons.map(([key]) => key.slice(2, -"UsageDescription".length)).sort(),
+        [
+            "Calendars",
+            "CalendarsFullAccess",
+            "Camera",
+            "FaceID",
+            "LocalNetwork",
+            "LocationAlwaysAndWhenInUse",
+            "LocationWhenInUse",
+            "Microphone",
+            "PhotoLibraryAdd",
+            "Reminders",
+            "RemindersFullAccess"
+        ]
+    );
+    for (const [key, text] of reasons) assert.doesNotMatch(text, /PRODUCT_NAME/, key);
+});
+
+test("only the geofence runs in the background, and there is no entitlement", () => {
+    assert.deepEqual(readPlist("Info.plist").UIBackgroundModes, ["location"]);
+    assert.deepEqual(Object.keys(readPlist("HomeCamera.entitlements")), []);
+});
+
+test("plain http reaches the home network only", () => {
+    assert.deepEqual(
+        { ...readPlist("Info.plist").NSAppTransportSecurity },
+        { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true }
+    );
+});
+
+test("the app has scenes, turns sideways and opens its own links", () => {
+    const info = readPlist("Info.plist");
+    assert.ok(info.UIApplicationSceneManifest);
+    assert.ok(
+        info.UISupportedInterfaceOrientations.includes(
+            "UIInterfaceOrientationLandscapeLeft"
+        )
+    );
+    assert.ok(
+        info.CFBundleURLTypes.some((type) =>
+            type.CFBundleURLSchemes.includes("homecamera")
+        )
+    );
+});
