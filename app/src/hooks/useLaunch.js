@@ -3,8 +3,11 @@ import { loadAsync } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 
+import { becomeSoleInstance } from "@/device/soleInstance";
 import { restoreState } from "@/state";
 import { FONT } from "@/theme";
+
+const OTHER_TAB = new Error("It is open in another tab. Use that one, or close it.");
 
 SplashScreen.preventAutoHideAsync();
 
@@ -13,7 +16,10 @@ export const useLaunch = () => {
     const [launch, setLaunch] = useState({ ready: false, error: null });
 
     useEffect(() => {
-        Promise.all([loadAsync({ [FONT]: Roboto_500Medium }), restoreState()])
+        const restoring = becomeSoleInstance(() =>
+            setLaunch({ ready: false, error: OTHER_TAB })
+        ).then(restoreState);
+        Promise.all([loadAsync({ [FONT]: Roboto_500Medium }), restoring])
             .then(
                 () => setLaunch({ ready: true, error: null }),
                 (error) => setLaunch({ ready: false, error })

@@ -1,0 +1,2 @@
+/** Resolves when no other copy of the app is using its storage. iOS runs only one. */
+export const becomeSoleInstance = async () => {};
