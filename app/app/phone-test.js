@@ -1,0 +1,5 @@
+import PhoneTest from "@/components/PhoneTest/PhoneTest";
+
+export default function Page() {
+    return <PhoneTest />;
+}
