@@ -1,6 +1,5 @@
 import {
     EntityTypes,
-    EventStatus,
     ReminderStatus,
     getCalendarPermissions,
     getCalendars,
@@ -11,6 +10,8 @@ import {
 } from "expo-calendar";
 
 const UNTITLED = "Untitled";
+// As the Swift side spells it. The library's own EventStatus.CANCELED never matches.
+const CANCELLED = "cancelled";
 
 /** "granted" when both Calendar and Reminders are allowed. Each works without the other. */
 export const calendarPermission = async ({ ask } = {}) => {
@@ -29,7 +30,7 @@ export const calendarEvents = async (from, to) => {
     if (!(await getCalendarPermissions()).granted) return null;
     const events = await listEvents(await getCalendars(EntityTypes.EVENT), from, to);
     return events
-        .filter(({ status }) => status !== EventStatus.CANCELED)
+        .filter(({ status }) => status !== CANCELLED)
         .map(({ title, allDay, startDate, endDate }) => ({
             title: title || UNTITLED,
             allDay,
@@ -38,14 +39,12 @@ export const calendarEvents = async (from, to) => {
         }));
 };
 
-/** The unfinished reminders due between two Dates, each `{ title, dueAt }`. */
+/** The unfinished reminders due between two Dates, each `{ title }`. */
 export const openReminders = async (from, to) => {
     if (!(await getRemindersPermissions()).granted) return [];
     const lists = await getCalendars(EntityTypes.REMINDER);
     const reminders = await Promise.all(
         lists.map((list) => list.listReminders(from, to, ReminderStatus.INCOMPLETE))
     );
-    return reminders
-        .flat()
-        .map(({ title, dueDate }) => ({ title: title || UNTITLED, dueAt: dueDate }));
+    return reminders.flat().map(({ title }) => ({ title: title || UNTITLED }));
 };

@@ -1,7 +1,6 @@
 /** expo-calendar as CalendarNextModule.swift behaves: dates cross as UTC strings. */
 
 export const EntityTypes = { EVENT: "event", REMINDER: "reminder" };
-export const EventStatus = { CANCELED: "canceled" };
 export const ReminderStatus = { INCOMPLETE: "incomplete" };
 
 const empty = () => ({

@@ -1,3 +1,72 @@
-const Dashboard = () => null;
+import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { DASHBOARD, MINUTE } from "@/config";
+import { useNow } from "@/hooks/useNow";
+import { space } from "@/theme";
+
+import CardDeck from "./CardDeck";
+import Sky from "./Sky";
+import TimeOfDay from "./TimeOfDay";
+import Toolbar from "./Toolbar";
+import { usePause } from "./usePause";
+
+// Against burn-in, everything creeps round a small circle, a step too short to notice.
+const driftAt = (now) => {
+    const angle = Math.floor(now / DASHBOARD.shiftEveryMs) / 2;
+    return [
+        { translateX: Math.round(Math.cos(angle) * DASHBOARD.shiftPoints) },
+        { translateY: Math.round(Math.sin(angle) * DASHBOARD.shiftPoints) }
+    ];
+};
+
+/** It stays mounted under other screens, and rests whenever it is not `inView`. */
+const Dashboard = () => {
+    const inView = useIsFocused();
+    const now = useNow(MINUTE);
+    const [paused, pause] = usePause();
+    const { width, height } = useWindowDimensions();
+    const sideways = width > height;
+    const clockSize = Math.round(Math.min(width, height) * (sideways ? 0.25 : 0.27));
+
+    return (
+        <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPressIn={pause}
+            style={styles.screen}
+        >
+            {inView && <StatusBar hidden style="light" />}
+            <Sky hour={new Date(now).getHours()} />
+            <SafeAreaView style={styles.fill}>
+                <View testID="drift" style={[styles.page, { transform: driftAt(now) }]}>
+                    <Toolbar />
+                    <View
+                        style={[styles.body, sideways ? styles.sideways : styles.upright]}
+                    >
+                        <CardDeck inView={inView} paused={paused} now={now} />
+                        <TimeOfDay inView={inView} now={now} size={clockSize} />
+                    </View>
+                </View>
+            </SafeAreaView>
+        </Pressable>
+    );
+};
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, overflow: "hidden", cursor: "auto", outlineWidth: 0 },
+    fill: { flex: 1 },
+    page: {
+        flex: 1,
+        gap: space.lg,
+        padding: space.lg,
+        paddingHorizontal: space.lg + space.sm
+    },
+    body: { flex: 1, gap: space.lg },
+    upright: { marginTop: space.lg },
+    sideways: { flexDirection: "row" }
+});
 
 export default Dashboard;

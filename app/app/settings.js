@@ -1,0 +1,5 @@
+import Settings from "@/components/Settings/Settings";
+
+export default function Page() {
+    return <Settings />;
+}

@@ -1,0 +1,5 @@
+import ShortcutSteps from "@/components/Shortcuts/ShortcutSteps";
+
+export default function Page() {
+    return <ShortcutSteps />;
+}

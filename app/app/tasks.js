@@ -1,0 +1,5 @@
+import Tasks from "@/components/Tasks/Tasks";
+
+export default function Page() {
+    return <Tasks />;
+}

@@ -1,0 +1,51 @@
+import { router } from "expo-router";
+import Images from "lucide-react-native/icons/images";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import Settings from "lucide-react-native/icons/settings";
+import Shield from "lucide-react-native/icons/shield";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import Button from "@/components/Common/Button";
+import IconButton from "@/components/Common/IconButton";
+import { arm } from "@/state/awayMode";
+import { space } from "@/theme";
+import { showError } from "@/utils/showError";
+
+const LINKS = [
+    { icon: ListChecks, label: "Tasks", href: "/tasks" },
+    { icon: Images, label: "Events", href: "/events" },
+    { icon: Settings, label: "Settings", href: "/settings" }
+];
+
+const Toolbar = () => {
+    const dispatch = useDispatch();
+    const idle = useSelector(
+        ({ monitor, sensors }) =>
+            monitor.state === "idle" && sensors.leavingInSec === null
+    );
+    const start = () =>
+        dispatch(arm("manual")).catch(showError("Away mode did not start"));
+
+    return (
+        <View style={styles.toolbar}>
+            <Button
+                icon={Shield}
+                label={idle ? "Arm away mode" : "Show away mode"}
+                onPress={idle ? start : () => router.navigate("/away")}
+                style={styles.arm}
+            />
+            {LINKS.map(({ href, ...link }) => (
+                <IconButton key={href} {...link} onPress={() => router.navigate(href)} />
+            ))}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    toolbar: { flexDirection: "row", alignItems: "center", marginRight: -space.sm },
+    arm: { flexShrink: 1, marginRight: "auto" }
+});
+
+export default memo(Toolbar);

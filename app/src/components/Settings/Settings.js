@@ -1,0 +1,27 @@
+import { useSelector } from "react-redux";
+
+import Screen from "@/components/Common/Screen";
+import ServerSection from "@/components/Remote/ServerSection";
+import { selectRole } from "@/state/profileSlice";
+
+import DashboardSection from "./DashboardSection";
+import DetectionSection from "./DetectionSection";
+import HomeSection from "./HomeSection";
+import LockSection from "./LockSection";
+import PhoneSection from "./PhoneSection";
+
+const Settings = () => {
+    const role = useSelector(selectRole);
+    return (
+        <Screen title="Settings">
+            {role === "sub" && <DetectionSection />}
+            {role === "sub" && <DashboardSection />}
+            {role === "main" && <HomeSection />}
+            <LockSection />
+            <ServerSection />
+            <PhoneSection />
+        </Screen>
+    );
+};
+
+export default Settings;

@@ -1,0 +1,82 @@
+import Check from "lucide-react-native/icons/check";
+import { StyleSheet, View } from "react-native";
+import BouncyCheckbox from "react-native-bouncy-checkbox";
+import { Pressable } from "react-native-gesture-handler";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import Label from "@/components/Common/Label";
+import { PRESSED, TOUCH, colors, space } from "@/theme";
+import { formatDue } from "@/utils/taskText";
+
+const SWIPE_POINTS = 2 * TOUCH;
+
+const renderDelete = () => (
+    <View aria-hidden style={styles.delete}>
+        <Label tone="ground">Delete</Label>
+    </View>
+);
+
+const TaskSummary = ({
+    task: { title, due, done },
+    today,
+    onToggle,
+    onEdit,
+    onDelete
+}) => (
+    <Swipeable
+        renderRightActions={renderDelete}
+        rightThreshold={SWIPE_POINTS}
+        onSwipeableOpen={onDelete}
+        childrenContainerStyle={styles.row}
+    >
+        <BouncyCheckbox
+            role="checkbox"
+            aria-label={title}
+            aria-checked={done}
+            isChecked={done}
+            useBuiltInState={false}
+            disableText
+            fillColor={colors.muted}
+            iconComponent={done && <Check size={16} color={colors.ground} />}
+            onPress={onToggle}
+            style={styles.checkbox}
+        />
+        {/* The gesture library's own Pressable, which a swipe cancels. */}
+        <Pressable
+            role="button"
+            aria-label={`Edit ${title}`}
+            onPress={onEdit}
+            style={({ pressed }) => [styles.text, pressed && PRESSED]}
+        >
+            <Label tone={done ? "muted" : "text"} style={done && styles.done}>
+                {title}
+            </Label>
+            {due && (
+                <Label size="small" tone={!done && due < today ? "warning" : "muted"}>
+                    {formatDue(due, today)}
+                </Label>
+            )}
+        </Pressable>
+    </Swipeable>
+);
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", backgroundColor: colors.ground },
+    checkbox: { width: TOUCH },
+    text: {
+        flex: 1,
+        minHeight: TOUCH + space.md,
+        justifyContent: "center",
+        paddingVertical: space.sm
+    },
+    done: { textDecorationLine: "line-through" },
+    delete: {
+        flex: 1,
+        alignItems: "flex-end",
+        justifyContent: "center",
+        paddingRight: space.lg,
+        backgroundColor: colors.danger
+    }
+});
+
+export default TaskSummary;

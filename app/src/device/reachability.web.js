@@ -1,0 +1,16 @@
+import { SYNC } from "@/config";
+
+/**
+ * Why a request to `url` got no answer, in words for the owner. A browser reports a site
+ * that forbids reading just like one that is down, but only the first answers a blind request.
+ */
+export const whyUnreachable = async (url) => {
+    if (location.protocol === "https:" && url.startsWith("http:")) {
+        return "A browser may not read an http address from an https page. Try https.";
+    }
+    const signal = AbortSignal.timeout(SYNC.timeoutMs);
+    return fetch(url, { method: "HEAD", mode: "no-cors", signal }).then(
+        () => "The site does not let browsers read it (CORS). The iPhone app can.",
+        () => "The site did not answer. Check the address and the connection."
+    );
+};

@@ -1,0 +1,24 @@
+import { FEED_URL_MAX_LENGTH } from "home-camera-server/contract";
+
+const SCHEME = /^[a-z][a-z+.-]*:(?!\d)\/*/i;
+const HOST = /^(?:[^\s/?#@]+@)?([^\s/?#@:[\]]+|\[[\da-f:]+\])(?::\d{1,5})?(?:[/?#]|$)/i;
+const HOME_NETWORK = /^(localhost|[\d.]+|\[.*\]|.*\.local)$/i;
+
+/** A typed feed address as a whole URL. Throws an Error for the owner if it is none. */
+export const readFeedAddress = (typed) => {
+    // Browsers and podcast pages write feed://host/path and feed:https://host/path.
+    const text = typed.trim().replace(/^feed:\/*/i, "");
+    const scheme = text.match(SCHEME)?.[0].toLowerCase() ?? "";
+    const rest = text.slice(scheme.length);
+    const host = rest.match(HOST)?.[1] ?? "";
+    const isLocal = HOME_NETWORK.test(host);
+    if (!/^(https?:\/*)?$/.test(scheme) || !(isLocal || host.includes("."))) {
+        throw new Error("That is not a web address. Use one like example.com/feed.xml.");
+    }
+    const isPlain = scheme ? scheme.startsWith("http:") : isLocal;
+    const url = `${isPlain ? "http" : "https"}://${rest.replaceAll(" ", "%20")}`;
+    if (url.length > FEED_URL_MAX_LENGTH) {
+        throw new Error(`The address is over ${FEED_URL_MAX_LENGTH} characters.`);
+    }
+    return url;
+};
