@@ -29,7 +29,7 @@ export const createSetupCode = (onRenew) => {
         matches: (typed) => hashCode(typed) === hashCode(code),
         renew: () => {
             code = makeCode(3);
-            onRenew?.();
+            onRenew();
         }
     };
 };

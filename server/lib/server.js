@@ -15,14 +15,14 @@ export { readConfig } from "./startup/config.js";
  * @param [parts.now] the clock, in milliseconds
  * @param [parts.storage] `{ db, files, location }`; by default those in DATA_DIR
  * @param [parts.beforeApi] middleware that API calls meet first
- * @param [parts.onNewSetupCode] called when an unpairing has replaced the code
+ * @param [parts.onNewSetupCode] gets the server when an unpairing has replaced its code
  */
 export const startServer = async (config, parts = {}) => {
     const { now = Date.now, beforeApi = [], onNewSetupCode } = parts;
     const storage = parts.storage ?? openDiskStorage(config.dataDir);
     const base = { ...storage, now, config };
     const models = createModels(base);
-    const setupCode = createSetupCode(onNewSetupCode);
+    const setupCode = createSetupCode(() => onNewSetupCode?.(server));
 
     let listeners;
     try {
@@ -34,9 +34,6 @@ export const startServer = async (config, parts = {}) => {
         throw error;
     }
 
-    // Only now: had the port been busy, another server could be writing these files.
-    await models.media.removeUnclaimed();
-    await models.purge();
     const purges = CronJob.from({
         cronTime: "* * * * *",
         onTick: models.purge,
@@ -44,8 +41,7 @@ export const startServer = async (config, parts = {}) => {
         waitForCompletion: true,
         start: true
     });
-
-    return {
+    const server = {
         urls: listeners.urls,
         location: storage.location,
         setupCode: setupCode.current,
@@ -55,4 +51,9 @@ export const startServer = async (config, parts = {}) => {
             storage.db.close();
         }
     };
+
+    // Only now: had the port been busy, another server could be writing these files.
+    await models.media.removeUnclaimed();
+    await models.purge();
+    return server;
 };

@@ -5,8 +5,8 @@ import { startStandIn } from "../standIn/index.js";
 const { standIn, env, offsetMs } = JSON.parse(process.argv[2]);
 let aheadMs = offsetMs;
 
-const announce = () =>
-    process.send({ url: server.urls.local, setupCode: server.setupCode() });
+const announce = ({ urls, setupCode }) =>
+    process.send({ url: urls.local, setupCode: setupCode() });
 
 const server = await (standIn ? startStandIn : startServer)(readConfig(env), {
     now: () => Date.now() + aheadMs,
@@ -35,4 +35,4 @@ process.on("message", ({ id, action, value }) =>
     )
 );
 process.on("disconnect", () => process.exit());
-announce();
+announce(server);

@@ -31,9 +31,9 @@ export const runCommand = async (start, args = process.argv.slice(2)) => {
     try {
         const config = readConfig(process.env, { lan, saved: readEnvFile(ENV_FILE) });
         const server = await start(config, {
-            onNewSetupCode: () => {
+            onNewSetupCode: (running) => {
                 console.log("\nA phone was unpaired, so the setup code has changed.");
-                printLinks(server);
+                printLinks(running);
             }
         });
         for (const signal of ["SIGINT", "SIGTERM"]) {
