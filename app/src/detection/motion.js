@@ -1,48 +1,55 @@
-import { FRAME } from "../config.js";
+import { cellsHolding, createArea } from "./area.js";
+import { createBasicRule } from "./basicRule.js";
+import { createSubtleRule } from "./subtleRule.js";
 import { MOTION } from "./tuning.js";
+import { createViewJudge } from "./view.js";
 
-/** Finds movement. `push` takes `{ atMs, pixels, width, height }`. */
-export const createMotionDetector = (initial) => {
-    let settings = initial;
-    let previous = null;
-    let run = 0;
+const NOT_COMPARED = { score: 0, fired: false, level: 0, moved: [] };
+
+/**
+ * Finds people and ignores lights. `push` takes a gray frame, `{ atMs, pixels, width,
+ * height }`, and keeps its pixels for two seconds. In its result `fired` is true on every
+ * frame on which a rule holds, `motionScore` is the basic rule's score, and `level` is 1 on
+ * the trigger line. `configure` takes the same settings and keeps what has been learnt.
+ */
+export const createMotionDetector = (initialSettings) => {
+    const viewOf = createViewJudge();
+    let settings = initialSettings;
+    let area = null;
+    let last = null;
+    let rules = [];
+
+    const judge = (frame) => {
+        if (
+            frame.width === last?.width &&
+            frame.atMs - last.atMs <= MOTION.restartGapMs
+        ) {
+            return rules.map((rule) => rule(frame, area, settings.sensitivity));
+        }
+        rules = [createBasicRule(frame), createSubtleRule(frame)];
+        return [NOT_COMPARED, NOT_COMPARED];
+    };
 
     return {
         push(frame) {
-            const { pixels, width, height } = frame;
-            const upright = height > width;
-            const ready = previous?.width === width;
-            const ignored = settings.ignoredCells[upright ? "upright" : "sideways"];
-            const columns = width / FRAME.cellSize;
-            const moved = new Set();
-            let changed = 0;
-            for (let i = 0; ready && i < pixels.length; i++) {
-                if (Math.abs(pixels[i] - previous.pixels[i]) <= MOTION.step) continue;
-                const cell =
-                    Math.floor(i / width / FRAME.cellSize) * columns +
-                    Math.floor((i % width) / FRAME.cellSize);
-                if (ignored.includes(cell)) continue;
-                changed++;
-                moved.add(cell);
-            }
-            previous = frame;
-            const motionScore = changed / pixels.length;
-            const level = motionScore / MOTION.share[settings.sensitivity];
-            run = level > 1 ? run + 1 : 0;
-            const fired = run >= MOTION.framesInRow;
-            const movedCells = [...moved];
+            if (frame.width !== area?.width)
+                area = createArea(frame, settings.ignoredCells);
+            const [basic, subtle] = judge(frame);
+            const ready = last !== null;
+            last = frame;
             return {
                 ready,
-                fired,
-                motionScore,
-                level,
-                view: "clear",
-                movedCells,
-                upright
+                fired: basic.fired || subtle.fired,
+                motionScore: basic.score,
+                level: Math.max(basic.level, subtle.level),
+                view: viewOf(frame),
+                movedCells: cellsHolding([basic.moved, subtle.moved], area),
+                upright: area.upright
             };
         },
-        configure(next) {
-            settings = next;
+        configure(nextSettings) {
+            settings = nextSettings;
+            area = null;
         }
     };
 };

@@ -1,11 +1,73 @@
-/** Motion detection. Gray levels run from 0 to 255, and shares from 0 to 1. */
+/** Motion detection. Steps are gray levels of 255; shares are fractions of the frame. */
 export const MOTION = {
-    /** The basic rule: a pixel has changed when it differs by more than this. */
+    /** The basic rule counts the pixels that differ from the last frame by more than this. */
     step: 25,
-    /** The share of changed pixels that a frame must exceed. */
+    /** The share of them that a frame must exceed. */
     share: { high: 0.02, med: 0.05, low: 0.1 },
-    /** A rule fires when it holds on this many frames in a row. */
-    framesInRow: 3
+    /** Either rule fires on this many changes in a row. */
+    changesInRow: 3,
+    /** After a longer gap the camera has restarted, and older frames are forgotten. */
+    restartGapMs: 3000,
+
+    /** The subtle rule, for slow, far and dim people. It does not run at low. */
+    subtle: {
+        /** The share of pixels that makes one move. */
+        share: { high: 0.0015, med: 0.003 },
+        /** The step is this part of the brightness, but no less than the next two allow. */
+        contrast: { high: 0.09, med: 0.12 },
+        leastStep: 4,
+        timesNoise: 4.5,
+        /** Beside an edge the step grows by this part of it, for a stand that trembles. */
+        edgePart: 0.15,
+        /** Smaller specks of pixels are dropped. */
+        leastBlob: 3,
+        /** How long a move may take to build up, and the longest wait for the next. */
+        moveMs: 1600,
+        nextMoveMs: 1800,
+        /** A pixel is fading, not moving, if it made this part of its change last time too. */
+        fadePart: 0.25,
+        /** A change goes one way when less than this part of it goes the other. */
+        otherWayPart: 0.15
+    },
+
+    /** Noise is read in every cell, and the readings are ranked from 0, the calmest, to 1. */
+    noise: {
+        /** This rank is averaged over some frames, so that a person has no time to raise it. */
+        usualRank: 0.7,
+        frames: 15,
+        /** This rank counts at once, for noise that rises all over. */
+        suddenRank: 0.35,
+        /** Cells darker than this have their noise cut off, and are left out. */
+        blackBelow: 1
+    },
+
+    /** Telling a change of light from movement. */
+    light: {
+        /** Brighter pixels are burnt out and say nothing about the light. */
+        whiteAbove: 250,
+        /** Added to gray levels before dividing by them, so that black gives a sane ratio. */
+        blackOffset: 8,
+        /** The fitted light may be wrong by this part of its own change. */
+        slack: 0.3,
+        /** When the light has changed by this part, the subtle rule starts from a new frame. */
+        newLightPart: 0.1,
+        /** The basic rule's pixel is explained if it is within this of what light would do. */
+        step: 12,
+        /** Its frame is set aside unless this part of the changed pixels is unexplained, */
+        unexplainedPart: 0.33,
+        /** or the change undoes the last one and this part of it has a sharp outline. */
+        sharpPart: 0.1
+    },
+
+    /** What the owner is told about the picture. */
+    view: {
+        /** It is dark, or covered, when under this share is lit, or shows detail. */
+        leastShare: 0.01,
+        litAbove: 16,
+        detailAbove: 7,
+        /** A new verdict must last this long. */
+        holdMs: 2000
+    }
 };
 
 /** Sound detection. Levels are in dBFS, and differences in dB. */

@@ -1,0 +1,53 @@
+import { MOTION } from "./tuning.js";
+
+/** Both the spacing of the pixels read and the reach of the detail measured. */
+const STRIDE = 3;
+
+const judge = ({ pixels, width, height }) => {
+    const { leastShare, litAbove, detailAbove } = MOTION.view;
+    const down = STRIDE * width;
+    let read = 0;
+    let lit = 0;
+    let detailed = 0;
+    for (let y = STRIDE; y < height - STRIDE; y += STRIDE) {
+        for (
+            let i = y * width + STRIDE, end = (y + 1) * width - STRIDE;
+            i < end;
+            i += STRIDE
+        ) {
+            const gray = pixels[i];
+            // Light through a cloth or a finger is a smooth slope, which this cancels.
+            const around =
+                pixels[i - STRIDE] +
+                pixels[i + STRIDE] +
+                pixels[i - down] +
+                pixels[i + down];
+            const detail = gray - around / 4;
+            read++;
+            if (gray > litAbove) lit++;
+            if (detail > detailAbove || detail < -detailAbove) detailed++;
+        }
+    }
+    if (lit < leastShare * read) return "dark";
+    return detailed < leastShare * read ? "covered" : "clear";
+};
+
+/**
+ * Returns a function that says whether the camera's view is "clear", "dark" or "covered". A
+ * cover that lets no light through is "dark". The answer changes only once it has been wrong
+ * for a while.
+ */
+export const createViewJudge = () => {
+    let view = "clear";
+    let wrongSinceMs = null;
+
+    return (frame) => {
+        const seen = judge(frame);
+        wrongSinceMs = seen === view ? null : (wrongSinceMs ?? frame.atMs);
+        if (wrongSinceMs !== null && frame.atMs - wrongSinceMs >= MOTION.view.holdMs) {
+            view = seen;
+            wrongSinceMs = null;
+        }
+        return view;
+    };
+};
