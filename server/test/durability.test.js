@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { mkdirSync, readFileSync, readdirSync, statSync, writeFileSync } from "node:fs";
 import { request } from "node:http";
 import { join } from "node:path";
 import { test } from "node:test";
@@ -133,6 +133,15 @@ test("a full disk is reported like a full quota", async (t) => {
     const { id } = await sub.detect();
     await refused(sub.put(`/events/${id}/photos/0`, jpeg()), 507, "quotaFull", /disk/);
     assert.deepEqual(mediaFiles(server), []);
+});
+
+test("other users of the computer cannot read the data", async (t) => {
+    const { dataDir } = (await servePair(t)).server;
+    const modes = readdirSync(dataDir).map((name) => statSync(join(dataDir, name)).mode);
+    assert.deepEqual(
+        modes.map((mode) => mode & 0o077),
+        [0, 0, 0, 0]
+    );
 });
 
 // The fixture is never remade: every later release must pass this as it stands.

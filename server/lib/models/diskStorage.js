@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync } from "node:fs";
+import { appendFileSync, mkdirSync, readdirSync } from "node:fs";
 import { open, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
@@ -27,9 +27,12 @@ const filesIn = (folder) => ({
 /** The database and the media files in `dataDir`, which is made if need be. */
 export const openDiskStorage = (dataDir) => {
     const media = join(dataDir, "media");
+    const path = join(dataDir, "home.db");
     try {
         mkdirSync(media, { recursive: true, mode: 0o700 });
-        const db = openDatabase(join(dataDir, "home.db"));
+        // SQLite would make the file readable by every user of this computer.
+        appendFileSync(path, "", { mode: 0o600 });
+        const db = openDatabase(path);
         return { db, files: filesIn(media), location: dataDir };
     } catch (error) {
         throw new StartError(`DATA_DIR ${dataDir} cannot be used: ${error.message}`);
