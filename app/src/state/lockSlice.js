@@ -1,3 +1,15 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-export const lockSlice = createSlice({ name: "lock", initialState: {}, reducers: {} });
+/** Whether the owner has passed the Face ID lock. Every launch starts locked. */
+export const lockSlice = createSlice({
+    name: "lock",
+    initialState: { open: false },
+    reducers: {
+        unlocked: () => ({ open: true }),
+        locked: (lock) => {
+            lock.open = false;
+        }
+    }
+});
+
+export const { unlocked, locked } = lockSlice.actions;

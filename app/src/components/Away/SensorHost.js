@@ -1,3 +1,44 @@
-const SensorHost = () => null;
+import { router, usePathname } from "expo-router";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useSelector, useStore } from "react-redux";
+
+import { useScreenAwake } from "@/hooks/useScreenAwake";
+import { useSetting } from "@/hooks/useSetting";
+import { startAwayMode } from "@/state/awayMode";
+import { selectRole } from "@/state/profileSlice";
+import { selectPhase } from "@/state/watchStatus";
+
+import FloatingPreview from "./FloatingPreview";
+import { SlotContext } from "./PreviewSlot";
+
+/** Runs away mode and holds the camera above all screens, so that no navigation stops them. */
+const SensorHost = ({ children }) => {
+    const store = useStore();
+    const isSub = useSelector(selectRole) === "sub";
+    const phase = useSelector(selectPhase);
+    const pathname = usePathname();
+    const [keepAwake] = useSetting("keepAwake");
+    const [slot, setSlot] = useState(null);
+
+    useEffect(() => startAwayMode(store), [store]);
+    useScreenAwake(isSub && (keepAwake || phase !== "idle"));
+
+    const openAwayScreen = useEffectEvent(() => {
+        // The first screen gives way by itself.
+        if (pathname === "/" || pathname === "/away") return;
+        if (router.canDismiss()) router.dismissAll();
+        router.replace("/away");
+    });
+    useEffect(() => {
+        if (phase === "leaving" || phase === "armed") openAwayScreen();
+    }, [phase]);
+
+    return (
+        <SlotContext value={setSlot}>
+            {children}
+            {isSub && <FloatingPreview slot={slot} />}
+        </SlotContext>
+    );
+};
 
 export default SensorHost;

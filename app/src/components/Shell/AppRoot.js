@@ -38,11 +38,12 @@ const AppRoot = () => {
                 >
                     <StatusBar style="light" />
                     <StatusBanner />
-                    {/* Its own provider, so that screens below the banner get no top inset. */}
-                    <SafeAreaProvider>
-                        <Navigator />
-                    </SafeAreaProvider>
-                    <SensorHost />
+                    <SensorHost>
+                        {/* Its own provider, so that screens below the banner get no top inset. */}
+                        <SafeAreaProvider>
+                            <Navigator />
+                        </SafeAreaProvider>
+                    </SensorHost>
                     <SyncHost />
                     <Toaster theme="dark" position="bottom-center" toastOptions={TOAST} />
                 </PersistQueryClientProvider>

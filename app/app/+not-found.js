@@ -1,0 +1,5 @@
+import NotFound from "@/components/Shell/NotFound";
+
+export default function Page() {
+    return <NotFound />;
+}

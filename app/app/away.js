@@ -1,0 +1,5 @@
+import AwayScreen from "@/components/Away/AwayScreen";
+
+export default function Page() {
+    return <AwayScreen />;
+}

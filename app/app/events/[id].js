@@ -1,0 +1,5 @@
+import EventScreen from "@/components/Events/EventScreen";
+
+export default function Page() {
+    return <EventScreen />;
+}

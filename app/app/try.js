@@ -1,0 +1,5 @@
+import TrialScreen from "@/components/Away/TrialScreen";
+
+export default function Page() {
+    return <TrialScreen />;
+}

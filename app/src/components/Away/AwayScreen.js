@@ -1,0 +1,63 @@
+import { Redirect, router } from "expo-router";
+import Images from "lucide-react-native/icons/images";
+import Settings from "lucide-react-native/icons/settings";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import IconButton from "@/components/Common/IconButton";
+import Warning from "@/components/Common/Warning";
+import { selectPhase } from "@/state/watchStatus";
+import { space } from "@/theme";
+
+import AwayPicture from "./AwayPicture";
+import DisarmButton from "./DisarmButton";
+import PowerWarning from "./PowerWarning";
+import ScreenAwakeWarning from "./ScreenAwakeWarning";
+import SensorPanel from "./SensorPanel";
+import Stage from "./Stage";
+import StorageWarnings from "./StorageWarnings";
+
+/** Nothing here is white or large: the screen's glow would light the room. */
+const AwayScreen = () => {
+    const phase = useSelector(selectPhase);
+    const evictable = useSelector((state) => state.sensors.evictable);
+    if (phase === "idle") return <Redirect href="/" />;
+
+    const footer = (
+        <View style={styles.footer}>
+            <DisarmButton leaving={phase === "leaving"} style={styles.disarm} />
+            <IconButton
+                icon={Images}
+                label="Events"
+                onPress={() => router.navigate("/events")}
+            />
+            <IconButton
+                icon={Settings}
+                label="Settings"
+                onPress={() => router.navigate("/settings")}
+            />
+        </View>
+    );
+
+    return (
+        <Stage picture={<AwayPicture phase={phase} />} footer={footer}>
+            {phase === "armed" && <SensorPanel />}
+            <PowerWarning />
+            <StorageWarnings />
+            <ScreenAwakeWarning />
+            {evictable && (
+                <Warning>
+                    This browser may clear stored events when space is short. Add the app
+                    to the Home Screen to keep them.
+                </Warning>
+            )}
+        </Stage>
+    );
+};
+
+const styles = StyleSheet.create({
+    footer: { flexDirection: "row", gap: space.sm },
+    disarm: { flex: 1 }
+});
+
+export default AwayScreen;

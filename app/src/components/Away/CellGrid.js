@@ -1,0 +1,64 @@
+import EyeOff from "lucide-react-native/icons/eye-off";
+import { Pressable, StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { useSetting } from "@/hooks/useSetting";
+import { selectIgnoredCells, selectStance } from "@/state/watchStatus";
+import { colors } from "@/theme";
+
+import MovedCells from "./MovedCells";
+import { CELLS, placeOf } from "./cells";
+
+/** Marks the ignored cells on the preview. While "editing", a tap on any cell toggles it. */
+const CellGrid = ({ mode }) => {
+    const stance = useSelector(selectStance);
+    const ignored = useSelector(selectIgnoredCells);
+    const [byStance, setByStance] = useSetting("ignoredCells");
+    const editing = mode === "editing";
+
+    const toggle = (cell) => {
+        const next = CELLS.filter((each) => ignored.includes(each) !== (each === cell));
+        setByStance({ ...byStance, [stance]: next });
+    };
+
+    const draw = (cell) => {
+        const { row, column, style } = placeOf(cell, stance);
+        const isIgnored = ignored.includes(cell);
+        return (
+            <Pressable
+                key={cell}
+                role="checkbox"
+                aria-label={`Ignore row ${row + 1}, column ${column + 1}`}
+                aria-checked={isIgnored}
+                disabled={!editing}
+                onPress={() => toggle(cell)}
+                style={({ pressed }) => [
+                    style,
+                    styles.cell,
+                    (isIgnored || pressed) && styles.ignored
+                ]}
+            >
+                {isIgnored && <EyeOff size={14} color={colors.muted} />}
+            </Pressable>
+        );
+    };
+
+    return (
+        <View style={StyleSheet.absoluteFill}>
+            {mode !== "dimmed" && <MovedCells stance={stance} />}
+            {(editing ? CELLS : ignored).map(draw)}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    cell: {
+        alignItems: "center",
+        justifyContent: "center",
+        borderWidth: StyleSheet.hairlineWidth,
+        borderColor: colors.line
+    },
+    ignored: { backgroundColor: colors.scrim }
+});
+
+export default CellGrid;

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from "react-native";
+
+import { useMeter } from "@/hooks/useMeter";
+import { colors } from "@/theme";
+
+import { placeOf } from "./cells";
+
+const MovedCells = ({ stance }) =>
+    useMeter("motion")?.movedCells.map((cell) => (
+        <View
+            key={cell}
+            testID="moved"
+            style={[placeOf(cell, stance).style, styles.moved]}
+        />
+    ));
+
+const styles = StyleSheet.create({
+    moved: { backgroundColor: colors.warning, opacity: 0.45 }
+});
+
+export default MovedCells;

@@ -1,0 +1,44 @@
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+
+import Warning from "@/components/Common/Warning";
+import AccessWarning from "@/components/Setup/AccessWarning";
+import { SENSOR_ACCESS } from "@/components/Setup/access";
+import { selectMotionStatus, selectSoundStatus } from "@/state/watchStatus";
+
+import Meter from "./Meter";
+
+const MOTION_ADVICE = {
+    covered: "Something is in front of the lens. Move it, or turn the phone to the room.",
+    dark: "The room is too dark for the camera. Leave a lamp on.",
+    ignored: "The whole picture is ignored, so no motion counts. Change that in Try it."
+};
+
+const restarting = (sensor, fault) => `Restarting the ${sensor}. ${fault ?? ""}`.trim();
+
+/** Both meters, and what to do about a sensor that cannot work. */
+const SensorPanel = () => {
+    const motion = useSelector(selectMotionStatus);
+    const sound = useSelector(selectSoundStatus);
+    const { motionFault, soundFault } = useSelector((state) => state.sensors);
+    const statuses = { Camera: motion, Microphone: sound };
+
+    return (
+        <>
+            <View>
+                <Meter sensor="motion" label="Motion" status={motion} />
+                <Meter sensor="sound" label="Sound" status={sound} />
+            </View>
+            {motion in MOTION_ADVICE && <Warning>{MOTION_ADVICE[motion]}</Warning>}
+            {motion === "down" && <Warning>{restarting("camera", motionFault)}</Warning>}
+            {sound === "down" && (
+                <Warning>{restarting("microphone", soundFault)}</Warning>
+            )}
+            <AccessWarning
+                refused={SENSOR_ACCESS.filter(({ name }) => statuses[name] === "denied")}
+            />
+        </>
+    );
+};
+
+export default SensorPanel;

@@ -1,0 +1,107 @@
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Carousel } from "react-native-reanimated-carousel";
+
+import Touchable from "@/components/Common/Touchable";
+import { colors, space } from "@/theme";
+
+import MediaBox from "./MediaBox";
+import Photo from "./Photo";
+import SaveButton from "./SaveButton";
+
+const NO_PHOTOS = {
+    pending: "The photos are being stored…",
+    noCamera: "No photos: the camera was not running."
+};
+
+// An upward drag scrolls the page instead.
+const sidewaysOnly = (gesture) => {
+    "worklet";
+    gesture.activeOffsetX([-10, 10]);
+};
+
+/** The event's photos, to swipe through, and the button that saves the one in view. */
+const PhotoArea = ({ event, shape, onAspect }) => {
+    const carousel = useRef(null);
+    const [size, setSize] = useState(null);
+    const [shown, setShown] = useState(0);
+    const { photos } = event;
+    const labelOf = (index) => `Photo ${index + 1} of ${photos.length}`;
+
+    if (photos.length === 0) {
+        const message = NO_PHOTOS[event.clipStatus] ?? "This event has no photos here.";
+        return <MediaBox message={message} style={shape} />;
+    }
+
+    const show = (index) => {
+        setShown(index);
+        carousel.current?.scrollTo({ index, animated: true });
+    };
+
+    return (
+        <>
+            <MediaBox
+                testID="photos"
+                style={shape}
+                onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+            >
+                {size?.width > 0 && (
+                    <Carousel
+                        ref={carousel}
+                        data={photos}
+                        loop={false}
+                        onConfigurePanGesture={sidewaysOnly}
+                        onSnapToItem={setShown}
+                        style={{ width: size.width, height: size.height }}
+                        renderItem={({ item, index }) => (
+                            <Photo
+                                event={event}
+                                photo={item}
+                                label={labelOf(index)}
+                                onAspect={onAspect}
+                            />
+                        )}
+                    />
+                )}
+            </MediaBox>
+            <View style={styles.controls}>
+                <View role="tablist" style={styles.dots}>
+                    {photos.map(({ id }, index) => (
+                        <Touchable
+                            key={id}
+                            role="tab"
+                            label={`Show photo ${index + 1}`}
+                            aria-selected={index === shown}
+                            onPress={() => show(index)}
+                            style={styles.target}
+                        >
+                            <View style={[styles.dot, index === shown && styles.shown]} />
+                        </Touchable>
+                    ))}
+                </View>
+                <SaveButton label="Save to Photos" event={event} asset={photos[shown]} />
+            </View>
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    controls: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "space-between"
+    },
+    dots: { flexDirection: "row", marginLeft: -space.md },
+    target: { alignItems: "center", justifyContent: "center" },
+    dot: {
+        width: 8,
+        height: 8,
+        borderRadius: 4,
+        backgroundColor: colors.muted,
+        opacity: 0.6
+    },
+    shown: { width: 20, backgroundColor: colors.text, opacity: 1 }
+});
+
+export default PhotoArea;

@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { useEventSource } from "./useEventSource";
+
+/**
+ * Opens an event's photo or clip for as long as it is shown. Returns `{ uri, error, retry }`,
+ * with neither of the first two while it opens or when there is no `asset`.
+ */
+export const useMedia = (event, asset) => {
+    const source = useEventSource();
+    const [attempt, setAttempt] = useState(0);
+    const [result, setResult] = useState({});
+    // The event's record is replaced as its parts arrive, which must not reopen this one.
+    const key = asset ? `${event.id} ${asset.id} ${attempt}` : null;
+    const open = useEffectEvent(() => source.openMedia(event, asset));
+
+    useEffect(() => {
+        if (!key) return undefined;
+        let shown = true;
+        const opening = open().catch((error) => ({ error }));
+        opening.then((media) => shown && setResult({ ...media, key }));
+        return () => {
+            shown = false;
+            opening.then((media) => media.release?.());
+        };
+    }, [key]);
+
+    const { uri, error } = result.key === key ? result : {};
+    return { uri, error, retry: () => setAttempt(attempt + 1) };
+};
