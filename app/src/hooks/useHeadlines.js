@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { useSelector } from "react-redux";
 
 import { DASHBOARD } from "@/config";
 import { KEPT } from "@/state/queryClient";
@@ -16,14 +15,14 @@ export const headlinesQuery = (url) => ({
     queryFn: ({ signal }) => downloadHeadlines(url, signal)
 });
 
-/** The owner's feed. It is read only while `inView`, and never while detection is running. */
+/** The owner's feed. It is read only while `inView`: leaving stops a download. */
 export const useHeadlines = (inView) => {
     const [url] = useSetting("feedUrl");
-    const armed = useSelector(({ monitor }) => monitor.state === "armed");
+
     const { data, error } = useQuery({
         ...headlinesQuery(url),
         enabled: Boolean(url),
-        subscribed: inView && !armed,
+        subscribed: inView,
         staleTime: DASHBOARD.headlinesEveryMs,
         refetchInterval: ({ state }) =>
             state.error ? RETRY_MS : DASHBOARD.headlinesEveryMs

@@ -1,11 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
-import api from "axios";
 import { useSelector } from "react-redux";
 
 import { DASHBOARD } from "@/config";
 import { useLocales } from "@/device/locale";
 import { selectSignedIn } from "@/state/linkSlice";
 import { KEPT } from "@/state/queryClient";
+import { api } from "@/sync/api";
 import { describeWeather } from "@/utils/weather";
 
 const readWeatherCache = async ({ signal }) => {

@@ -5,7 +5,7 @@ import Settings from "lucide-react-native/icons/settings";
 import Shield from "lucide-react-native/icons/shield";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
 import Button from "@/components/Common/Button";
 import IconButton from "@/components/Common/IconButton";
@@ -21,10 +21,6 @@ const LINKS = [
 
 const Toolbar = () => {
     const dispatch = useDispatch();
-    const idle = useSelector(
-        ({ monitor, sensors }) =>
-            monitor.state === "idle" && sensors.leavingInSec === null
-    );
     const start = () =>
         dispatch(arm("manual")).catch(showError("Away mode did not start"));
 
@@ -32,8 +28,8 @@ const Toolbar = () => {
         <View style={styles.toolbar}>
             <Button
                 icon={Shield}
-                label={idle ? "Arm away mode" : "Show away mode"}
-                onPress={idle ? start : () => router.navigate("/away")}
+                label="Arm away mode"
+                onPress={start}
                 style={styles.arm}
             />
             {LINKS.map(({ href, ...link }) => (

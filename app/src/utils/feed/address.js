@@ -1,8 +1,10 @@
 import { FEED_URL_MAX_LENGTH } from "home-camera-server/contract";
 
+import { isHomeAddress } from "@/sync/address";
+
 const SCHEME = /^[a-z][a-z+.-]*:(?!\d)\/*/i;
-const HOST = /^(?:[^\s/?#@]+@)?([^\s/?#@:[\]]+|\[[\da-f:]+\])(?::\d{1,5})?(?:[/?#]|$)/i;
-const HOME_NETWORK = /^(localhost|[\d.]+|\[.*\]|.*\.local)$/i;
+const HOST =
+    /^(?:[^\s/?#@]+@)?([^\s/?#@:[\]<>%^|\\]+|\[[\da-f:]+\])(?::\d{1,5})?(?:[/?#]|$)/i;
 
 /** A typed feed address as a whole URL. Throws an Error for the owner if it is none. */
 export const readFeedAddress = (typed) => {
@@ -11,11 +13,11 @@ export const readFeedAddress = (typed) => {
     const scheme = text.match(SCHEME)?.[0].toLowerCase() ?? "";
     const rest = text.slice(scheme.length);
     const host = rest.match(HOST)?.[1] ?? "";
-    const isLocal = HOME_NETWORK.test(host);
-    if (!/^(https?:\/*)?$/.test(scheme) || !(isLocal || host.includes("."))) {
+
+    if (!/^(https?:\/*)?$/.test(scheme) || !/[.:]|^localhost$/i.test(host)) {
         throw new Error("That is not a web address. Use one like example.com/feed.xml.");
     }
-    const isPlain = scheme ? scheme.startsWith("http:") : isLocal;
+    const isPlain = scheme ? scheme.startsWith("http:") : isHomeAddress(`http://${host}`);
     const url = `${isPlain ? "http" : "https"}://${rest.replaceAll(" ", "%20")}`;
     if (url.length > FEED_URL_MAX_LENGTH) {
         throw new Error(`The address is over ${FEED_URL_MAX_LENGTH} characters.`);

@@ -1,0 +1,5 @@
+import HomeLocation from "@/components/HomeLocation/HomeLocation";
+
+export default function Page() {
+    return <HomeLocation />;
+}

@@ -1,0 +1,5 @@
+import ShortcutRunner from "@/components/Shortcuts/ShortcutRunner";
+
+export default function Page() {
+    return <ShortcutRunner />;
+}

@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from "expo-router";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import Placeholder from "@/components/Common/Placeholder";
+import Screen from "@/components/Common/Screen";
+import { arm, disarm } from "@/state/awayMode";
+import { issueCommand } from "@/sync/commands";
+import { goBack } from "@/utils/navigation";
+import { showError } from "@/utils/showError";
+
+import { PHRASES, isOwnLink } from "./links";
+
+const ON_SUB_PHONE = { arm, disarm };
+
+const run = (command) => async (dispatch, getState) =>
+    dispatch(
+        getState().profile.role === "sub"
+            ? ON_SUB_PHONE[command]("siri")
+            : issueCommand(command, "siri")
+    );
+
+/** Where a Shortcuts link lands. It runs the link's command once, and leaves. */
+const ShortcutRunner = () => {
+    const dispatch = useDispatch();
+    const { command, secret } = useLocalSearchParams();
+    const isOwn = useSelector(({ profile }) =>
+        isOwnLink({ command, secret }, profile.shortcutSecret)
+    );
+
+    useEffect(() => {
+        if (!isOwn) return;
+        // iOS hands over the link before the app is active, when the camera cannot yet start.
+        const runIfActive = () => {
+            if (AppState.currentState !== "active") return;
+            stop();
+            goBack();
+            dispatch(run(command)).catch(showError(`“${PHRASES[command]}” failed`));
+        };
+        const subscription = AppState.addEventListener("change", runIfActive);
+        // On a cold start, the navigator and away mode are ready only after this effect.
+        const timer = setTimeout(runIfActive);
+        const stop = () => {
+            subscription.remove();
+            clearTimeout(timer);
+        };
+        return stop;
+    }, [isOwn, command, dispatch]);
+
+    if (isOwn) return null;
+    return (
+        <Screen title="Siri and Shortcuts">
+            <Placeholder
+                title="This link is not from this phone"
+                hint="Nothing was changed. Copy the link again from Settings, under Siri and Shortcuts."
+            />
+        </Screen>
+    );
+};
+
+export default ShortcutRunner;
