@@ -8,9 +8,12 @@ const doubles = readdirSync(new URL("test/doubles", import.meta.url))
 const untranspiled = [
     "@?react-native",
     "@?expo",
+    "@exodus",
     "@reduxjs",
+    "d3-",
     "home-camera-server",
     "immer",
+    "internmap",
     "lucide-react-native",
     "mediabunny",
     "p-limit",
@@ -35,6 +38,7 @@ export default {
             "@react-native-async-storage/async-storage/jest/async-storage-mock",
         "^lucide-react-native/icons/(.*)$":
             "<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+        "^(d3-geo|d3-array|internmap)$": "<rootDir>/../node_modules/$1/src/index.js",
         "^@/(.*)$": "<rootDir>/src/$1"
     },
     transformIgnorePatterns: [
