@@ -10,10 +10,10 @@ const untranspiled = [
     "@?expo",
     "@exodus",
     "@reduxjs",
-    "d3-",
+
     "home-camera-server",
     "immer",
-    "internmap",
+
     "lucide-react-native",
     "mediabunny",
     "p-limit",
@@ -38,7 +38,7 @@ export default {
             "@react-native-async-storage/async-storage/jest/async-storage-mock",
         "^lucide-react-native/icons/(.*)$":
             "<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
-        "^(d3-geo|d3-array|internmap)$": "<rootDir>/../node_modules/$1/src/index.js",
+        "^d3-(geo|array)$": "<rootDir>/../node_modules/d3-$1/dist/d3-$1.js",
         "^@/(.*)$": "<rootDir>/src/$1"
     },
     transformIgnorePatterns: [

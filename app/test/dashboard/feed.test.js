@@ -3,6 +3,15 @@ import fc from "fast-check";
 import { readFeedAddress } from "@/utils/feed/address";
 import { parseHeadlines } from "@/utils/feed/parse";
 
+// The decoder takes Buffer as a sign of Node and of a full TextDecoder. A phone has neither.
+jest.mock("@exodus/bytes/encoding-browser.js", () => {
+    const { Buffer } = globalThis;
+    globalThis.Buffer = undefined;
+    const decoder = jest.requireActual("@exodus/bytes/encoding-browser.js");
+    globalThis.Buffer = Buffer;
+    return decoder;
+});
+
 const bytesOf = (text, encoding) => new Uint8Array(Buffer.from(text, encoding));
 const item = (title) => `<item><title>${title}</title></item>`;
 const rss = (items, head = "") =>

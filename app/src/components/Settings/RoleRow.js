@@ -7,13 +7,14 @@ import Confirm from "@/components/Common/Confirm";
 import Row from "@/components/Common/Row";
 import { selectPaired } from "@/state/linkSlice";
 import { roleChosen, selectRole } from "@/state/profileSlice";
+import { selectPhase } from "@/state/watchStatus";
 
 const NAMES = { sub: "Sub phone", main: "Main phone" };
 const KEPT =
     "Setup runs again. Tasks, settings and events stay on this phone, and events still expire after 7 days. A main phone does not detect, and shows only its sub phone's events.";
 
 const selectObstacle = (state) => {
-    if (state.monitor.state !== "idle" || state.sensors.leavingInSec !== null) {
+    if (selectPhase(state) !== "idle") {
         return "Disarm away mode to change the role.";
     }
     return selectPaired(state) ? "Unpair the phones to change the role." : null;

@@ -3,8 +3,6 @@ import axios from "axios";
 import { DASHBOARD, SECOND } from "@/config";
 import { whyUnreachable } from "@/device/reachability";
 
-import { parseHeadlines } from "./parse";
-
 const TIMEOUT_SEC = 30;
 const TOO_LARGE = `The feed is over ${DASHBOARD.feedMaxBytes / 1e6} MB.`;
 const FEED_TYPES =
@@ -45,5 +43,7 @@ export const downloadHeadlines = async (url, signal) => {
 
     bytes = data.byteLength;
     if (isTooLarge()) throw new Error(TOO_LARGE);
+    // The parser is large, and many owners have no feed.
+    const { parseHeadlines } = await import("./parse");
     return parseHeadlines(new Uint8Array(data), headers["content-type"]);
 };
