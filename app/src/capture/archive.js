@@ -30,6 +30,9 @@ export const createArchive = ({ openCollection, files, now }) => {
     const events = openCollection("events", sortKeyOf);
     const listeners = new Set();
     const inTurn = pLimit(1);
+    // Hours that have not changed since they were searched for orphans. A week has 80,000
+    // files, which is too many to list every hour beside a running camera.
+    const searched = new Set();
 
     const announce = (type, event) =>
         listeners.forEach((listener) => listener({ type, event }));
@@ -41,6 +44,7 @@ export const createArchive = ({ openCollection, files, now }) => {
     };
 
     const erase = async (type, event) => {
+        searched.delete(hourOf(event.detectedAt));
         await events.remove(event.id);
         announce(type, event);
         for (const name of fileNamesOf(event)) await files.remove(name);
@@ -56,6 +60,7 @@ export const createArchive = ({ openCollection, files, now }) => {
     };
 
     const removeOrphans = async (hour) => {
+        if (searched.has(hour)) return;
         const folder = `${MEDIA}/${hour}`;
         const owners = await events.range({ from: hour, before: `${hour}~` });
         const owned = new Set(owners.flatMap(fileNamesOf));
@@ -64,6 +69,7 @@ export const createArchive = ({ openCollection, files, now }) => {
             if (!owned.has(`${folder}/${entry}`))
                 await files.remove(`${folder}/${entry}`);
         }
+        searched.add(hour);
     };
 
     return {
@@ -100,7 +106,10 @@ export const createArchive = ({ openCollection, files, now }) => {
             inTurn(async () => {
                 const event = await events.get(id);
                 if (!event) return null;
-                if (file) await files.write(file.name, file.bytes);
+                if (file) {
+                    searched.delete(hourOf(event.detectedAt));
+                    await files.write(file.name, file.bytes);
+                }
                 return save("updated", { ...event, ...change(event) });
             }),
 

@@ -15,7 +15,8 @@ const endOf = ({ offsetMs, durationMs }) => offsetMs + durationMs;
  * `stored` says that the record and these `segments` are on disk already.
  */
 export const createEvidence = ({ event, segments = [], stored = false }, ports) => {
-    const { archive, desk, still, newId, hasRoomForClips, onFailure, onFinished } = ports;
+    const { archive, desk, still, newId, hasRoomForClips } = ports;
+    const { onFailure, onOutcome, onFinished } = ports;
     const { id } = event;
     const inTurn = pLimit(1);
     const held = new Set(segments);
@@ -100,14 +101,21 @@ export const createEvidence = ({ event, segments = [], stored = false }, ports) 
         );
     };
 
+    const succeeds = (work) =>
+        work.then(
+            () => true,
+            (error) => {
+                onFailure(error);
+                return false;
+            }
+        );
+
     /** Resolves to whether every step that is due succeeded. */
     const pass = async ({ isComplete = false, isLastChance = false } = {}) => {
         let isClean = true;
-        const attempt = (work) =>
-            work.catch((error) => {
-                isClean = false;
-                onFailure(error);
-            });
+        const attempt = async (work) => {
+            if (!(await succeeds(work))) isClean = false;
+        };
 
         await attempt(storeRecord());
         if (!storedRecord) return false;
@@ -124,25 +132,29 @@ export const createEvidence = ({ event, segments = [], stored = false }, ports) 
         return isClean;
     };
 
-    const complete = async (retryDelaysMs) => {
-        const [delayMs, ...later] = retryDelaysMs;
-        const isLastChance = delayMs === undefined;
-        const isWhole = await pass({ isComplete: true, isLastChance });
-        if (!isWhole && !isLastChance) {
-            setTimeout(() => inTurn(complete, later), delayMs);
-            return;
-        }
+    const clearDesk = async () => {
         footage = [];
         held.clear();
-        try {
-            if (!hasClip) await settleClip("failed");
-            await desk.close(id);
-            onFinished(isWhole);
-        } catch (error) {
-            onFailure(error);
-            onFinished(false);
-        }
+        if (!hasClip) await settleClip("failed");
+        await desk.close(id);
     };
+
+    const complete = async (isLastChance) => {
+        const isWhole = await pass({ isComplete: true, isLastChance });
+        if (!isWhole && !isLastChance) return false;
+        const isCleared = await succeeds(clearDesk());
+        if (isCleared || isLastChance) onFinished();
+        return isWhole && isCleared;
+    };
+
+    /** Runs `work(isLastChance)` until it resolves to true, or the retries are spent. */
+    const keepTrying = (work, [delayMs, ...later] = CAPTURE.retryDelaysMs) =>
+        inTurn(async () => {
+            const isLastChance = delayMs === undefined;
+            const isDone = await work(isLastChance);
+            if (isDone || isLastChance) onOutcome(isDone);
+            else setTimeout(() => keepTrying(work, later), delayMs);
+        });
 
     return {
         /** Takes more segments (`{ offsetMs, durationMs, bytes }`) and keeps those it needs. */
@@ -160,10 +172,10 @@ export const createEvidence = ({ event, segments = [], stored = false }, ports) 
         merge: ({ kind, atMs, ...score }) => {
             if (record.trigger === "both" || record.trigger === kind) return;
             record = { ...record, ...score, trigger: "both" };
-            inTurn(() => storeRecord().catch(onFailure));
+            keepTrying(() => succeeds(storeRecord()));
         },
 
         /** Stores the clip from the footage so far. Resolves after the first try. */
-        finish: () => inTurn(complete, CAPTURE.retryDelaysMs)
+        finish: () => keepTrying(complete)
     };
 };

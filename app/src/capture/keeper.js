@@ -24,7 +24,19 @@ export const createKeeper = ({
 }) => {
     const desk = createDesk({ openCollection, files });
     const inHand = new Set();
-    const onFailure = (error) => onHealth({ failure: error.message });
+    let latestFailure = null;
+    // The owner is away, so a failure that cost evidence outlasts the events that follow it.
+    let lastingFailure = null;
+
+    const onFailure = (error) => {
+        latestFailure = error.message;
+        onHealth({ failure: latestFailure });
+    };
+
+    const onOutcome = (isWhole) => {
+        if (!isWhole) lastingFailure = latestFailure;
+        onHealth({ failure: lastingFailure });
+    };
 
     const checkSpace = async () => {
         const space = spaceFor(await files.freeBytes());
@@ -41,10 +53,8 @@ export const createKeeper = ({
             newId,
             hasRoomForClips: async () => (await checkSpace()) !== "full",
             onFailure,
-            onFinished: (isWhole) => {
-                inHand.delete(work.event.id);
-                if (isWhole) onHealth({ failure: null });
-            }
+            onOutcome,
+            onFinished: () => inHand.delete(work.event.id)
         });
     };
 
@@ -57,6 +67,12 @@ export const createKeeper = ({
 
     return {
         checkSpace,
+
+        /** Takes the last failure off show. */
+        forgetFailure: () => {
+            lastingFailure = null;
+            onHealth({ failure: null });
+        },
 
         /** Starts the event of `{ kind, atMs }` and its score. See evidence.js for the result. */
         begin: ({ kind, atMs: t0, ...score }) => {

@@ -43,7 +43,7 @@ const framesIn = (file) => {
 const open = ({ now, onReady, onSegment, onFault }) => {
     const key = ++mountCount;
     let view = null;
-    let isOpen = true;
+    let closedAtMs = Infinity;
     let looping = null;
 
     const deliver = async (uri, endedAtMs) => {
@@ -62,9 +62,11 @@ const open = ({ now, onReady, onSegment, onFault }) => {
     const loop = async () => {
         let delivering;
         try {
-            while (isOpen) {
+            while (closedAtMs === Infinity) {
                 const { uri } = await view.recordAsync(RECORDING);
-                if (mount.get()?.key === key) delivering = deliver(uri, now());
+                // iOS may suspend the app for hours between a stop and its answer.
+                const endedAtMs = Math.min(now(), closedAtMs);
+                if (mount.get()?.key === key) delivering = deliver(uri, endedAtMs);
                 else discard(uri);
             }
         } finally {
@@ -88,7 +90,7 @@ const open = ({ now, onReady, onSegment, onFault }) => {
     return {
         // Stopping ends the recording in hand early, and its segment is still delivered.
         close: async () => {
-            isOpen = false;
+            closedAtMs = now();
             try {
                 view?.stopRecording();
                 await pTimeout(Promise.resolve(looping), {

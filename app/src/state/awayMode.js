@@ -83,6 +83,7 @@ export const startAwayMode = (store) => {
         const isArmed = monitor.state === "armed";
         if (settings !== lastSettings) runner.configure(settings);
         if (isArmed && lastState !== "armed") {
+            keeper.forgetFailure();
             checkStorage().catch(showError("Free space could not be checked"));
         }
         if (isInBackground()) runner.run(null);
