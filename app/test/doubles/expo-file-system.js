@@ -6,6 +6,7 @@ import { fileURLToPath, pathToFileURL } from "node:url";
 
 import { writeToDisk } from "../support/phone/disk.js";
 import {
+    announce,
     containerPath,
     nativeCall,
     nativeCallAsync,
@@ -132,9 +133,10 @@ export class Directory extends Entry {
 
     list() {
         this.checkPermission();
+        const entries = fs.readdirSync(this.path, { withFileTypes: true });
+        announce("storage.listed", entries.length);
         // iOS promises no order, so nothing may count on the sorted one that Node gives.
-        return fs
-            .readdirSync(this.path, { withFileTypes: true })
+        return entries
             .reverse()
             .map(
                 (entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name)

@@ -4,6 +4,7 @@ import { mkdirSync } from "node:fs";
 import Sqlite from "better-sqlite3";
 
 import {
+    announce,
     containerPath,
     nativeCallAsync,
     ownProcess,
@@ -36,11 +37,11 @@ export const openDatabaseAsync = (name) =>
         const prepared = (sql) =>
             statements.get(sql) ?? statements.set(sql, db.prepare(sql)).get(sql);
         const rows = (sql, params) =>
-            nativeCallAsync("sqlite.read", { sql, params: params.flat() }, () =>
-                inSandbox(() =>
-                    Array.from(prepared(sql).all(bound(params)), (row) => ({ ...row }))
-                )
-            );
+            nativeCallAsync("sqlite.read", { sql, params: params.flat() }, () => {
+                const found = inSandbox(() => prepared(sql).all(bound(params)));
+                announce("storage.listed", found.length);
+                return Array.from(found, (row) => ({ ...row }));
+            });
 
         return {
             execAsync: (sql) =>

@@ -13,7 +13,7 @@ export const getThumbnailAsync = (source, { time = 0 } = {}) =>
         if (!existsSync(path)) throw new Error(`File '${source}' is not readable`);
         // The option is an Int64, so a fraction is lost.
         const frame = frameAt(readFileSync(path), Math.trunc(time));
-        if (!frame) throw new Error("Cannot Open");
+        if (!frame) throw new Error("Cannot Decode");
         const { jpeg, width, height } = frame;
         return { uri: saveImage("VideoThumbnails", jpeg), width, height };
     });

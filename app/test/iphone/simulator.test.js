@@ -125,8 +125,11 @@ test("setting the date leaves the monotonic clock alone", async () => {
 test("a killed app changes nothing more, and the next one finds its files", async () => {
     const file = new File(Paths.document, "note");
     file.write("before");
+    await phone.advance(500);
+    const times = [Date.now(), performance.now()];
     await phone.relaunch();
     file.write("after");
+    expect([Date.now(), performance.now()]).toEqual(times);
 
     const relaunched = require("expo-file-system");
     expect(await new relaunched.File(file.uri).text()).toBe("before");

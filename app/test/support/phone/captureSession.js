@@ -20,6 +20,12 @@ const ROTATIONS = {
 /** A file in the making has no index, so nothing can play it. */
 const UNFINISHED = Buffer.from("\0\0\0\x14ftypqt  \0\0\0\0qt  \0\0\0\0mdat", "latin1");
 
+const DAMAGE = {
+    truncated: (bytes) => bytes.subarray(0, bytes.length / 2),
+    // The index is whole, so the file opens.
+    holed: (bytes) => Buffer.from(bytes).fill(0, bytes.length >> 2, bytes.length >> 1)
+};
+
 export class CaptureSession {
     /** "hung": recordings never end. "frozen": the picture stands. Both last until remount. */
     fault = null;
@@ -112,15 +118,15 @@ export class CaptureSession {
         nativeTimer(system.latency["camera.finish"], () => {
             this.recording = null;
             if (failed) return recording.reject(new Error(failure ?? FAILED));
-            const damaged = recording.fault === "damage";
+            const damage = DAMAGE[recording.fault];
             // A file that was deleted while open is gone, though the recording succeeds.
             if (existsSync(recording.path)) {
-                writeFileSync(recording.path, bytes.subarray(0, bytes.length >> damaged));
+                writeFileSync(recording.path, damage?.(bytes) ?? bytes);
             }
             announce("camera.recorded", {
                 startMs: recording.startMs,
                 endMs: recording.startMs + count * FRAME_MS,
-                usable: !damaged && !recording.frozen
+                usable: !damage && !recording.frozen
             });
             if (ownProcess.alive)
                 recording.resolve({ uri: pathToFileURL(recording.path).href });
@@ -137,10 +143,13 @@ export class CaptureSession {
                 endMs: startMs + count * FRAME_MS
             });
         }
+        const step = system.timeCode ? 1 : 6;
+        const handAt = (frame) =>
+            showsHand(startMs + (frame - (frame % step)) * FRAME_MS);
         const frames = Array.from({ length: count }, (_, frame) =>
             frozen
-                ? { serial: 0, frame: 0, hand: false }
-                : { serial, frame, hand: showsHand(startMs + frame * FRAME_MS) }
+                ? { serial: 0, frame: 255, hand: false }
+                : { serial, frame, hand: handAt(frame) }
         );
         return encodeMovie({ frames, ...format });
     }

@@ -61,3 +61,12 @@ export const suspend = (ms) => {
     skippedMs += ms;
     setWallClock(Date.now() + ms);
 };
+
+/** Drops every timer. Jest winds its clocks back as it does so, and they must go on. */
+export const dropTimers = () => {
+    if (!setTimeout.clock) return;
+    const [time, uptimeMs] = [Date.now(), performance.now()];
+    jest.clearAllTimers();
+    setWallClock(time);
+    skippedMs += uptimeMs - performance.now();
+};

@@ -91,13 +91,13 @@ export const decodeMovie = (bytes) => {
     return { frames: framesOf(result), errors };
 };
 
-/** The frame of a movie that shows at `atMs`, or the last one for a time past the end. */
+/** The frame that shows at `atMs`, the last for a later time, or null if there is damage. */
 export const frameAt = (bytes, atMs) => {
     const name = digest(bytes);
-    const frames = memo("frames", name, () => decodeMovie(bytes).frames);
+    const { frames, errors } = memo("frames", name, () => decodeMovie(bytes));
     // ffmpeg rounds the times that it logs.
     const index = frames.findLastIndex((frame) => frame.atMs <= atMs + 0.01);
-    if (index < 0) return null;
+    if (index < 0 || errors.length > 0) return null;
     memo("reels", digest(frames[index].jpeg), () => ({ name, frames, index }));
     return frames[index];
 };

@@ -1,4 +1,4 @@
-import { readdirSync } from "node:fs";
+import { existsSync, readdirSync } from "node:fs";
 import { join, relative } from "node:path";
 
 import { advance, setWallClock, startClock, suspend } from "./clock.js";
@@ -39,12 +39,16 @@ export const phone = {
         return () => system.observers.delete(observer);
     },
 
-    /** Every file of the app but its database, named like "Library/Caches/Camera/X.mov". */
-    files: () =>
-        readdirSync(containerPath(), { recursive: true, withFileTypes: true })
-            .filter((entry) => entry.isFile())
-            .map((entry) => relative(containerPath(), join(entry.parentPath, entry.name)))
-            .filter((name) => !name.startsWith("Documents/SQLite/")),
+    /** The app's files but for its database, named like "Library/Caches/Camera/X.mov". */
+    files: (folder = "") =>
+        existsSync(containerPath(folder))
+            ? readdirSync(containerPath(folder), { recursive: true, withFileTypes: true })
+                  .filter((entry) => entry.isFile())
+                  .map((entry) =>
+                      relative(containerPath(), join(entry.parentPath, entry.name))
+                  )
+                  .filter((name) => !name.startsWith("Documents/SQLite/"))
+            : [],
 
     /** The native things that the app holds now. */
     held: () => ({
@@ -60,8 +64,8 @@ export const phone = {
         freeze: () => eachCamera((session) => (session.fault = "frozen")),
         /** The next recording rejects, and leaves its file. */
         failNext: () => system.recordingFaults.push("fail"),
-        /** The next recording resolves to half a file. */
-        damageNext: () => system.recordingFaults.push("damage"),
+        /** The next recording resolves to a "truncated" or a "holed" file. */
+        damageNext: (damage) => system.recordingFaults.push(damage),
         /** The system holds the camera, as it does when the phone is too hot, or frees it. */
         setTaken: (taken) => {
             system.cameraTaken = taken;

@@ -1,16 +1,18 @@
-import { outsideAct, settle } from "./clock.js";
+import { dropTimers, outsideAct, settle } from "./clock.js";
 import { endProcess, newProcess, removeContainer, system } from "./system.js";
 
 // These hold none of the app's state, so each launch is spared loading them again.
 const KEPT_LIBRARIES = [
     "@reduxjs/toolkit",
     "jpeg-js",
+    "jpeg-js/lib/decoder",
     "mediabunny",
     "moment",
     "react",
     "react-native",
     "react-test-renderer",
-    "react/jsx-runtime"
+    "react/jsx-runtime",
+    "uuid"
 ];
 
 const asyncStorage = () => require("@react-native-async-storage/async-storage");
@@ -59,7 +61,7 @@ export const relaunch = () =>
     outsideAct(async () => {
         kill();
         await settle();
-        jest.clearAllTimers();
+        dropTimers();
 
         for (const name of KEPT_LIBRARIES) {
             const library = require(name);

@@ -21,7 +21,7 @@ export const factorySettings = () => ({
     },
     /** How much faster than the phone's clock the microphone's runs, in parts per million. */
     audioDriftPpm: 0,
-    /** Off, equal scenes give equal files, which spares ffmpeg in long runs. */
+    /** Off, and a hand comes on 200 ms steps: few files differ, which spares ffmpeg. */
     timeCode: true,
     /** Each is given `(name, detail)` before a native call acts, and may throw. */
     observers: new Set(),
@@ -29,7 +29,7 @@ export const factorySettings = () => ({
     appState: "active",
     onCall: false,
     cameraTaken: false,
-    /** What befalls the next recordings, in order: "fail" or "damage". */
+    /** What befalls the next recordings, in order: "fail", "truncated" or "holed". */
     recordingFaults: [],
     /** Every recording made while the time code is on. */
     recordings: [],
