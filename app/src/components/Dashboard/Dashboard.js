@@ -32,12 +32,7 @@ const Dashboard = () => {
     const clockSize = Math.round(Math.min(width, height) * (sideways ? 0.25 : 0.27));
 
     return (
-        <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPressIn={pause}
-            style={styles.screen}
-        >
+        <Pressable accessible={false} tabIndex={-1} onPress={pause} style={styles.screen}>
             {inView && <StatusBar hidden style="light" />}
             <Sky hour={new Date(now).getHours()} />
             <SafeAreaView style={styles.fill}>

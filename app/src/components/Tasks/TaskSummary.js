@@ -1,11 +1,12 @@
 import Check from "lucide-react-native/icons/check";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import BouncyCheckbox from "react-native-bouncy-checkbox";
-import { Pressable } from "react-native-gesture-handler";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import Label from "@/components/Common/Label";
-import { PRESSED, TOUCH, colors, space } from "@/theme";
+import Touchable from "@/components/Common/Touchable";
+import { TOUCH, colors, space } from "@/theme";
 import { formatDue } from "@/utils/taskText";
 
 const SWIPE_POINTS = 2 * TOUCH;
@@ -22,43 +23,49 @@ const TaskSummary = ({
     onToggle,
     onEdit,
     onDelete
-}) => (
-    <Swipeable
-        renderRightActions={renderDelete}
-        rightThreshold={SWIPE_POINTS}
-        onSwipeableOpen={onDelete}
-        childrenContainerStyle={styles.row}
-    >
-        <BouncyCheckbox
-            role="checkbox"
-            aria-label={title}
-            aria-checked={done}
-            isChecked={done}
-            useBuiltInState={false}
-            disableText
-            fillColor={colors.muted}
-            iconComponent={done && <Check size={16} color={colors.ground} />}
-            onPress={onToggle}
-            style={styles.checkbox}
-        />
-        {/* The gesture library's own Pressable, which a swipe cancels. */}
-        <Pressable
-            role="button"
-            aria-label={`Edit ${title}`}
-            onPress={onEdit}
-            style={({ pressed }) => [styles.text, pressed && PRESSED]}
+}) => {
+    // In a browser, the end of a swipe also counts as a click on the row.
+    const [swiping, setSwiping] = useState(false);
+    const unlessSwiping = (onPress) => (swiping ? undefined : onPress);
+
+    return (
+        <Swipeable
+            onSwipeableOpenStartDrag={() => setSwiping(true)}
+            onSwipeableClose={() => setSwiping(false)}
+            renderRightActions={renderDelete}
+            rightThreshold={SWIPE_POINTS}
+            onSwipeableOpen={onDelete}
+            childrenContainerStyle={styles.row}
         >
-            <Label tone={done ? "muted" : "text"} style={done && styles.done}>
-                {title}
-            </Label>
-            {due && (
-                <Label size="small" tone={!done && due < today ? "warning" : "muted"}>
-                    {formatDue(due, today)}
+            <BouncyCheckbox
+                role="checkbox"
+                aria-label={title}
+                aria-checked={done}
+                isChecked={done}
+                useBuiltInState={false}
+                disableText
+                fillColor={colors.muted}
+                iconComponent={done && <Check size={16} color={colors.ground} />}
+                onPress={unlessSwiping(onToggle)}
+                style={styles.checkbox}
+            />
+            <Touchable
+                label={`Edit ${title}`}
+                onPress={unlessSwiping(onEdit)}
+                style={styles.text}
+            >
+                <Label tone={done ? "muted" : "text"} style={done && styles.done}>
+                    {title}
                 </Label>
-            )}
-        </Pressable>
-    </Swipeable>
-);
+                {due && (
+                    <Label size="small" tone={!done && due < today ? "warning" : "muted"}>
+                        {formatDue(due, today)}
+                    </Label>
+                )}
+            </Touchable>
+        </Swipeable>
+    );
+};
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", backgroundColor: colors.ground },
