@@ -46,8 +46,9 @@ export const WATCHDOG = {
     quietMs: { segment: 4500, frame: 5 * SECOND, sound: 2 * SECOND },
     // Added to those for the first signs after a start.
     startGraceMs: 2 * SECOND,
-    // A lit room's noise never repeats, so a picture this long unchanged is stuck.
+    // A lit room's noise never repeats, so this long with only these few pictures is stuck.
     frozenMs: 3 * SECOND,
+    frozenPictures: 3,
     retryMs: SECOND,
     closeTimeoutMs: 1500,
     // The longest that the microphone waits for the camera to take the audio session first.

@@ -1,14 +1,20 @@
 import { WATCHDOG } from "../config.js";
 
-/** Returns `isFrozen(frame)`: whether the picture has been the same, to the bit, for too long. */
-export const createFreezeCheck = () => {
-    let first = null;
+const isSame = (a, b) => a.every((value, index) => value === b[index]);
 
-    return (frame) => {
-        const isSame = first?.pixels.every(
-            (value, index) => value === frame.pixels[index]
-        );
-        if (!isSame) first = frame;
-        return frame.atMs - first.atMs >= WATCHDOG.frozenMs;
+/**
+ * Returns `isFrozen(frame)`: whether there has been no new picture, to the bit, for too long.
+ * An encoder turns one stuck picture into a few that take turns, so a few are remembered.
+ */
+export const createFreezeCheck = () => {
+    let recent = [];
+    let newAtMs = 0;
+
+    return ({ pixels, atMs }) => {
+        if (!recent.some((each) => isSame(each, pixels))) {
+            recent = [...recent, pixels].slice(-WATCHDOG.frozenPictures);
+            newAtMs = atMs;
+        }
+        return atMs - newAtMs >= WATCHDOG.frozenMs;
     };
 };

@@ -94,7 +94,6 @@ test("a still room has grain, and its time code is no motion", async () => {
 });
 
 test("after a call a stream says that it streams, and only a stop revives it", async () => {
-    // eslint-disable-next-line import/namespace -- the native module adds it at run time
     const stream = new AudioModule.AudioStream({ sampleRate: 16000 });
     const onBuffer = jest.fn();
     stream.addListener("audioStreamBuffer", onBuffer);
