@@ -26,6 +26,8 @@ const DAMAGE = {
     holed: (bytes) => Buffer.from(bytes).fill(0, bytes.length >> 2, bytes.length >> 1)
 };
 
+const onStep = (frame) => (system.timeCode ? frame : frame - (frame % 6));
+
 export class CaptureSession {
     /** "hung": recordings never end. "frozen": the picture stands. Both last until remount. */
     fault = null;
@@ -110,7 +112,8 @@ export class CaptureSession {
         clearTimeout(recording.timer);
 
         const lastedMs = performance.now() - (recording.startMs ?? Infinity);
-        const count = Math.round(Math.min(lastedMs, recording.longestMs) / FRAME_MS);
+        const frames = Math.round(Math.min(lastedMs, recording.longestMs) / FRAME_MS);
+        const count = onStep(frames);
         const bytes = count > 0 && !failure && this.shoot(count);
         const failed =
             !bytes || recording.fault === "fail" || bytes.length > system.freeBytes;
@@ -143,9 +146,7 @@ export class CaptureSession {
                 endMs: startMs + count * FRAME_MS
             });
         }
-        const step = system.timeCode ? 1 : 6;
-        const handAt = (frame) =>
-            showsHand(startMs + (frame - (frame % step)) * FRAME_MS);
+        const handAt = (frame) => showsHand(startMs + onStep(frame) * FRAME_MS);
         const frames = Array.from({ length: count }, (_, frame) =>
             frozen
                 ? { serial: 0, frame: 255, hand: false }

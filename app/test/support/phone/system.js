@@ -21,7 +21,7 @@ export const factorySettings = () => ({
     },
     /** How much faster than the phone's clock the microphone's runs, in parts per million. */
     audioDriftPpm: 0,
-    /** Off, and a hand comes on 200 ms steps: few files differ, which spares ffmpeg. */
+    /** When off, scenes change on 200 ms steps, so few files differ and ffmpeg is spared. */
     timeCode: true,
     /** Each is given `(name, detail)` before a native call acts, and may throw. */
     observers: new Set(),
