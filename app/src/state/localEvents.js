@@ -1,7 +1,7 @@
-import { sortKeyOf } from "@/capture/archive";
 import { files } from "@/device/files";
 
 import { archive } from "./archive";
+import { afterReads, patchEventList } from "./eventQueries";
 import { queryClient } from "./queryClient";
 
 const KEY = "localEvents";
@@ -24,38 +24,12 @@ export const eventCountQuery = (from, before) => ({
     queryFn: () => archive.count(from, before)
 });
 
-const newestFirst = (a, b) => (sortKeyOf(a) < sortKeyOf(b) ? 1 : -1);
-
-// A page holds everything down to its `next`. An event below the last one comes with its page.
-const withChange = (list, event, kept) => {
-    const sortKey = sortKeyOf(event);
-    const page = list.pages.find(({ next }) => next === null || sortKey >= next);
-    if (!page) return undefined;
-    const others = page.events.filter(({ id }) => id !== event.id);
-    const events = kept ? [...others, event].sort(newestFirst) : others;
-    const pages = list.pages.map((each) => (each === page ? { ...page, events } : each));
-    return { ...list, pages };
-};
-
-// A read that is under way would overwrite the change, so it is let finish first.
-const afterReads = (queryKey, act) =>
-    queryClient
-        .getQueryCache()
-        .findAll({ queryKey })
-        .forEach(async (query) => {
-            await Promise.allSettled([query.promise]);
-            act(query);
-        });
-
-const patch = (queryKey, change) =>
-    afterReads(queryKey, ({ state }) => {
-        if (state.data !== undefined) queryClient.setQueryData(queryKey, change);
-    });
-
 archive.subscribe(({ type, event }) => {
     const kept = type === "added" || type === "updated";
-    patch([KEY, "list"], (list) => withChange(list, event, kept));
-    patch([KEY, "event", event.id], () => (kept ? event : null));
+    patchEventList(KEY, event, kept);
+    afterReads([KEY, "event", event.id], ({ queryKey }) =>
+        queryClient.setQueryData(queryKey, kept ? event : null)
+    );
     if (type === "added" || type === "removed") {
         afterReads([KEY, "count"], ({ queryKey }) =>
             queryClient.invalidateQueries({ queryKey })

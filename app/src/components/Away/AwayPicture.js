@@ -26,8 +26,8 @@ const AwayPicture = ({ phase }) => {
     if (phase === "paused") {
         return (
             <Placeholder
-                title="The camera and microphone are off"
-                hint="They stop whenever the app is closed, hidden or locked."
+                title="Nothing is being detected"
+                hint="The camera and microphone stop whenever the app is closed or hidden, or the phone locks."
             />
         );
     }

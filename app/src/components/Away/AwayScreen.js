@@ -1,4 +1,4 @@
-import { Redirect, router } from "expo-router";
+import { Redirect, router, useIsFocused } from "expo-router";
 import Images from "lucide-react-native/icons/images";
 import Settings from "lucide-react-native/icons/settings";
 import { StyleSheet, View } from "react-native";
@@ -21,6 +21,7 @@ import StorageWarnings from "./StorageWarnings";
 const AwayScreen = () => {
     const phase = useSelector(selectPhase);
     const evictable = useSelector((state) => state.sensors.evictable);
+    const focused = useIsFocused();
     if (phase === "idle") return <Redirect href="/" />;
 
     const footer = (
@@ -41,7 +42,7 @@ const AwayScreen = () => {
 
     return (
         <Stage picture={<AwayPicture phase={phase} />} footer={footer}>
-            {phase === "armed" && <SensorPanel />}
+            {phase === "armed" && focused && <SensorPanel />}
             <PowerWarning />
             <StorageWarnings />
             <ScreenAwakeWarning />

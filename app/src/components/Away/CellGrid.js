@@ -35,6 +35,7 @@ const CellGrid = ({ mode }) => {
                 style={({ pressed }) => [
                     style,
                     styles.cell,
+                    editing && styles.outlined,
                     (isIgnored || pressed) && styles.ignored
                 ]}
             >
@@ -54,9 +55,14 @@ const CellGrid = ({ mode }) => {
 const styles = StyleSheet.create({
     cell: {
         alignItems: "center",
-        justifyContent: "center",
+        justifyContent: "center"
+    },
+    // A light line beside a dark one shows on any picture.
+    outlined: {
         borderWidth: StyleSheet.hairlineWidth,
-        borderColor: colors.line
+        borderColor: colors.scrim,
+        borderTopColor: colors.muted,
+        borderLeftColor: colors.muted
     },
     ignored: { backgroundColor: colors.scrim }
 });

@@ -18,10 +18,7 @@ const Clip = ({ event, shape }) => {
     // On an iPhone, even showing a player takes the audio session from the microphone.
     if (listening && !agreed) {
         return (
-            <MediaBox
-                message="Playing can stop sound detection for a few seconds."
-                style={shape}
-            >
+            <MediaBox message="Playing can stop sound detection for a few seconds.">
                 <Button icon={Play} label="Play clip" onPress={() => setAgreed(true)} />
             </MediaBox>
         );

@@ -25,14 +25,14 @@ const ClipArea = ({ event, shape }) => {
 
     if (!clip) {
         if (clipStatus in NO_CLIP) {
-            return <MediaBox message={NO_CLIP[clipStatus]} style={styles.empty} />;
+            return <MediaBox message={NO_CLIP[clipStatus]} />;
         }
         return isMain ? (
-            <MediaBox style={styles.empty}>
+            <MediaBox>
                 <VideoRequest event={event} />
             </MediaBox>
         ) : (
-            <MediaBox busy message="The clip is being recorded…" style={styles.empty} />
+            <MediaBox busy message="The clip is being recorded…" />
         );
     }
 
@@ -57,7 +57,6 @@ const ClipArea = ({ event, shape }) => {
 };
 
 const styles = StyleSheet.create({
-    empty: { minHeight: 160, padding: space.md },
     controls: { flexDirection: "row", alignItems: "center", gap: space.md },
     caption: { flex: 1 }
 });

@@ -35,7 +35,7 @@ const EventScreen = () => {
                 .getQueryData([source.key, "list"])
                 ?.pages.flatMap(({ events }) => events)
                 .find((listed) => listed.id === id),
-        initialDataUpdatedAt: 0
+        refetchOnMount: "always"
     });
 
     if (event && Date.parse(event.expiresAt) > now) {

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { ActivityIndicator, SectionList, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -13,6 +13,7 @@ import OfflineBadge from "@/components/Remote/OfflineBadge";
 import { MINUTE } from "@/config";
 import { useEventSource } from "@/hooks/useEventSource";
 import { useNow } from "@/hooks/useNow";
+import { trimEventList } from "@/state/eventQueries";
 import { selectRole } from "@/state/profileSlice";
 import { colors, space } from "@/theme";
 import { groupByDay } from "@/utils/eventText";
@@ -41,6 +42,8 @@ const EventsScreen = () => {
         initialPageParam: null,
         getNextPageParam: ({ next }) => next
     });
+    useEffect(() => () => trimEventList(source.key), [source]);
+
     const pages = list.data?.pages;
     const days = useMemo(
         () => groupByDay(pages?.flatMap(({ events }) => events) ?? [], now),

@@ -5,7 +5,7 @@ import { RADIUS, colors, space } from "@/theme";
 
 /** The ground for a photo or clip, or for the `message` that stands in for one. */
 const MediaBox = ({ busy, message, style, children, ...props }) => (
-    <View style={[styles.box, style]} {...props}>
+    <View style={[styles.box, style ?? styles.notice]} {...props}>
         {busy && <ActivityIndicator color={colors.muted} />}
         {Boolean(message) && (
             <Label size="small" tone="muted" style={styles.message}>
@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS,
         backgroundColor: colors.raised
     },
+    notice: { minHeight: 140, padding: space.md },
     message: { paddingHorizontal: space.lg, textAlign: "center" }
 });
 

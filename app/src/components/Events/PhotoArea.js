@@ -30,7 +30,7 @@ const PhotoArea = ({ event, shape, onAspect }) => {
 
     if (photos.length === 0) {
         const message = NO_PHOTOS[event.clipStatus] ?? "This event has no photos here.";
-        return <MediaBox message={message} style={shape} />;
+        return <MediaBox message={message} />;
     }
 
     const show = (index) => {

@@ -23,7 +23,7 @@ const FACTS = [
     {
         icon: Clock,
         label: "Only detected moments are kept",
-        hint: "They stay on your own devices, and are deleted after 7 days."
+        hint: "They stay on your own phones and server, and go after 7 days."
     }
 ];
 

@@ -36,7 +36,7 @@ export const ACCESS = {
         {
             name: "Calendar and reminders",
             icon: Calendar,
-            hint: "Optional. Shows today's on the dashboard.",
+            hint: "Optional. Puts today's schedule on the dashboard.",
             optional: true,
             permission: calendarPermission
         }

@@ -1,0 +1,53 @@
+import { sortKeyOf } from "@/capture/archive";
+
+import { queryClient } from "./queryClient";
+
+const PAGES_KEPT = 3;
+
+const newestFirst = (a, b) => (sortKeyOf(a) < sortKeyOf(b) ? 1 : -1);
+
+// An event that is older than everything loaded will come with its own page.
+const withChange = (list, event, kept) => {
+    const page = list.pages.find(
+        ({ events, next }) =>
+            next === null ||
+            (events.length > 0 && sortKeyOf(events.at(-1)) <= sortKeyOf(event))
+    );
+    if (!page) return undefined;
+    const others = page.events.filter(({ id }) => id !== event.id);
+    const events = kept ? [...others, event].sort(newestFirst) : others;
+    const pages = list.pages.map((each) => (each === page ? { ...page, events } : each));
+    return { ...list, pages };
+};
+
+/** Calls `act(query)` for each query under a key, after any read that would overwrite it. */
+export const afterReads = (queryKey, act) =>
+    queryClient
+        .getQueryCache()
+        .findAll({ queryKey })
+        .forEach(async (query) => {
+            await Promise.allSettled([query.promise]);
+            act(query);
+        });
+
+/** Writes a new or changed event into a source's loaded list, or takes out one not `kept`. */
+export const patchEventList = (sourceKey, event, kept) =>
+    afterReads([sourceKey, "list"], ({ queryKey }) =>
+        queryClient.setQueryData(
+            queryKey,
+            (list) => list && withChange(list, event, kept)
+        )
+    );
+
+/** Forgets all but a list's first pages, so that a long scroll is not read again on opening. */
+export const trimEventList = (sourceKey) =>
+    afterReads([sourceKey, "list"], ({ queryKey }) =>
+        queryClient.setQueryData(queryKey, (list) =>
+            list?.pages.length > PAGES_KEPT
+                ? {
+                      pages: list.pages.slice(0, PAGES_KEPT),
+                      pageParams: list.pageParams.slice(0, PAGES_KEPT)
+                  }
+                : undefined
+        )
+    );
