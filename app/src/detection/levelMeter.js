@@ -4,7 +4,8 @@ import { SOUND } from "./tuning.js";
 const BLOCKS_PER_SECOND = SECOND / SOUND.blockMs;
 const DECAY_PER_BLOCK = SOUND.decayDbPerSec / BLOCKS_PER_SECOND;
 const SETTLE_BLOCKS = SOUND.settleMs / SOUND.blockMs;
-const SILENT_POWER = 10 ** (SOUND.silenceDb / 10);
+const OFFSET_BLOCKS = SOUND.offsetMs / SOUND.blockMs;
+const FLAT_POWER = 10 ** (SOUND.flatDb / 10);
 
 /**
  * Turns samples into a level, one reading for each block of time however the buffers are
@@ -18,11 +19,12 @@ export const createLevelMeter = ({ onLevel, onBreak }) => {
     let blockOfSecond = 0;
     let block = { filled: 0, sum: 0, squares: 0 };
     let liveBlocks = 0;
-    let levelDb = -Infinity;
+    let offset = 0;
+    let levelDb = 0;
 
     const interrupt = () => {
         liveBlocks = 0;
-        levelDb = -Infinity;
+        powers.fill(0);
         onBreak();
     };
 
@@ -32,19 +34,24 @@ export const createLevelMeter = ({ onLevel, onBreak }) => {
         Math.round((blockOfSecond * rate) / BLOCKS_PER_SECOND);
 
     const endBlock = (atMs) => {
-        // The variance, since a constant offset is not sound.
-        const power = block.squares / block.filled - (block.sum / block.filled) ** 2;
+        const mean = block.sum / block.filled;
+        const spread = block.squares / block.filled - mean * mean;
         block.filled = block.sum = block.squares = 0;
         blockOfSecond = (blockOfSecond + 1) % BLOCKS_PER_SECOND;
-        if (!(power > SILENT_POWER)) return interrupt();
+        // Written so that samples that are not numbers count as silence too.
+        if (!(spread > FLAT_POWER)) return interrupt();
 
-        powers[liveBlocks++ % powers.length] = power;
-        if (liveBlocks < SETTLE_BLOCKS) return;
+        // A constant offset is not sound, but the slow swing of a thud is.
+        liveBlocks++;
+        offset += (mean - offset) / Math.min(liveBlocks, OFFSET_BLOCKS);
+        powers[liveBlocks % powers.length] = spread + (mean - offset) ** 2;
         let total = 0;
         for (let i = 0; i < powers.length; i++) total += powers[i];
-        const windowDb = 10 * Math.log10(total / powers.length);
-        levelDb = Math.max(windowDb, levelDb - DECAY_PER_BLOCK);
-        onLevel(atMs, levelDb);
+        const windowDb = 10 * Math.log10(total / Math.min(liveBlocks, powers.length));
+        const isSettled = liveBlocks > SETTLE_BLOCKS;
+        levelDb = isSettled ? Math.max(windowDb, levelDb - DECAY_PER_BLOCK) : windowDb;
+        if (levelDb < SOUND.silenceDb) interrupt();
+        else if (isSettled) onLevel(atMs, levelDb);
     };
 
     const measure = ({ atMs, samples, sampleRate }) => {

@@ -24,6 +24,9 @@ export const MOTION = {
         /** How long a move may take to build up, and the longest wait for the next. */
         moveMs: 1600,
         nextMoveMs: 1800,
+        /** While frames come further apart than this, fewer moves are enough. */
+        sparseMs: 500,
+        sparseMoves: 2,
         /** A pixel is fading, not moving, if it made this part of its change last time too. */
         fadePart: 0.25,
         /** A change goes one way when less than this part of it goes the other. */
@@ -84,8 +87,11 @@ export const SOUND = {
     decayDbPerSec: 35,
     /** A loud sound has ended once the level is this far under the trigger line. */
     releaseDb: 3,
-    /** Under any real room, and over the dither of 16-bit audio. */
+    /** The samples' average over about this long is taken off as the microphone's offset. */
+    offsetMs: 1000,
+    /** Digital silence: a level under any real room but over 16-bit dither, or a flat block. */
     silenceDb: -94,
+    flatDb: -120,
     /** A microphone may pop as it starts, so this much is skipped after any silence. */
     settleMs: 200,
     /** A buffer that is this far off its expected time follows a drop-out. */
