@@ -42,9 +42,18 @@ const fitFixedLight = (earlier, before, after, { size, watched }) => {
     };
 };
 
+/** Whether a change has the sharp outline of a thing, which a glow does not. */
+const hasOutline = (before, after, area, { changed, line }) => {
+    const { unexplained } = setLightAside(before, after, area, {
+        changed,
+        steps: LIGHT_STEPS
+    });
+    return unexplained.length > Math.min(line, changed.length * MOTION.light.sharpPart);
+};
+
 /** Whether light alone explains `changed`. More than `line` other pixels always count. */
 const isLightAlone = (earlier, before, after, area, { changed, line }) => {
-    const { step, whiteAbove, unexplainedPart, sharpPart } = MOTION.light;
+    const { step, whiteAbove, unexplainedPart } = MOTION.light;
     const { gain, repeat } = fitFixedLight(earlier, before, after, area);
     const total = changed.length;
     let allowed = Math.min(line, total * unexplainedPart);
@@ -60,15 +69,8 @@ const isLightAlone = (earlier, before, after, area, { changed, line }) => {
                 : error < -step && is <= whiteAbove;
         if (isOff && --allowed < 0) return false;
     }
-    if (repeat >= 0) return true;
-
-    // A flickering lamp undoes its last change, but so does a hand waved to and fro. Only
-    // the hand has an outline.
-    const { unexplained } = setLightAside(before, after, area, {
-        changed,
-        steps: LIGHT_STEPS
-    });
-    return unexplained.length <= Math.min(line, total * sharpPart);
+    // A flickering lamp undoes its last change, but so does a hand waved to and fro.
+    return repeat >= 0 || !hasOutline(before, after, area, { changed, line });
 };
 
 /**
@@ -79,21 +81,29 @@ export const createBasicRule = (first) => {
     let earlier = first.pixels;
     let before = first.pixels;
     let inRow = 0;
+    let wasOutlined = false;
 
-    return ({ pixels }, area, sensitivity) => {
+    return ({ pixels }, area, { sensitivity, isSparse }) => {
         const share = MOTION.share[sensitivity];
         const changed = changedPixels(before, pixels, area, STEPS);
         const score = changed.length / area.size;
-        const line = share * area.size;
+        const change = { changed, line: share * area.size };
         const isLight =
-            score > share &&
-            isLightAlone(earlier, before, pixels, area, { changed, line });
+            score > share && isLightAlone(earlier, before, pixels, area, change);
         inRow = score > share && !isLight ? inRow + 1 : 0;
+
+        // A lamp's first frame always counts, so a shorter row must also show an outline.
+        const isOutlined =
+            inRow > 0 &&
+            inRow < MOTION.changesInRow &&
+            hasOutline(before, pixels, area, change);
+        const isShortRow = isSparse && (isOutlined || wasOutlined);
+        wasOutlined = isOutlined;
         earlier = before;
         before = pixels;
         return {
             score,
-            fired: inRow >= MOTION.changesInRow,
+            fired: inRow >= (isShortRow ? MOTION.sparseInRow : MOTION.changesInRow),
             level: isLight ? 0 : score / share,
             moved: isLight ? [] : changed
         };

@@ -42,7 +42,7 @@ const fitCorners = (before, after, { width, height, watched }) => {
     return {
         gains: gains.map((gain) => gain ?? usual),
         brightness,
-        shift: quantileOf(known.map(Math.abs), known.length, 0.5)
+        shift: quantileOf(known.map(Math.abs), known.length, MOTION.light.shiftRank)
     };
 };
 

@@ -17,14 +17,17 @@ export const createMotionDetector = (initialSettings) => {
     let settings = initialSettings;
     let area = null;
     let last = null;
+    let lastGapMs = 0;
     let rules = [];
 
     const judge = (frame) => {
-        if (
-            frame.width === last?.width &&
-            frame.atMs - last.atMs <= MOTION.restartGapMs
-        ) {
-            return rules.map((rule) => rule(frame, area, settings.sensitivity));
+        const gapMs = frame.width === last?.width ? frame.atMs - last.atMs : Infinity;
+        // Someone can cross the room between sparse frames. One gap does not make them so.
+        const isSparse = Math.min(gapMs, lastGapMs) > MOTION.sparseMs;
+        lastGapMs = gapMs;
+        if (gapMs <= MOTION.restartGapMs) {
+            const { sensitivity } = settings;
+            return rules.map((rule) => rule(frame, area, { sensitivity, isSparse }));
         }
         rules = [createBasicRule(frame), createSubtleRule(frame)];
         return [NOT_COMPARED, NOT_COMPARED];

@@ -39,13 +39,6 @@ const withoutRepeats = (pixels, earlier, before, after) => {
     });
 };
 
-/** Someone can cross the room between sparse frames. One gap does not make them sparse. */
-const movesNeeded = ([newest, last, lastButOne]) => {
-    const { sparseMs, sparseMoves } = MOTION.subtle;
-    const isSparse = newest - last > sparseMs && last - lastButOne > sparseMs;
-    return isSparse ? sparseMoves : MOTION.changesInRow;
-};
-
 /**
  * The subtle rule: something makes three moves in a row. Each frame is compared with the one
  * that ended the last move, so a slow change adds up, but a lamp counts only once. Returns
@@ -57,12 +50,10 @@ export const createSubtleRule = (first) => {
     let lastChange = null;
     let lastMoveAtMs = -Infinity;
     let inRow = 0;
-    let recentAtMs = [first.atMs];
 
-    return (frame, area, sensitivity) => {
+    return (frame, area, { sensitivity, isSparse }) => {
         const { share, contrast, leastBlob, moveMs, nextMoveMs } = MOTION.subtle;
         const { atMs, pixels: after } = frame;
-        recentAtMs = [atMs, ...recentAtMs.slice(0, 2)];
         sinceChange.push(frame);
         while (sinceChange.length > 2 && atMs - sinceChange[0].atMs > moveMs)
             sinceChange.shift();
@@ -93,6 +84,7 @@ export const createSubtleRule = (first) => {
             lastChange = { atMs, from: before };
             sinceChange = [frame];
         }
-        return { fired: isMove && inRow >= movesNeeded(recentAtMs), level, moved };
+        const needed = isSparse ? MOTION.sparseInRow : MOTION.changesInRow;
+        return { fired: isMove && inRow >= needed, level, moved };
     };
 };

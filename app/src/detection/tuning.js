@@ -6,6 +6,9 @@ export const MOTION = {
     share: { high: 0.02, med: 0.05, low: 0.1 },
     /** Either rule fires on this many changes in a row. */
     changesInRow: 3,
+    /** While frames keep coming further apart than this, fewer are enough. */
+    sparseMs: 500,
+    sparseInRow: 2,
     /** After a longer gap the camera has restarted, and older frames are forgotten. */
     restartGapMs: 3000,
 
@@ -24,9 +27,6 @@ export const MOTION = {
         /** How long a move may take to build up, and the longest wait for the next. */
         moveMs: 1600,
         nextMoveMs: 1800,
-        /** While frames come further apart than this, fewer moves are enough. */
-        sparseMs: 500,
-        sparseMoves: 2,
         /** A pixel is fading, not moving, if it made this part of its change last time too. */
         fadePart: 0.25,
         /** A change goes one way when less than this part of it goes the other. */
@@ -50,6 +50,8 @@ export const MOTION = {
         whiteAbove: 250,
         /** Added to gray levels before dividing by them, so that black gives a sane ratio. */
         blackOffset: 8,
+        /** The whole picture's change is this rank of its patches', from 0, the least, to 1. */
+        shiftRank: 0.35,
         /** The fitted light may be wrong by this part of its own change. */
         slack: 0.3,
         /** When the light has changed by this part, the subtle rule starts from a new frame. */
@@ -67,7 +69,9 @@ export const MOTION = {
         /** It is dark, or covered, when under this share is lit, or shows detail. */
         leastShare: 0.01,
         litAbove: 16,
-        detailAbove: 7,
+        /** Detail differs from its surroundings by this step, plus this part of its gray. */
+        detailStep: 3,
+        detailPart: 0.04,
         /** A new verdict must last this long. */
         holdMs: 2000
     }

@@ -4,7 +4,7 @@ import { MOTION } from "./tuning.js";
 const STRIDE = 3;
 
 const judge = ({ pixels, width, height }) => {
-    const { leastShare, litAbove, detailAbove } = MOTION.view;
+    const { leastShare, litAbove, detailStep, detailPart } = MOTION.view;
     const down = STRIDE * width;
     let read = 0;
     let lit = 0;
@@ -23,9 +23,10 @@ const judge = ({ pixels, width, height }) => {
                 pixels[i - down] +
                 pixels[i + down];
             const detail = gray - around / 4;
+            const least = detailStep + detailPart * gray;
             read++;
             if (gray > litAbove) lit++;
-            if (detail > detailAbove || detail < -detailAbove) detailed++;
+            if (detail > least || detail < -least) detailed++;
         }
     }
     if (lit < leastShare * read) return "dark";
