@@ -19,7 +19,7 @@ import WorldMap from "./WorldMap";
 import { formatPlace, metresPerPoint } from "./viewport";
 
 const WHOLE_WORLD = { latitude: 25, longitude: 0, zoom: 1 };
-const HOME_ZOOM = 13;
+const HOME_ZOOM = 14;
 // A crosshair is placed to within a few points, and the home must lie inside the radius.
 const AIM_POINTS = 5;
 

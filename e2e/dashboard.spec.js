@@ -1,0 +1,179 @@
+import { button, card, clockAt, stored, test } from "./support/dashboard.js";
+import { SIDEWAYS, expect } from "./support/fixtures.js";
+
+const NOON = "2027-01-06T12:00:00Z";
+
+const feedOf = (title) =>
+    `<rss version="2.0"><channel><title>News</title><item><title>${title}</title></item></channel></rss>`;
+
+const stopClock = async (page) =>
+    page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+
+test("the clock is right after midnight and when the clocks go forward", async ({
+    openPhone
+}) => {
+    const page = await openPhone({
+        role: "sub",
+        locale: "en-US",
+        timezoneId: "America/Los_Angeles",
+        viewport: SIDEWAYS,
+        prepare: clockAt("2027-03-13T23:55-08:00")
+    });
+    const clock = page.getByRole("timer");
+    await expect(page.getByText("Saturday 13 March")).toBeVisible();
+    await page.clock.pauseAt("2027-03-13T23:59:59-08:00");
+    await expect(clock).toHaveText("11:59PM");
+    await page.clock.runFor(1000);
+    await expect(clock).toHaveText("12:00AM");
+    await expect(page.getByText("Sunday 14 March")).toBeVisible();
+
+    const place = await page.getByText("Sunday 14 March").boundingBox();
+    await page.clock.fastForward("01:59:00");
+    await expect(clock).toHaveText("1:59AM");
+    await page.clock.fastForward("01:00");
+    await expect(clock).toHaveText("3:00AM");
+    expect(await page.getByText("Sunday 14 March").boundingBox()).not.toEqual(place);
+});
+
+test("cards turn every 10 s with their empty messages, and a tap holds them for 30 s", async ({
+    openPhone
+}) => {
+    const page = await openPhone({ role: "sub", prepare: clockAt(NOON) });
+    const shown = page.getByRole("region");
+    const pass = async (seconds) => {
+        // Half a second at a time, so that React keeps up with the timers.
+        for (let step = 0; step < 2 * seconds; step++) await page.clock.runFor(500);
+    };
+    await expect(shown).toBeVisible();
+    await stopClock(page);
+    await expect(async () => {
+        await pass(0.5);
+        await expect(shown).toContainText("No events today", { timeout: 1 });
+    }).toPass({ intervals: [0] });
+
+    await pass(8);
+    await expect(shown).toContainText("No events today");
+    await pass(4);
+    await expect(shown).toContainText("Nothing to do");
+
+    await page.getByRole("timer").tap();
+    await expect(page.getByLabel("Cards paused")).toBeVisible();
+    await pass(29);
+    await expect(shown).toContainText("Nothing to do");
+    await pass(13);
+    await expect(shown).toContainText("No headlines");
+    await pass(10);
+    await expect(shown).toContainText("Weather unavailable – retrying");
+});
+
+test("a covered dashboard neither turns nor reads its feed", async ({
+    openPhone,
+    site
+}) => {
+    site.answer("/feed", feedOf("Morning"));
+    const page = await openPhone({
+        role: "sub",
+        settings: {
+            cards: ["tasks", "headlines"],
+            feedUrl: `${site.origin}/feed`,
+            rotateSec: 60
+        },
+        prepare: clockAt(NOON)
+    });
+    await expect(page.getByText("Morning").first()).toBeAttached();
+    await button(page, "Tasks").click();
+    site.answer("/feed", feedOf("Evening"));
+    await page.clock.fastForward("03:00:00");
+    await page.clock.runFor(5000);
+    expect(site.requests).toEqual(["/feed"]);
+
+    await button(page, "Back").click();
+    await expect(card(page, "To-dos")).toBeVisible();
+    await expect(page.getByText("Evening").first()).toBeAttached();
+});
+
+test("each feed failure is named, and the last headlines stay", async ({
+    openPhone,
+    site
+}) => {
+    site.answer("/feed", feedOf("Ferry is back"));
+    site.answer("/page", "<!doctype html><html><body>News</body></html>");
+    site.answer("/huge", feedOf("a".repeat(5_000_000)));
+    site.answer("/private", feedOf("Hidden"), { headers: {} });
+    site.answer("/broken", "", { status: 503 });
+    const page = await openPhone({
+        role: "sub",
+        settings: { cards: ["headlines"] },
+        prepare: (page) =>
+            page
+                .route("**/down", (route) => route.abort())
+                .then(() => clockAt(NOON)(page))
+    });
+    const field = page.getByLabel("Headline feed URL");
+    const enter = async (text) => {
+        await field.fill(text);
+        await button(page, "Save feed").click();
+    };
+
+    await button(page, "Settings").click();
+    await enter(`  ${site.origin.replace("http://", "")}/feed `);
+    await expect(page.getByText("Latest: Ferry is back")).toBeVisible();
+    await expect(field).toHaveValue(`${site.origin}/feed`);
+
+    for (const [path, cause] of Object.entries({
+        "/page": "a web page, not a feed",
+        "/missing": "no feed at that address (404)",
+        "/huge": "over 5 MB",
+        "/private": "does not let browsers read it",
+        "/broken": "error 503",
+        "/down": "did not answer"
+    })) {
+        await enter(site.origin + path);
+        await expect(page.getByText(cause)).toBeVisible();
+    }
+    await button(page, "Back").click();
+    await expect(card(page, "Headlines")).toContainText("Ferry is back");
+
+    site.answer("/feed", "", { status: 404 });
+    await page.clock.fastForward("31:00");
+    await expect(card(page, "Headlines")).toContainText(/Ferry is back.*\(404\)/);
+    await page.reload();
+    await expect(card(page, "Headlines")).toContainText("Ferry is back");
+
+    await button(page, "Settings").click();
+    await enter("");
+    await expect.poll(async () => (await stored(page, "settings")).feedUrl).toBeNull();
+});
+
+test("weather is in the phone's unit, and shows its age once the server is gone", async ({
+    openPhone,
+    site
+}) => {
+    site.answer("/weather", JSON.stringify({ temp: 21.6, code: 61 }));
+    const page = await openPhone({
+        role: "sub",
+        locale: "en-US",
+        settings: { cards: ["weather"] },
+        prepare: clockAt(NOON)
+    });
+    await expect(card(page, "Weather")).toHaveText("Weather71°FRain");
+
+    await page.route("**/weather", (route) => route.abort());
+    await page.clock.fastForward("03:00:00");
+    await expect(card(page, "Weather")).toContainText("71°FRainUpdated 3 hours ago");
+    await expect(card(page, "Weather")).toContainText("Weather unavailable – retrying");
+
+    await page.unrouteAll();
+    await page.clock.fastForward("01:00");
+    await expect(card(page, "Weather")).toHaveText("Weather71°FRain");
+});
+
+test.describe("with no weather source", () => {
+    test.use({ serverEnv: { WEATHER_URL: "" } });
+
+    test("Settings says what to set", async ({ openPhone }) => {
+        const page = await openPhone({ role: "sub" });
+        await button(page, "Settings").click();
+        await expect(page.getByText(/WEATHER_URL/)).toBeVisible();
+    });
+});

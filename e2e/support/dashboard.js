@@ -1,0 +1,64 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+
+import { test as base } from "./fixtures.js";
+
+/**
+ * `site` is another web site, on loopback. `site.answer(path, body, { status, headers })` sets
+ * what it serves, and `site.requests` lists the paths asked for. The real server takes its
+ * weather from /weather there.
+ */
+export const test = base.extend({
+    // Playwright needs the pattern even where it is empty.
+    // eslint-disable-next-line no-empty-pattern
+    site: async ({}, use) => {
+        const answers = new Map();
+        const requests = [];
+        const readable = { "Access-Control-Allow-Origin": "*" };
+        const server = createServer(({ url }, response) => {
+            requests.push(url);
+            const {
+                body,
+                status = 200,
+                headers = readable
+            } = answers.get(url) ?? { status: 404 };
+            response.writeHead(status, headers).end(body);
+        }).listen(0, "127.0.0.1");
+        await once(server, "listening");
+        await use({
+            origin: `http://127.0.0.1:${server.address().port}`,
+            answer: (path, body, options) => answers.set(path, { body, ...options }),
+            requests
+        });
+        server.close().closeAllConnections();
+    },
+
+    serverEnv: ({ site }, use) =>
+        use({
+            WEATHER_URL: `${site.origin}/weather`,
+            WEATHER_TEMP_PATH: "temp",
+            WEATHER_CODE_PATH: "code"
+        })
+});
+
+/** A `prepare` that starts the page's clock at `time`, and lets the test move it. */
+export const clockAt = (time) => (page) => page.clock.install({ time });
+
+export const button = (page, name) => page.getByRole("button", { name, exact: true });
+
+/** The dashboard card with this title, while it is the one shown. */
+export const card = (page, name) => page.getByRole("region", { name, exact: true });
+
+/** Drags across the middle of `target`. */
+export const drag = async (target, dx, dy) => {
+    const { x, y, width, height } = await target.boundingBox();
+    const { mouse } = target.page();
+    await mouse.move(x + (width - dx) / 2, y + (height - dy) / 2);
+    await mouse.down();
+    await mouse.move(x + (width + dx) / 2, y + (height + dy) / 2, { steps: 12 });
+    await mouse.up();
+};
+
+/** A slice of the app's state, as it is stored. */
+export const stored = (page, name) =>
+    page.evaluate((key) => JSON.parse(localStorage.getItem(key)).value, `state/${name}`);
