@@ -21,7 +21,7 @@ const run = (command) => async (dispatch, getState) =>
             : issueCommand(command, "siri")
     );
 
-/** Where a Shortcuts link lands. It runs the link's command once, and leaves. */
+/** Where a Shortcuts link lands. It leaves, and runs the link's command once. */
 const ShortcutRunner = () => {
     const dispatch = useDispatch();
     const { command, secret } = useLocalSearchParams();
@@ -31,12 +31,13 @@ const ShortcutRunner = () => {
 
     useEffect(() => {
         if (!isOwn) return;
+        let isLeaving = false;
         // iOS hands over the link before the app is active, when the camera cannot yet start.
         const runIfActive = () => {
             if (AppState.currentState !== "active") return;
             stop();
+            isLeaving = true;
             goBack();
-            dispatch(run(command)).catch(showError(`“${PHRASES[command]}” failed`));
         };
         const subscription = AppState.addEventListener("change", runIfActive);
         // On a cold start, the navigator and away mode are ready only after this effect.
@@ -45,7 +46,12 @@ const ShortcutRunner = () => {
             subscription.remove();
             clearTimeout(timer);
         };
-        return stop;
+        return () => {
+            stop();
+            // Only once this screen has gone, or leaving it would race with opening away mode's.
+            if (isLeaving)
+                dispatch(run(command)).catch(showError(`“${PHRASES[command]}” failed`));
+        };
     }, [isOwn, command, dispatch]);
 
     if (isOwn) return null;
