@@ -66,6 +66,21 @@ test("cards turn every 10 s with their empty messages, and a tap holds them for 
     await expect(shown).toContainText("Weather unavailable – retrying");
 });
 
+test("the turn of the minute does not hold back a card of 60 s", async ({
+    openPhone
+}) => {
+    const page = await openPhone({
+        role: "sub",
+        settings: { rotateSec: 60 },
+        prepare: clockAt("2027-01-06T12:00:30Z")
+    });
+    await expect(card(page, "Weather")).toBeVisible();
+    await page.clock.fastForward(31_000);
+    await expect(page.getByRole("timer")).toHaveText(/1$/);
+    await page.clock.fastForward(29_000);
+    await expect(card(page, "Today")).toBeVisible();
+});
+
 test("a covered dashboard neither turns nor reads its feed", async ({
     openPhone,
     site

@@ -1,5 +1,5 @@
 import Pause from "lucide-react-native/icons/pause";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
 
@@ -34,6 +34,17 @@ const Rotation = ({ cards, size, inView, paused, now }) => {
     const turns = cards.length > 1;
     const height = size.height - DOTS_HEIGHT;
 
+    const carousel = useRef(null);
+    const running = turns && inView && !paused;
+
+    // The carousel's own autoplay starts its wait again when it is drawn, as it is each minute.
+    useEffect(() => {
+        if (!running) return;
+        const restMs = rotateSec * SECOND - DASHBOARD.fadeMs;
+        const timer = setInterval(() => carousel.current.next(), restMs);
+        return () => clearInterval(timer);
+    }, [running, rotateSec, shown]);
+
     const renderCard = ({ item }) => {
         const Card = BY_NAME[item];
         return (
@@ -46,12 +57,12 @@ const Rotation = ({ cards, size, inView, paused, now }) => {
     return (
         <View style={StyleSheet.absoluteFill}>
             <Carousel
+                ref={carousel}
                 data={cards}
                 renderItem={renderCard}
                 loop={turns}
                 scrollEnabled={turns}
-                autoplay={turns && inView && !paused}
-                autoplayInterval={rotateSec * SECOND - DASHBOARD.fadeMs}
+
                 animation={TIMING}
                 itemAnimation={fade}
                 onSnapToItem={setShown}
