@@ -15,7 +15,7 @@ export const SHARED_SETTINGS = Object.keys(DEFAULT_HOME_SETTINGS).filter(
 export const isSameSetting = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 const initialState = {
-    // New at each sign-in by the owner, and null while signed out.
+    // The account's id, or null while signed out.
     id: null,
     address: null,
     // The role that the server knows, which lags behind a change.
@@ -28,7 +28,7 @@ const initialState = {
     prompt: null,
     offline: false,
     quotaFull: false,
-    cursor: null,
+    cursor: "0",
     unsentSettings: {},
     // The main phone's newest arm or disarm, and the newest detection it has announced.
     command: null,

@@ -3,7 +3,7 @@ const PRIVATE_IPV4 =
 const PRIVATE_IPV6 = /^\[(::1\]|f[cd][\da-f]{2}:|fe[89ab][\da-f]:)/;
 const LOCAL_NAME = /^[^.:]+$|\.(local|localhost|lan|home|internal|home\.arpa)\.?$/;
 
-const EXAMPLE = "Type it as the server prints it, such as 192.168.1.20:8080.";
+const EXAMPLE = "Type it as the server prints it, such as 192.168.1.20:5000.";
 
 // Safari before 17 has no URL.canParse.
 const isUrl = (text) => {
@@ -25,7 +25,7 @@ export const codeInLink = (text) => text.match(/#setup=([\w-]+)/i)?.[1] ?? "";
 
 /** A code as typed or pasted, the whole link included, in the form that is sent. */
 export const readCode = (text) =>
-    (codeInLink(text) || text.normalize("NFKC")).replace(/[\s\-‐-―]/g, "").toUpperCase();
+    (codeInLink(text) || text.normalize("NFKC")).replace(/[^a-z\d]/gi, "").toUpperCase();
 
 /** The origin of a typed address or pasted link. Throws an error that says what is wrong. */
 export const readAddress = (text) => {

@@ -32,7 +32,7 @@ const checkAnswer = (response) => {
     return response;
 };
 
-/** Sends this phone's secret to a sign-in route, and stores the token. Gives its profile. */
+/** Sends this phone's secret to a sign-in route and stores the token. Gives `{ id, role }`. */
 export const requestToken = async (address, path, fields) => {
     const { deviceId, secret } = await credentialsFor(address);
     const role = store.getState().profile.role ?? currentLink().role;
@@ -41,7 +41,8 @@ export const requestToken = async (address, path, fields) => {
         .post(path, body, { ...OPTIONS, baseURL: address })
         .then(checkAnswer, (error) => Promise.reject(readable(error)));
     await keepToken(address, data.token);
-    return data.devices.find(({ id }) => id === deviceId);
+    const profile = data.devices.find(({ id }) => id === deviceId);
+    return { id: data.accountId, role: profile.role };
 };
 
 let renewal = null;

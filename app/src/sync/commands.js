@@ -8,22 +8,25 @@ import { api } from "./api";
 import { linkError } from "./errors";
 
 /**
- * A thunk that sends "arm" or "disarm" from the main phone. Sending the same `id` again makes
- * no second command. Resolves to `{ command, reachable }`, and says so if the sub phone isn't.
+ * A thunk that posts `{ id, type, changedBy }`, and resolves to the `command` and the sub
+ * phone's `state`. Posting the same id again makes no second command.
  */
-export const issueCommand =
-    (type, changedBy, id = uuid()) =>
-    async (dispatch, getState) => {
-        if (!selectPaired(getState())) {
-            throw linkError("noSubPhone", "Pair this phone with a sub phone first.");
-        }
-        const { command, state } = (await api.post("/commands", { id, type, changedBy }))
-            .data;
-        dispatch(commandSeen(command));
-        // This is now the owner's last word, whatever the geofence failed to send.
-        dispatch(presenceSettled());
+export const postCommand = (body) => async (dispatch, getState) => {
+    if (!selectPaired(getState())) {
+        throw linkError("noSubPhone", "Pair this phone with a sub phone first.");
+    }
+    const { data } = await api.post("/commands", body);
+    dispatch(commandSeen(data.command));
+    // This is now the owner's last word, whatever the geofence failed to send.
+    dispatch(presenceSettled());
+    return data;
+};
 
-        const reachable = state.state !== "offline" && state.reason !== "background";
-        if (!reachable && command.status === "pending") await announcePending(command);
-        return { command, reachable };
-    };
+/** A thunk that sends "arm" or "disarm" from the main phone, and resolves to the command. */
+export const issueCommand = (type, changedBy) => async (dispatch) => {
+    const { command, state } = await dispatch(
+        postCommand({ id: uuid(), type, changedBy })
+    );
+    if (state.state === "offline") await announcePending(command);
+    return command;
+};

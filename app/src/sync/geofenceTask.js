@@ -1,1 +1,5 @@
-export {};
+import { geofence } from "@/device/location";
+
+import { onGeofenceReport } from "./geofence";
+
+geofence.define(onGeofenceReport);

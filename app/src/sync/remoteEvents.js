@@ -5,7 +5,7 @@ import { KEPT, queryClient } from "@/state/queryClient";
 
 import { api } from "./api";
 import { deleteOnServer, deletes } from "./deletes";
-import { currentLink, onServerClock } from "./link";
+import { actsAs, onServerClock } from "./link";
 import { mediaCache } from "./mediaCache";
 
 const KEY = "remoteEvents";
@@ -18,7 +18,7 @@ const GONE = ["notFound", "deleted", "expired"];
 const deleted = new Set();
 
 const isGone = ({ id, expiresMs }) =>
-    deleted.has(id) || expiresMs <= onServerClock() || currentLink().id === null;
+    deleted.has(id) || expiresMs <= onServerClock() || !actsAs("main");
 
 const isLive = ({ id, expiresAt }) => !isGone({ id, expiresMs: Date.parse(expiresAt) });
 

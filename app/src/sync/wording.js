@@ -1,4 +1,5 @@
-/** What the main phone says about the sub phone's state, its commands and its events. */
+/** What the phones say about the server, the sub phone's state, commands and events. */
+import { TRIGGERS } from "@/utils/eventText";
 
 const CAUSES = {
     manual: "By hand, on the sub phone.",
@@ -14,7 +15,6 @@ const GOALS = {
 };
 
 const COMMAND_NAMES = { arm: "Arm", disarm: "Disarm", requestVideo: "Video request" };
-const TRIGGERS = { motion: "Motion", sound: "Sound", both: "Motion and sound" };
 
 /** Why a paused sub phone is not watching. */
 export const PAUSE_REASONS = {
@@ -67,3 +67,19 @@ export const describeDetections = (events) => ({
             : `${events.length} new detections at home`,
     body: "Open Events to see the photos."
 });
+
+/** The `{ title, body }` for what keeps this phone from using its server, or null. */
+export const describeTrouble = ({ link, profile, settings }) => {
+    if (link.prompt) {
+        const loss =
+            profile.role === "sub"
+                ? "Events stay on this phone only."
+                : "This phone cannot reach the sub phone.";
+        return { title: "Sign in again", body: `${link.prompt} ${loss}` };
+    }
+    if (!link.quotaFull || !settings.syncToMain) return null;
+    return {
+        title: "Local only",
+        body: "The server's storage is full, so events stay on this phone until there is room."
+    };
+};

@@ -1,0 +1,5 @@
+import NoticesScreen from "@/components/Remote/NoticesScreen";
+
+export default function Page() {
+    return <NoticesScreen />;
+}

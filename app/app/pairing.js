@@ -1,0 +1,5 @@
+import PairingScreen from "@/components/Remote/PairingScreen";
+
+export default function Page() {
+    return <PairingScreen />;
+}

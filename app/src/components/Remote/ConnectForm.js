@@ -1,0 +1,66 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { useSelector } from "react-redux";
+
+import Button from "@/components/Common/Button";
+import Field from "@/components/Common/Field";
+import Label from "@/components/Common/Label";
+import { ownAddress } from "@/device/setupLink";
+import { codeInLink, readAddress, readCode } from "@/sync/address";
+import { linkError, meansOffline } from "@/sync/errors";
+import { connect } from "@/sync/session";
+
+import CodeField from "./CodeField";
+
+const submit = async ({ address, code }) => {
+    const origin = address.trim() === ownAddress ? ownAddress : readAddress(address);
+    if (!readCode(code))
+        throw linkError("badCode", "Enter a setup code or a pairing code.");
+    await connect(origin, readCode(code));
+};
+
+const ConnectForm = () => {
+    const lastAddress = useSelector((state) => state.link.address);
+    const [address, setAddress] = useState(lastAddress ?? ownAddress ?? "");
+    const [code, setCode] = useState("");
+    const { mutate, isPending, error } = useMutation({ mutationFn: submit });
+
+    const changeAddress = (text) => {
+        setAddress(text);
+        if (codeInLink(text)) setCode(codeInLink(text));
+    };
+    const send = () => !isPending && mutate({ address, code });
+    const isAboutAddress =
+        error && (!error.code || error.code === "refused" || meansOffline(error));
+
+    return (
+        <>
+            <Label tone="muted">
+                You run the server yourself, on a computer at home. It prints its link
+                when it starts.
+            </Label>
+            <Field
+                label="Server address"
+                hint="Type the address, or paste the whole link."
+                error={isAboutAddress && error.message}
+                value={address}
+                onChangeText={changeAddress}
+                onSubmitEditing={send}
+                autoCapitalize="none"
+                autoCorrect={false}
+                inputMode="url"
+            />
+            <CodeField
+                label="Code"
+                hint="The setup code that the server prints, or a pairing code from your other phone."
+                error={!isAboutAddress && error?.message}
+                value={code}
+                onChangeText={setCode}
+                onSubmitEditing={send}
+            />
+            <Button label="Connect" kind="primary" busy={isPending} onPress={send} />
+        </>
+    );
+};
+
+export default ConnectForm;

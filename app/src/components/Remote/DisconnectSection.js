@@ -1,0 +1,31 @@
+import { useSelector } from "react-redux";
+
+import Row from "@/components/Common/Row";
+import Section from "@/components/Common/Section";
+import { disconnect } from "@/sync/session";
+
+import ConfirmedAction from "./ConfirmedAction";
+
+const QUESTION = {
+    title: "Disconnect from the server?",
+    message:
+        "This phone is unpaired, and needs a new code to come back. When the last phone leaves, the server deletes its copies of the events.",
+    confirmLabel: "Disconnect this phone"
+};
+
+const DisconnectSection = () => {
+    const address = useSelector((state) => state.link.address);
+    return (
+        <Section title="Server">
+            <Row label={address} hint="To use another address, disconnect first." />
+            <ConfirmedAction
+                label="Disconnect"
+                question={QUESTION}
+                action={disconnect}
+                failure="Disconnected, but the server was not told"
+            />
+        </Section>
+    );
+};
+
+export default DisconnectSection;

@@ -1,0 +1,36 @@
+import { useMutation } from "@tanstack/react-query";
+import { shallowEqual, useSelector } from "react-redux";
+
+import Warning from "@/components/Common/Warning";
+import { syncNow } from "@/sync/round";
+import { signInAgain } from "@/sync/session";
+import { describeTrouble } from "@/sync/wording";
+import { showError } from "@/utils/showError";
+
+/** Why this phone cannot use its server now, with the way out. Nothing when all is well. */
+const LinkWarning = () => {
+    const trouble = useSelector(describeTrouble, shallowEqual);
+    const { id, prompt, offline } = useSelector((state) => state.link);
+    const mustSignIn = Boolean(id && prompt);
+    const { mutate, isPending } = useMutation({
+        mutationFn: () => (mustSignIn ? signInAgain().then(syncNow) : syncNow()),
+        onError: showError("This phone is not signed in")
+    });
+    const action = (label) => ({ label, busy: isPending, onPress: () => mutate() });
+
+    if (trouble) {
+        return (
+            <Warning action={mustSignIn && action("Sign in again")}>
+                {trouble.body}
+            </Warning>
+        );
+    }
+    if (!offline) return null;
+    return (
+        <Warning action={action("Try again")}>
+            The server is not answering. This phone keeps trying.
+        </Warning>
+    );
+};
+
+export default LinkWarning;

@@ -1,0 +1,33 @@
+import { useSelector } from "react-redux";
+
+import Screen from "@/components/Common/Screen";
+import { selectPaired, selectSignedIn } from "@/state/linkSlice";
+
+import ConnectForm from "./ConnectForm";
+import DisconnectSection from "./DisconnectSection";
+import JoinSection from "./JoinSection";
+import LinkWarning from "./LinkWarning";
+import PairedSection from "./PairedSection";
+import PairingCodeSection from "./PairingCodeSection";
+
+const PairingScreen = () => {
+    const signedIn = useSelector(selectSignedIn);
+    const paired = useSelector(selectPaired);
+
+    return (
+        <Screen title="Server and pairing">
+            <LinkWarning />
+            {!signedIn && <ConnectForm />}
+            {signedIn && !paired && (
+                <>
+                    <PairingCodeSection />
+                    <JoinSection />
+                </>
+            )}
+            {paired && <PairedSection />}
+            {signedIn && <DisconnectSection />}
+        </Screen>
+    );
+};
+
+export default PairingScreen;

@@ -1,0 +1,114 @@
+import pLimit from "p-limit";
+
+import { geofence, locationPermission } from "@/device/location";
+import { raiseNotification } from "@/device/notifications";
+import { restoreState, saveState, store } from "@/state";
+import { selectPaired } from "@/state/linkSlice";
+import { presenceForgotten, presenceSeen } from "@/state/presenceSlice";
+import { settingsChanged } from "@/state/settingsSlice";
+
+import { postCommand } from "./commands";
+import { actsAs } from "./link";
+import { notifier } from "./notifier";
+
+// iOS gives a woken app about 10 s, which a request that times out outlasts.
+const GIVE_UP_SEC = 20;
+
+const CROSSINGS = {
+    exit: { type: "arm", title: "You left home", verb: "start" },
+    enter: { type: "disarm", title: "You are back home", verb: "stop" }
+};
+
+const inTurn = pLimit(1);
+
+/** The home's `{ latitude, longitude, radiusM }` while auto switching is on, or else null. */
+export const activeHome = () => {
+    const state = store.getState();
+    const { autoSwitch, latitude, longitude, radiusM } = state.settings;
+    const isOn = autoSwitch && latitude !== null && actsAs("main") && selectPaired(state);
+    return isOn ? { latitude, longitude, radiusM } : null;
+};
+
+// Leaving counts at the edge and returning at a smaller circle, so jitter crosses only one.
+const circlesAround = ({ latitude, longitude, radiusM }) =>
+    [
+        { identifier: "edge", radius: radiusM },
+        { identifier: "core", radius: Math.max(radiusM - 100, radiusM * 0.6) }
+    ].map((circle) => ({ ...circle, latitude, longitude }));
+
+// Null between the circles, where the owner is whatever they last were.
+const kindOf = ({ identifier, inside }, last) => {
+    if (identifier === "core") return inside ? "enter" : null;
+    if (!inside) return "exit";
+    return last ? null : "enter";
+};
+
+const describeSent = (verb, state) =>
+    state.state === "offline" || state.reason === "background"
+        ? `The sub phone is not answering, so the command to ${verb} away mode is pending.`
+        : `The sub phone was told to ${verb} away mode.`;
+
+const sendCrossing = async ({ id, kind }, isRetry) => {
+    const { type, title, verb } = CROSSINGS[kind];
+    const failure = {
+        title: `Away mode did not ${verb}`,
+        body: "The server could not be reached. Open Home Camera to try again."
+    };
+    const callOff = isRetry ? null : await raiseNotification(failure, GIVE_UP_SEC);
+    try {
+        const command = { id, type, changedBy: "geofence" };
+        const { state } = await store.dispatch(postCommand(command));
+        await notifier.notify(title, describeSent(verb, state), { id: `${id} sent` });
+    } catch (error) {
+        const body = `${error.message} Open Home Camera to try again.`;
+        await notifier.notify(failure.title, body, { id: `${id} unsent` });
+    }
+    await callOff?.();
+    await saveState();
+};
+
+const handleReport = async (report) => {
+    await restoreState();
+    if (!activeHome()) return geofence.stop();
+    const { last } = store.getState().presence;
+    const kind = kindOf(report, last);
+    if (!kind) return;
+
+    const isChange = kind !== last?.kind;
+    if (isChange) {
+        store.dispatch(presenceSeen(kind));
+        await saveState();
+    }
+    const { presence } = store.getState();
+    if (presence.unsent) await sendCrossing(presence.last, !isChange);
+};
+
+/** Acts on one report of the system's geofence. It needs no screen. */
+export const onGeofenceReport = (report) => inTurn(handleReport, report);
+
+const forgetPresence = async () => {
+    await geofence.stop();
+    store.dispatch(presenceForgotten());
+    await saveState();
+};
+
+const register = async () => {
+    if (!activeHome()) return forgetPresence();
+    if ((await locationPermission()) === "granted") {
+        return geofence.start(circlesAround(activeHome()));
+    }
+    store.dispatch(settingsChanged({ autoSwitch: false }));
+    await notifier.notify(
+        "Auto switching was turned off",
+        "It needs location access set to Always, with Precise Location on."
+    );
+};
+
+/**
+ * Starts or stops the fence to match the settings and the permission. iOS answers each start
+ * with where the phone is now, and that report retries an unsent command if it is still true.
+ */
+export const keepGeofence = () => inTurn(register);
+
+/** For a new home or radius, whose first report is no crossing. */
+export const resetGeofence = () => inTurn(() => forgetPresence().then(register));

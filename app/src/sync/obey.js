@@ -1,0 +1,71 @@
+import { saveState, store } from "@/state";
+import { archive } from "@/state/archive";
+import { arm, disarm } from "@/state/awayMode";
+
+import { api } from "./api";
+import { changeLink, currentLink, isSending, onServerClock } from "./link";
+import { stateReport } from "./report";
+import { queueClip } from "./uploads";
+
+const DETAIL_MAX_LENGTH = 200;
+
+const refusal = (reason) => ({
+    status: "failed",
+    detail: reason.slice(0, DETAIL_MAX_LENGTH)
+});
+
+const wasArmedHereSince = (time) => {
+    const { state, armedAt, changedBy } = store.getState().monitor;
+    return (
+        state !== "idle" &&
+        changedBy === "manual" &&
+        onServerClock(Date.parse(armedAt)) > Date.parse(time)
+    );
+};
+
+const changeMode = async ({ type, changedBy, issuedAt }) => {
+    // A disarm that was held up must not leave the home unwatched after the owner left again.
+    if (type === "disarm" && wasArmedHereSince(issuedAt)) {
+        return refusal("The sub phone was armed by hand after this command.");
+    }
+    try {
+        await store.dispatch((type === "arm" ? arm : disarm)(changedBy));
+        return { status: "done" };
+    } catch (error) {
+        return refusal(error.message);
+    }
+};
+
+// The outcome is stored, so a command whose finish was lost is not run a second time.
+const changeModeOnce = async (command) => {
+    if (currentLink().obeyed?.id !== command.id) {
+        changeLink({ obeyed: { id: command.id, outcome: await changeMode(command) } });
+        await saveState();
+    }
+    await stateReport.send();
+    return currentLink().obeyed.outcome;
+};
+
+// Null leaves the command pending: the clip's upload finishes it.
+const offerClip = async ({ id, eventId }) => {
+    if (!isSending()) return refusal("Sending is off on the sub phone.");
+    const event = await archive.get(eventId);
+    if (!event) return refusal("The event is no longer on the sub phone.");
+    if (event.clip) await queueClip(event, id);
+    else if (event.clipStatus !== "pending") return refusal("The event has no clip.");
+    return null;
+};
+
+/** Fetches the sub phone's pending commands, and runs them. */
+export const obeyCommands = async () => {
+    const askedAt = Date.now();
+    const { data } = await api.get("/commands", { params: { status: "pending" } });
+    for (const command of data.commands) {
+        // The app may have been suspended since the server gave the list.
+        const leftMs = Date.parse(command.expiresAt) - Date.parse(data.serverTime);
+        if (Date.now() - askedAt >= leftMs) continue;
+        const run = command.type === "requestVideo" ? offerClip : changeModeOnce;
+        const outcome = await run(command);
+        if (outcome) await api.put(`/commands/${command.id}`, outcome);
+    }
+};

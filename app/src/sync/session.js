@@ -1,0 +1,91 @@
+import { DEFAULT_HOME_SETTINGS } from "home-camera-server/contract";
+
+import { saveState, store } from "@/state";
+import { SHARED_SETTINGS, isSameSetting, linkReset } from "@/state/linkSlice";
+import { showError } from "@/utils/showError";
+
+import { api, renewToken, requestToken } from "./api";
+import { credentialsFor } from "./credentials";
+import { meansOffline } from "./errors";
+import { changeLink, currentLink, dropLink, withdrawConsent } from "./link";
+
+const PAIRING_CODE_LENGTH = 8;
+
+// Each phone's own word on what it does is always sent, so none is switched on by a server.
+const CONSENT = { sub: "syncToMain", main: "autoSwitch" };
+
+// Defaults stay unsent, so that they never overwrite the other phone's choices.
+const chosenSettings = (role) => {
+    const { settings } = store.getState();
+    const isChosen = (name) =>
+        name === CONSENT[role] ||
+        !isSameSetting(settings[name], DEFAULT_HOME_SETTINGS[name]);
+    return Object.fromEntries(
+        SHARED_SETTINGS.filter(isChosen).map((name) => [name, settings[name]])
+    );
+};
+
+const enter = async (address, path, fields) => {
+    const { id, role } = await requestToken(address, path, fields);
+    if (id === currentLink().id && address === currentLink().address) return;
+    withdrawConsent();
+    store.dispatch(
+        linkReset({ id, address, role, unsentSettings: chosenSettings(role) })
+    );
+    await saveState();
+};
+
+/** Pairs with the phone that shows `code`. */
+export const join = (address, code) => enter(address, "/pairing/join", { code });
+
+/** Signs in with the server's setup code, or with a pairing code, which also pairs. */
+export const connect = (address, code) =>
+    code.length === PAIRING_CODE_LENGTH
+        ? join(address, code)
+        : enter(address, "/auth/session", { setupCode: code });
+
+/** Uses the link that opened the app, once a role is chosen and the server answers. */
+export const acceptInvitation = async () => {
+    const { invitation, id, address } = currentLink();
+    if (!invitation || !store.getState().profile.role) return;
+    try {
+        if (!id || address === invitation.address) {
+            await connect(invitation.address, invitation.code);
+        }
+    } catch (error) {
+        if (meansOffline(error)) return;
+        showError("The server's link did not work")(error);
+    }
+    changeLink({ invitation: null });
+};
+
+/** The owner's answer to the prompt after a refused sign-in. */
+export const signInAgain = async () => {
+    await renewToken();
+    changeLink({ prompt: null });
+};
+
+/** Resolves to `{ code, lifetimeMs }`, for the other phone to enter. */
+export const requestPairingCode = async () => {
+    const { code, expiresAt, serverTime } = (await api.post("/pairing/codes")).data;
+    return { code, lifetimeMs: Date.parse(expiresAt) - Date.parse(serverTime) };
+};
+
+/** Notes the id of the other phone, or null. */
+export const setPartner = (partnerId) => {
+    const { partnerId: previous, everPaired } = currentLink();
+    changeLink({ partnerId, everPaired: everPaired || partnerId !== null });
+    if (previous && previous !== partnerId) withdrawConsent();
+};
+
+/** Removes the other phone, which may be lost or stolen. This one stays signed in. */
+export const unpair = async () => {
+    await api.delete(`/devices/${currentLink().partnerId}`);
+    setPartner(null);
+};
+
+/** Takes this phone off the server, and signs it out even if the server cannot be told. */
+export const disconnect = async (prompt) => {
+    const { deviceId } = await credentialsFor(currentLink().address);
+    await api.delete(`/devices/${deviceId}`).finally(() => dropLink(prompt));
+};

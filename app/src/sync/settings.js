@@ -1,0 +1,40 @@
+import { store } from "@/state";
+import { SHARED_SETTINGS, isSameSetting, settingsSent } from "@/state/linkSlice";
+import { settingsChanged } from "@/state/settingsSlice";
+import { showError } from "@/utils/showError";
+
+import { api } from "./api";
+import { currentLink } from "./link";
+
+const send = async (fields) => {
+    try {
+        await api.put("/settings", fields);
+    } catch (error) {
+        if (error.code !== "invalid") throw error;
+        // One refused value must not hold back the rest, now or for ever.
+        const entries = Object.entries(fields);
+        if (entries.length === 1) showError("A setting was not shared")(error);
+        else for (const entry of entries) await send(Object.fromEntries([entry]));
+    }
+    store.dispatch(settingsSent(fields));
+};
+
+/** Sends the shared settings that were changed on this phone, and no others. */
+export const pushSettings = async () => {
+    const { unsentSettings } = currentLink();
+    if (Object.keys(unsentSettings).length > 0) await send(unsentSettings);
+};
+
+/** Takes the server's value of each shared setting that has no unsent change here. */
+export const takeSettings = (onServer) => {
+    const { settings, link } = store.getState();
+    const changed = SHARED_SETTINGS.filter(
+        (name) =>
+            name in onServer &&
+            !(name in link.unsentSettings) &&
+            !isSameSetting(settings[name], onServer[name])
+    );
+    if (changed.length === 0) return;
+    const fields = Object.fromEntries(changed.map((name) => [name, onServer[name]]));
+    store.dispatch({ ...settingsChanged(fields), meta: { fromServer: true } });
+};
