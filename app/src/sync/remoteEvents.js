@@ -1,6 +1,7 @@
 import { v4 as uuid } from "uuid";
 
 import { EVENTS } from "@/config";
+import { patchEventList } from "@/state/eventQueries";
 import { KEPT, queryClient } from "@/state/queryClient";
 
 import { api } from "./api";
@@ -12,6 +13,7 @@ const KEY = "remoteEvents";
 const LIST = [KEY, "list"];
 const eventKey = (id) => [KEY, "event", id];
 
+const MOST_PATCHED = 5;
 const GONE = ["notFound", "deleted", "expired"];
 
 // An answer that was on its way during a delete must not bring the event back.
@@ -59,9 +61,10 @@ export const refreshRemoteEvents = () => {
 export const applyEventChanges = async ({ events, commands, deletedEventIds }) => {
     deletedEventIds.forEach((id) => deleted.add(id));
     if (deletedEventIds.length > 0) await purgeRemoteEvents();
-    if (events.length > 0) {
-        queryClient.invalidateQueries({ queryKey: LIST });
-    }
+    // A backlog is left to paging, or it would all pile up in the loaded list.
+    if (events.length > MOST_PATCHED) queryClient.invalidateQueries({ queryKey: LIST });
+    else events.forEach((event) => patchEventList(KEY, asShown(event), isLive(event)));
+
     const ids = [
         ...events.map(({ id }) => id),
         ...commands.map(({ eventId }) => eventId)

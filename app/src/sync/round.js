@@ -17,8 +17,7 @@ import { hurryUploads, sendUploads } from "./uploads";
 let lastRoundFailed = false;
 
 const exchange = async () => {
-    // Any request is a sign of life, so the true state goes first: the server may still hold
-    // the "armed" of a process that was killed.
+    // The state goes first, or a heartbeat would revive the "armed" of a killed process.
     await stateReport.send();
     await heartbeat.send();
     await pushSettings();

@@ -242,6 +242,7 @@ describe("settings", () => {
 
 describe("heartbeat and state", () => {
     const armWithSensors = async () => {
+        await dispatch(rig.app.sensorsChanged({ motion: "starting" }));
         await dispatch(rig.app.arm("manual"));
         await dispatch(rig.app.sensorsChanged({ motion: "on", sound: "on" }));
     };
