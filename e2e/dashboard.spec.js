@@ -127,7 +127,7 @@ test("each feed failure is named, and the last headlines stay", async ({
     const field = page.getByLabel("Headline feed URL");
     const enter = async (text) => {
         await field.fill(text);
-        await button(page, "Save feed").click();
+        await field.press("Enter");
     };
 
     await button(page, "Settings").click();

@@ -15,6 +15,23 @@ const follow = async (app, link) => {
     await phone.advance(SECOND);
 };
 
+test("the cards turn on the iPhone, and hold when tapped", async () => {
+    const app = await renderApp({ role: "sub" });
+    const layout = { width: 320, height: 400 };
+    await app.perform(() =>
+        fireEvent(screen.getByTestId("deck"), "layout", { nativeEvent: { layout } })
+    );
+    expect(screen.getByText("Weather unavailable – retrying")).toBeOnTheScreen();
+    await phone.advance(11 * SECOND);
+    expect(screen.getByText("No events today")).toBeOnTheScreen();
+
+    await app.perform(() => fireEvent.press(screen.getByRole("timer")));
+    await phone.advance(29 * SECOND);
+    expect(screen.getByText("No events today")).toBeOnTheScreen();
+    await phone.advance(12 * SECOND);
+    expect(screen.getByText("Nothing to do")).toBeOnTheScreen();
+});
+
 describe("Siri links", () => {
     test("work from a cold start", async () => {
         let app = await renderApp({ role: "sub", settings: { leaveDelaySec: 60 } });

@@ -36,7 +36,7 @@ const Dashboard = () => {
             {inView && <StatusBar hidden style="light" />}
             <Sky hour={new Date(now).getHours()} />
             <SafeAreaView style={styles.fill}>
-                <View testID="drift" style={[styles.page, { transform: driftAt(now) }]}>
+                <View style={[styles.page, { transform: driftAt(now) }]}>
                     <Toolbar />
                     <View
                         style={[styles.body, sideways ? styles.sideways : styles.upright]}

@@ -8,11 +8,18 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import IconButton from "@/components/Common/IconButton";
 import Label from "@/components/Common/Label";
 import { RADIUS, colors, space } from "@/theme";
+import { showError } from "@/utils/showError";
 
 import HomeCircle from "./HomeCircle";
 import { ZOOM, dragged, formatPlace, magnified, pointOf } from "./viewport";
 
-const Countries = lazy(() => import("./Countries"));
+// In a browser this is a download, and the coordinates are still of use without it.
+const Countries = lazy(() =>
+    import("./Countries").catch((error) => {
+        showError("The map did not load")(error);
+        return { default: () => null };
+    })
+);
 
 const PIN = 28;
 
@@ -53,7 +60,7 @@ const WorldMap = ({ view, setView, home }) => {
                         style={{ transform: [{ translateX }, { translateY }, { scale }] }}
                     >
                         <Suspense>
-                            <Countries view={drawn} reach={reach} />
+                            {reach > 0 && <Countries view={drawn} reach={reach} />}
                         </Suspense>
                     </View>
                     {home && <HomeCircle home={home} view={view} />}

@@ -52,7 +52,7 @@ const FeedField = () => {
                     saving.reset();
                     setTyped(next);
                 }}
-                onSubmitEditing={save}
+                onBlur={() => typed !== null && save()}
             />
             {typed !== null && (
                 <Button label="Save feed" busy={saving.isPending} onPress={save} />
