@@ -28,7 +28,8 @@ test("the cards turn on the iPhone, and hold when tapped", async () => {
     await app.perform(() => fireEvent.press(screen.getByRole("timer")));
     await phone.advance(29 * SECOND);
     expect(screen.getByText("No events today")).toBeOnTheScreen();
-    await phone.advance(12 * SECOND);
+    await phone.advance(2 * SECOND);
+    await phone.advance(11 * SECOND);
     expect(screen.getByText("Nothing to do")).toBeOnTheScreen();
 });
 
