@@ -260,3 +260,44 @@ test("a browser says that it has no lock", async ({ openPhone }) => {
     await expect(lock).toBeDisabled();
     await expect(lock).toContainText("Not available here");
 });
+
+test("the wake lock is taken again after hiding, and a draining battery is shown", async ({
+    openPhone
+}) => {
+    const prepare = (page) =>
+        page.addInitScript(() => {
+            globalThis.locks = [];
+            navigator.wakeLock.request = async () => {
+                const lock = { released: false, release: () => (lock.released = true) };
+                globalThis.locks.push(lock);
+                return lock;
+            };
+            globalThis.battery = Object.assign(new EventTarget(), {
+                level: 0.15,
+                charging: true
+            });
+            navigator.getBattery = async () => globalThis.battery;
+        });
+    const page = await openPhone({
+        role: "sub",
+        settings: { keepAwake: false },
+        prepare
+    });
+    const isAwake = () => page.evaluate("locks.some((lock) => !lock.released)");
+    await arm(page, "Monitoring");
+    await expect(page.getByText(/not keeping the screen on|Low battery/)).toHaveCount(0);
+
+    await page.evaluate(() => {
+        globalThis.battery.charging = false;
+        globalThis.battery.dispatchEvent(new Event("chargingchange"));
+    });
+    await expect(page.getByText("Low battery (15%) and not charging")).toBeVisible();
+
+    await setHidden(page, true);
+    await page.evaluate("locks.forEach((lock) => lock.release())");
+    await setHidden(page, false);
+    await expect.poll(isAwake).toBe(true);
+
+    await disarm(page);
+    await expect.poll(isAwake).toBe(false);
+});

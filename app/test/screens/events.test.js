@@ -92,6 +92,21 @@ test("an event that arrives while a page is being read is not lost", async () =>
     expect(loadedIds()).toEqual([fresh, ...app.events].map(({ id }) => id));
 });
 
+test("a long scroll is forgotten on leaving, though the source keeps its list", async () => {
+    await renderApp({ role: "main" });
+    const { queryClient } = require("@/state/queryClient");
+    const key = ["kept", "list"];
+    const numbers = [0, 1, 2, 3, 4];
+    queryClient.setQueryData(key, { pages: numbers, pageParams: numbers });
+
+    require("@/state/eventQueries").trimEventList("kept");
+    await phone.advance(1);
+    expect(queryClient.getQueryData(key)).toEqual({
+        pages: [0, 1, 2],
+        pageParams: [0, 1, 2]
+    });
+});
+
 test("Delete asks, then removes the event, its files and its row", async () => {
     const app = await withEvents(() => [
         eventFrom(HOUR),

@@ -5,15 +5,16 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import IconButton from "@/components/Common/IconButton";
-import Warning from "@/components/Common/Warning";
+import Label from "@/components/Common/Label";
 import { selectPhase } from "@/state/watchStatus";
 import { space } from "@/theme";
 
 import AwayPicture from "./AwayPicture";
 import DisarmButton from "./DisarmButton";
+import Meters from "./Meters";
 import PowerWarning from "./PowerWarning";
 import ScreenAwakeWarning from "./ScreenAwakeWarning";
-import SensorPanel from "./SensorPanel";
+import SensorWarnings from "./SensorWarnings";
 import Stage from "./Stage";
 import StorageWarnings from "./StorageWarnings";
 
@@ -21,7 +22,8 @@ import StorageWarnings from "./StorageWarnings";
 const AwayScreen = () => {
     const phase = useSelector(selectPhase);
     const evictable = useSelector((state) => state.sensors.evictable);
-    const focused = useIsFocused();
+    // The meters redraw ten times a second, which is wasted under another screen.
+    const sensing = useIsFocused() && phase === "armed";
     if (phase === "idle") return <Redirect href="/" />;
 
     const footer = (
@@ -42,15 +44,16 @@ const AwayScreen = () => {
 
     return (
         <Stage picture={<AwayPicture phase={phase} />} footer={footer}>
-            {phase === "armed" && focused && <SensorPanel />}
+            {sensing && <Meters />}
             <PowerWarning />
             <StorageWarnings />
+            {sensing && <SensorWarnings />}
             <ScreenAwakeWarning />
             {evictable && (
-                <Warning>
+                <Label size="small" tone="muted">
                     This browser may clear stored events when space is short. Add the app
                     to the Home Screen to keep them.
-                </Warning>
+                </Label>
             )}
         </Stage>
     );

@@ -17,8 +17,9 @@ import { selectIgnoredCells, selectPhase, selectStance } from "@/state/watchStat
 import { space } from "@/theme";
 import { goBack } from "@/utils/navigation";
 
+import Meters from "./Meters";
 import PreviewSlot from "./PreviewSlot";
-import SensorPanel from "./SensorPanel";
+import SensorWarnings from "./SensorWarnings";
 import Stage from "./Stage";
 
 /** "Try it": the sensors run for the owner to watch, and nothing is kept. */
@@ -80,7 +81,8 @@ const TrialScreen = () => {
 
     return (
         <Stage header={header} picture={picture}>
-            <SensorPanel />
+            <Meters />
+            <SensorWarnings />
             <Button
                 icon={EyeOff}
                 label={ignoredCount ? `Ignore areas (${ignoredCount})` : "Ignore areas"}

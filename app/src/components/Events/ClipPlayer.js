@@ -20,7 +20,9 @@ const ClipPlayer = ({ uri }) => {
         (state) => selectPhase(state) === "idle" && !state.settings.lockEvents
     );
 
-    useEffect(() => player.play(), [player]);
+    useEffect(() => {
+        player.play();
+    }, [player]);
 
     if (status === "error") return <Warning>This clip cannot be played here.</Warning>;
     return (

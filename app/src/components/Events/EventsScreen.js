@@ -14,6 +14,7 @@ import { MINUTE } from "@/config";
 import { useEventSource } from "@/hooks/useEventSource";
 import { useNow } from "@/hooks/useNow";
 import { trimEventList } from "@/state/eventQueries";
+import { selectPaired } from "@/state/linkSlice";
 import { selectRole } from "@/state/profileSlice";
 import { colors, space } from "@/theme";
 import { groupByDay } from "@/utils/eventText";
@@ -22,7 +23,7 @@ import EventRow from "./EventRow";
 
 const EMPTY_HINTS = {
     sub: "What away mode detects is kept here for 7 days.",
-    main: "Events appear here when the sub phone is paired and sends its records."
+    main: "Events appear here once the phones are paired and sending records is on in Settings."
 };
 
 const renderDay = ({ section }) => (
@@ -34,6 +35,7 @@ const renderDay = ({ section }) => (
 const EventsScreen = () => {
     const source = useEventSource();
     const role = useSelector(selectRole);
+    const paired = useSelector(selectPaired);
     const now = useNow(MINUTE);
     const list = useInfiniteQuery({
         ...source.queryOptions,
@@ -53,14 +55,15 @@ const EventsScreen = () => {
         list.hasNextPage && list.fetchNextPage({ cancelRefetch: false });
 
     let empty = <Placeholder title="No detections yet." hint={EMPTY_HINTS[role]} />;
-    if (list.isError && !pages) {
-        empty = (
+    const awaitsPairing = role === "main" && !paired;
+    if (!pages && !awaitsPairing) {
+        empty = list.isError ? (
             <Placeholder title="Events did not load" hint={list.error.message}>
                 <Button label="Try again" onPress={() => list.refetch()} />
             </Placeholder>
+        ) : (
+            <ActivityIndicator color={colors.muted} style={styles.grow} />
         );
-    } else if (!pages) {
-        empty = <ActivityIndicator color={colors.muted} style={styles.grow} />;
     }
 
     const footer = list.isFetchNextPageError ? (

@@ -16,8 +16,8 @@ const NO_PHOTOS = {
 
 // An upward drag scrolls the page instead.
 const sidewaysOnly = (gesture) => {
-    "worklet";
     gesture.activeOffsetX([-10, 10]);
+    gesture.config.touchAction = "pan-y";
 };
 
 /** The event's photos, to swipe through, and the button that saves the one in view. */

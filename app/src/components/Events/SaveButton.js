@@ -23,7 +23,7 @@ const SaveButton = ({ label, event, asset }) => {
     const { uri } = useMedia(event, asset);
     const { mutate, isPending } = useMutation({
         mutationFn: () => saveToPhotos({ uri, name: nameOf(event, asset) }),
-        onSuccess: (outcome) => outcome && toast.success(outcome),
+        onSuccess: (outcome) => outcome && toast(outcome),
         onError: ({ message, denied }) =>
             toast.error("Not saved", {
                 description: message,

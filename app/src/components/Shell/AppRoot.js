@@ -18,7 +18,8 @@ import { FONT, colors } from "@/theme";
 import Navigator from "./Navigator";
 
 const TOAST = {
-    titleStyle: { fontFamily: FONT },
+    style: { backgroundColor: colors.raised },
+    titleStyle: { fontFamily: FONT, fontWeight: "normal" },
     descriptionStyle: { fontFamily: FONT }
 };
 

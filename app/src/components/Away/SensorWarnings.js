@@ -1,12 +1,9 @@
-import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import Warning from "@/components/Common/Warning";
 import AccessWarning from "@/components/Setup/AccessWarning";
 import { SENSOR_ACCESS } from "@/components/Setup/access";
 import { selectMotionStatus, selectSoundStatus } from "@/state/watchStatus";
-
-import Meter from "./Meter";
 
 const MOTION_ADVICE = {
     covered: "Something is in front of the lens. Move it, or turn the phone to the room.",
@@ -16,8 +13,8 @@ const MOTION_ADVICE = {
 
 const restarting = (sensor, fault) => `Restarting the ${sensor}. ${fault ?? ""}`.trim();
 
-/** Both meters, and what to do about a sensor that cannot work. */
-const SensorPanel = () => {
+/** What to do about a sensor that cannot work. */
+const SensorWarnings = () => {
     const motion = useSelector(selectMotionStatus);
     const sound = useSelector(selectSoundStatus);
     const { motionFault, soundFault } = useSelector((state) => state.sensors);
@@ -25,10 +22,6 @@ const SensorPanel = () => {
 
     return (
         <>
-            <View>
-                <Meter sensor="motion" label="Motion" status={motion} />
-                <Meter sensor="sound" label="Sound" status={sound} />
-            </View>
             {motion in MOTION_ADVICE && <Warning>{MOTION_ADVICE[motion]}</Warning>}
             {motion === "down" && <Warning>{restarting("camera", motionFault)}</Warning>}
             {sound === "down" && (
@@ -41,4 +34,4 @@ const SensorPanel = () => {
     );
 };
 
-export default SensorPanel;
+export default SensorWarnings;
