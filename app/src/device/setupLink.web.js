@@ -9,16 +9,23 @@ const handOver = () => {
     waiting = null;
 };
 
+const hasCode = () => location.hash.startsWith("#setup=");
+
 const takeLink = () => {
-    if (!location.hash.startsWith("#setup=")) return;
     waiting = location.href;
     history.replaceState(history.state, "", location.pathname + location.search);
     handOver();
 };
 
 // Both come before the router, which would put the code back in the address bar.
-takeLink();
-addEventListener("popstate", takeLink);
+if (hasCode()) takeLink();
+addEventListener("popstate", (event) => {
+    if (!hasCode()) return;
+    // The router would start the app afresh for a history entry that it did not make.
+    event.stopImmediatePropagation();
+    takeLink();
+    history.back();
+});
 
 /** Calls `next(link)` for the link that opened this page, and any pasted into it later. */
 export const watchSetupLink = (next) => {

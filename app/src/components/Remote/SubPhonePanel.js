@@ -47,7 +47,7 @@ const SubPhonePanel = () => {
                 )}
             </View>
             {progress && (
-                <View role="status">
+                <View role="status" testID="command">
                     <Label tone={progress.tone}>{progress.title}</Label>
                     <Label size="small" tone="muted">
                         {progress.body}
