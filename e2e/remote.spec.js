@@ -63,11 +63,10 @@ test("Acceptance 7: photos reach the main phone, and Request video leads to play
     await expect(main.getByText("No detections yet.")).toBeVisible();
     await button(sub, "Arm away mode").click();
 
-    await syncUntil(main, rows(main));
+    await syncUntil(main, rows(main).locator("img"));
     await rows(main).click();
     await clipIsKept(sub);
     await syncUntil(main, main.getByRole("tab", { name: "Show photo 3" }));
-    console.log(await main.locator("body").ariaSnapshot());
     await expect(main.getByRole("img", { name: /^Photo 1 of/ })).toBeVisible();
     expect(mediaOn(server)).toHaveLength(3);
 

@@ -9,7 +9,8 @@ import {
     describePending
 } from "./wording";
 
-const MOST_AT_ONCE = 3;
+// More toasts would cover the Arm and Disarm buttons. The list has every notice.
+const MOST_AT_ONCE = 2;
 
 const byTime = (a, b) => Date.parse(a.at) - Date.parse(b.at);
 

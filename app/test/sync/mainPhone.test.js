@@ -90,7 +90,7 @@ describe("notices", () => {
                 (verb) => `Away mode ${verb} at the sub phone`
             )
         );
-        expect(toasts).toHaveLength(3);
+        expect(toasts).toHaveLength(2);
     });
 
     test("an armed phone that goes offline, a pending command and its failure", async () => {
