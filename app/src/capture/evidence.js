@@ -4,9 +4,12 @@ import pTimeout from "p-timeout";
 import { CAPTURE } from "../config.js";
 import { clipName, photoName } from "./archive.js";
 import { joinClip } from "./clip.js";
+import { readFootage } from "./footage.js";
 import { nearestMoments } from "./nearest.js";
 
 const endOf = ({ offsetMs, durationMs }) => offsetMs + durationMs;
+
+const isDamaged = async ({ bytes }) => !(await readFootage(bytes).catch(() => null));
 
 /**
  * Stores one event as its parts come to exist: the record, the segments around it (held on
@@ -69,15 +72,16 @@ export const createEvidence = ({ event, segments = [], stored = false }, ports) 
         photoIndexes.add(index);
     };
 
-    // The nearest frame gets every chance. Only the last pass settles for another segment's.
-    const takePhoto = async (index, isLastChance) => {
+    // The nearest frame gets every chance, unless its segment is damaged: a retry mends no file.
+    const takePhoto = async (index, { isComplete, isLastChance }) => {
         const moments = nearestMoments(footage, CAPTURE.photoOffsetsMs[index]);
-        const candidates = moments.slice(0, isLastChance ? moments.length : 1);
-        for (const moment of candidates) {
+        for (const moment of moments) {
             try {
                 return await storePhoto(index, moment);
             } catch (error) {
-                if (moment === candidates.at(-1)) throw error;
+                const isHopeless =
+                    isLastChance || (isComplete && (await isDamaged(moment.segment)));
+                if (!isHopeless || moment === moments.at(-1)) throw error;
             }
         }
     };
@@ -126,7 +130,7 @@ export const createEvidence = ({ event, segments = [], stored = false }, ports) 
                 isComplete ||
                 footage.some((segment) => held.has(segment) && endOf(segment) > offsetMs);
             if (isDue && !photoIndexes.has(index))
-                await attempt(takePhoto(index, isLastChance));
+                await attempt(takePhoto(index, { isComplete, isLastChance }));
         }
         if (isComplete && !hasClip) await attempt(storeClip());
         return isClean;

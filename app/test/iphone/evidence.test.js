@@ -214,7 +214,7 @@ describe.each(["truncated", "holed"])("a %s segment", (damage) => {
         await phone.advance(10);
         phone.camera.damageNext(damage);
         room.clap({ inMs });
-        await phone.advance(inMs + 45_000);
+        await phone.advance(inMs + 9000);
 
         const event = await onlyEvent(app);
         const { frames } = expectClipInRealTime(event);
