@@ -59,12 +59,14 @@ class Entry {
     delete() {
         nativeCall("file.delete", this.path, () => {
             this.checkPermission();
-            if (!statOf(this.path)) {
+            const stat = statOf(this.path);
+            if (!stat) {
                 throw new Error(
                     "Unable to delete file or directory: path does not exist"
                 );
             }
-            fs.rmSync(this.path, { recursive: true });
+            if (stat.isFile()) fs.unlinkSync(this.path);
+            else fs.rmSync(this.path, { recursive: true });
         });
     }
 

@@ -8,34 +8,39 @@ import { filesOf, strayFiles, t0Of } from "../support/app.js";
 const SENSORS = { "camera.recorded": "motion", "audio.captured": "sound" };
 const CLIPS_AT_ONCE = 12;
 
-/** Whether ffmpeg finds one H.264 stream in each file and nothing else, and decodes them. */
-const decodeAll = (names) => {
-    const args = names.flatMap((name) => [
+/** What is wrong, unless each file is one H.264 stream that ffmpeg decodes without errors. */
+const faultIn = (names) => {
+    const inputs = names.flatMap((name) => [
         "-threads",
         "1",
         "-noautorotate",
         "-i",
         containerPath(name)
     ]);
-    const outputs = names.flatMap((_, index) => ["-map", `${index}`, "-f", "null", "-"]);
+    // By default ffmpeg rounds times to a frame rate that it guesses, wrongly if there are gaps,
+    // and then objects to the repeats that it has made.
+    const output = "-vsync passthrough -enc_time_base 1/90000 -f null -".split(" ");
+    const outputs = names.flatMap((_, index) => ["-map", `${index}`, ...output]);
     const { status, stderr } = spawnSync(
         "ffmpeg",
-        ["-hide_banner", "-nostats", "-loglevel", "level+info", ...args, ...outputs],
+        ["-hide_banner", "-nostats", "-loglevel", "level+info", ...inputs, ...outputs],
         { encoding: "utf8", maxBuffer: Infinity }
     );
-    const streams = stderr.split("Stream mapping:")[0].match(/Stream #.*/g) ?? [];
-    return (
-        status === 0 &&
-        !/\[(error|fatal)\]/.test(stderr) &&
+    const error = /.*\[(error|fatal)\].*/.exec(stderr)?.[0];
+    if (error || status !== 0) return error ?? `ffmpeg ended with ${status}`;
+    const streams = stderr.split("Stream mapping:")[0].match(/Stream #.*/g);
+    const isPictureOnly =
         streams.length === names.length &&
-        streams.every((line) => line.includes("Video: h264"))
-    );
+        streams.every((line) => line.includes("Video: h264"));
+    return isPictureOnly ? null : streams.join();
 };
 
-const brokenAmong = (names) =>
-    names.length === 0 || decodeAll(names)
-        ? []
-        : names.filter((name) => !decodeAll([name]));
+const brokenAmong = (names) => {
+    const fault = faultIn(names);
+    if (!fault) return [];
+    if (names.length === 1) return [`${names[0]}: ${fault}`];
+    return names.flatMap((name) => brokenAmong([name]));
+};
 
 /** The soak's own account of what the phone did and stored. */
 export const createLedger = () => {

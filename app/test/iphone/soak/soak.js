@@ -1,6 +1,7 @@
 import { setFlagsFromString } from "node:v8";
 import { runInNewContext } from "node:vm";
 
+import { digest, memo } from "../../support/phone/ffmpeg.js";
 import { phone, room } from "../../support/phone/index.js";
 import { installApp, relaunchApp, toasts } from "../support/app.js";
 import { FAULTS, SAVE_STEPS } from "./faults.js";
@@ -15,6 +16,14 @@ const QUIET_MS = 42_000;
 const RECOVERY_MS = 10_000;
 const UNANALYSED_MS = 3000;
 const SCENES = [["motion"], ["sound"], ["motion", "sound"]];
+
+// The same few pictures come all day, and decoding each anew is a sixth of the run.
+const decodeJpeg = require("jpeg-js/lib/decoder");
+jest.doMock(
+    "jpeg-js/lib/decoder",
+    () => (bytes, options) =>
+        memo("pixels", digest(bytes), () => decodeJpeg(bytes, options))
+);
 
 setFlagsFromString("--expose-gc");
 const collectGarbage = runInNewContext("gc");

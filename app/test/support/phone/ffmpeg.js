@@ -7,7 +7,14 @@ import { join } from "node:path";
 import { system } from "./system.js";
 
 const CACHE = join(__dirname, "../../../../node_modules/.cache/simulated-iphone");
-const MEMO_ENTRIES = { movies: 200, rooms: 240, frames: 100, scaled: 100, reels: 100 };
+const MEMO_ENTRIES = {
+    movies: 200,
+    rooms: 240,
+    frames: 100,
+    scaled: 100,
+    reels: 100,
+    pixels: 200
+};
 
 /** A short name for some bytes or text. */
 export const digest = (content) => createHash("sha1").update(content).digest("hex");
