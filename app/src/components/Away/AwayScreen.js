@@ -6,6 +6,7 @@ import { useSelector } from "react-redux";
 
 import IconButton from "@/components/Common/IconButton";
 import Label from "@/components/Common/Label";
+import LinkWarning from "@/components/Remote/LinkWarning";
 import { selectPhase } from "@/state/watchStatus";
 import { space } from "@/theme";
 
@@ -49,6 +50,7 @@ const AwayScreen = () => {
             <StorageWarnings />
             {sensing && <SensorWarnings />}
             <ScreenAwakeWarning />
+            <LinkWarning />
             {evictable && (
                 <Label size="small" tone="muted">
                     This browser may clear stored events when space is short. Add the app

@@ -1,19 +1,15 @@
 import { StyleSheet, View } from "react-native";
 
-import Label from "@/components/Common/Label";
+import Row from "@/components/Common/Row";
 import { colors, space } from "@/theme";
 
-/** An icon, a label with its hint, and a control at the right. */
-const IconRow = ({ icon: Icon, label, size, hint, children }) => (
+/** A Row with an icon before it. */
+const IconRow = ({ icon: Icon, ...row }) => (
     <View style={styles.row}>
         <Icon size={24} strokeWidth={1.5} color={colors.text} />
         <View style={styles.text}>
-            <Label size={size}>{label}</Label>
-            <Label size="small" tone="muted">
-                {hint}
-            </Label>
+            <Row {...row} />
         </View>
-        {children}
     </View>
 );
 

@@ -50,7 +50,7 @@ const RoleStep = ({ onChoose }) => (
                         label={row.label}
                         onPress={() => onChoose(role)}
                     >
-                        <IconRow size="heading" {...row}>
+                        <IconRow {...row}>
                             <ChevronRight size={20} color={colors.muted} />
                         </IconRow>
                     </Touchable>

@@ -1,0 +1,93 @@
+import { screen } from "@testing-library/react-native";
+
+import { HOUR } from "@/config";
+
+import { renderApp } from "../support/renderApp.js";
+import { eventFrom, storeEvents } from "../support/storedEvents.js";
+
+const ID = "11111111-1111-4111-8111-111111111111";
+const SWITCH = "Lock events with Face ID";
+
+const faceId = () => require("expo-local-authentication").faceId;
+const isLocked = () => screen.queryByText("Events are locked") !== null;
+const showsEvent = () =>
+    screen.queryAllByText(/Expires in/, { includeHiddenElements: true }).length > 0;
+
+const lockedApp = (url, owner) =>
+    renderApp({
+        role: "sub",
+        settings: { lockEvents: true },
+        url,
+        prepare: () => {
+            Object.assign(faceId(), owner);
+            return storeEvents([eventFrom(HOUR, { id: ID })]);
+        }
+    });
+
+test.each(["/events", `/events/${ID}`])("a link to %s waits for Face ID", async (url) => {
+    const app = await lockedApp(url, { error: "user_cancel" });
+    expect([isLocked(), showsEvent()]).toEqual([true, false]);
+    expect(faceId().prompts).toHaveLength(1);
+
+    faceId().error = "authentication_failed";
+    await app.press("Unlock");
+    expect(screen.getByText("Still locked")).toBeOnTheScreen();
+    expect(showsEvent()).toBe(false);
+
+    faceId().error = null;
+    await app.press("Unlock");
+    expect([isLocked(), showsEvent()]).toEqual([false, true]);
+});
+
+test("pairing, which can send the photos to another phone, is locked too", async () => {
+    await lockedApp("/pairing", { error: "user_cancel" });
+    expect(isLocked()).toBe(true);
+});
+
+test("one check opens the list and its events, until the app goes to the background", async () => {
+    const app = await lockedApp("/events");
+    await app.press(/^Motion, /);
+    expect(faceId().prompts).toHaveLength(1);
+
+    await app.setAppState("inactive");
+    expect(screen.getByTestId("cover")).toBeOnTheScreen();
+    await app.setAppState("active");
+    expect(screen.queryByTestId("cover")).toBeNull();
+    expect(showsEvent()).toBe(true);
+
+    faceId().error = "user_cancel";
+    await app.setAppState("background");
+    await app.setAppState("active");
+    expect([isLocked(), showsEvent()]).toEqual([true, false]);
+    expect(faceId().prompts).toHaveLength(2);
+});
+
+test("leaving Events locks it again", async () => {
+    const app = await lockedApp("/");
+    await app.open("/events");
+    expect(showsEvent()).toBe(true);
+
+    faceId().error = "user_cancel";
+    await app.press("Back");
+    await app.open("/events");
+    expect([isLocked(), showsEvent()]).toEqual([true, false]);
+});
+
+test("switching the lock off takes Face ID", async () => {
+    const app = await lockedApp("/settings", { error: "user_cancel" });
+    await app.press(SWITCH, "switch");
+    expect(app.store.getState().settings.lockEvents).toBe(true);
+
+    faceId().error = null;
+    await app.press(SWITCH, "switch");
+    expect(app.store.getState().settings.lockEvents).toBe(false);
+});
+
+test("a phone with no passcode says so, and does not shut its owner out", async () => {
+    const app = await lockedApp("/settings", { level: 0 });
+    expect(screen.getByRole("switch", { name: SWITCH })).toBeDisabled();
+    expect(screen.getByText(/on a phone with a passcode/)).toBeOnTheScreen();
+
+    await app.open("/events");
+    expect(showsEvent()).toBe(true);
+});
