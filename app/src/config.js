@@ -8,6 +8,112 @@ export const DAY = 24 * HOUR;
 /** Analysed frames: 64×48 gray, or 48×64 when the phone stands upright. */
 export const FRAME = { long: 64, short: 48, intervalMs: 200, cellSize: 8 };
 
+/** Motion detection. Steps are gray levels of 255; shares are fractions of the frame. */
+export const MOTION = {
+    /** The basic rule counts the pixels that differ from the last frame by more than this. */
+    step: 25,
+    /** The share of them that a frame must exceed. */
+    share: { high: 0.02, med: 0.05, low: 0.1 },
+    /** Either rule fires on this many changes in a row. */
+    changesInRow: 3,
+    /** While frames keep coming further apart than this, fewer are enough. */
+    sparseMs: 500,
+    sparseInRow: 2,
+    /** After a longer gap the camera has restarted, and older frames are forgotten. */
+    restartGapMs: 3000,
+
+    /** The subtle rule, for slow, far and dim people. It does not run at low. */
+    subtle: {
+        /** The share of pixels that makes one move. */
+        share: { high: 0.0015, med: 0.003 },
+        /** The step is this part of the brightness, but no less than the next two allow. */
+        contrast: { high: 0.09, med: 0.12 },
+        leastStep: 4,
+        timesNoise: 4.5,
+        /** Beside an edge the step grows by this part of it, for a stand that trembles. */
+        edgePart: 0.15,
+        /** Smaller specks of pixels are dropped. */
+        leastBlob: 3,
+        /** How long a move may take to build up, and the longest wait for the next. */
+        moveMs: 1600,
+        nextMoveMs: 1800,
+        /** A pixel is fading, not moving, if it made this part of its change last time too. */
+        fadePart: 0.25,
+        /** A change goes one way when less than this part of it goes the other. */
+        otherWayPart: 0.15
+    },
+
+    /** Noise is read in every cell, and the readings are ranked from 0, the calmest, to 1. */
+    noise: {
+        /** This rank is averaged over some frames, so that a person has no time to raise it. */
+        usualRank: 0.7,
+        frames: 15,
+        /** This rank counts at once, for noise that rises all over. */
+        suddenRank: 0.35,
+        /** Cells darker than this have their noise cut off, and are left out. */
+        blackBelow: 1
+    },
+
+    /** Telling a change of light from movement. */
+    light: {
+        /** Brighter pixels are burnt out and say nothing about the light. */
+        whiteAbove: 250,
+        /** Added to gray levels before dividing by them, so that black gives a sane ratio. */
+        blackOffset: 8,
+        /** The whole picture's change is this rank of its patches', from 0, the least, to 1. */
+        shiftRank: 0.35,
+        /** The fitted light may be wrong by this part of its own change. */
+        slack: 0.3,
+        /** When the light has changed by this part, the subtle rule starts from a new frame. */
+        newLightPart: 0.1,
+        /** The basic rule's pixel is explained if it is within this of what light would do. */
+        step: 12,
+        /** Its frame is set aside unless this part of the changed pixels is unexplained, */
+        unexplainedPart: 0.33,
+        /** or the change undoes the last one and this part of it has a sharp outline. */
+        sharpPart: 0.1
+    },
+
+    /** What the owner is told about the picture. */
+    view: {
+        /** It is dark, or covered, when under this share is lit, or shows detail. */
+        leastShare: 0.01,
+        litAbove: 16,
+        /** Detail differs from its surroundings by this step, plus this part of its gray. */
+        detailStep: 3,
+        detailPart: 0.04,
+        /** A new verdict must last this long. */
+        holdMs: 2000
+    }
+};
+
+/** Sound detection. Levels are in dBFS, and differences in dB. */
+export const SOUND = {
+    /** How far the level must exceed the baseline, and for how long. */
+    aboveBaselineDb: { high: 15, med: 20, low: 25 },
+    holdMs: 300,
+    /** The baseline is the median level of this long, sampled every window. */
+    baselineMs: 60_000,
+    /** The level is the power of the last `windowMs`, worked out every `blockMs`. */
+    windowMs: 50,
+    blockMs: 10,
+    /** The level falls no faster than this, so a loud clap holds and a tick does not. */
+    decayDbPerSec: 35,
+    /** A loud sound has ended once the level is this far under the trigger line. */
+    releaseDb: 3,
+    /** The samples' average over about this long is taken off as the microphone's offset. */
+    offsetMs: 1000,
+    /** Digital silence: a level under any real room but over 16-bit dither, or a flat block. */
+    silenceDb: -94,
+    flatDb: -120,
+    /** A microphone may pop as it starts, so this much is skipped after any silence. */
+    settleMs: 200,
+    /** A buffer that is this far off its expected time follows a drop-out. */
+    dropOutMs: 150,
+    /** The least sound that makes a baseline. */
+    learnMs: 1800
+};
+
 /** What the camera records. `quality` is expo-camera's name for the size. */
 export const VIDEO = {
     quality: "720p",

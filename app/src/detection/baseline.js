@@ -1,4 +1,4 @@
-import { SOUND } from "./tuning.js";
+import { SOUND } from "../config.js";
 
 const BINS_PER_DB = 10;
 const BINS = -SOUND.silenceDb * BINS_PER_DB + 1;

@@ -1,7 +1,6 @@
-import { FRAME } from "../config.js";
+import { FRAME, MOTION } from "../config.js";
 import { changedPixels } from "./area.js";
 import { setLightAside } from "./lightField.js";
-import { MOTION } from "./tuning.js";
 
 const everywhere = (step) =>
     new Array((FRAME.long * FRAME.short) / FRAME.cellSize ** 2).fill(step);

@@ -1,5 +1,4 @@
-import { SECOND } from "../config.js";
-import { SOUND } from "./tuning.js";
+import { SECOND, SOUND } from "../config.js";
 
 const BLOCKS_PER_SECOND = SECOND / SOUND.blockMs;
 const DECAY_PER_BLOCK = SOUND.decayDbPerSec / BLOCKS_PER_SECOND;

@@ -1,7 +1,7 @@
+import { MOTION } from "../config.js";
 import { cellsHolding, createArea } from "./area.js";
 import { createBasicRule } from "./basicRule.js";
 import { createSubtleRule } from "./subtleRule.js";
-import { MOTION } from "./tuning.js";
 import { createViewJudge } from "./view.js";
 
 const NOT_COMPARED = { score: 0, fired: false, level: 0, moved: [] };

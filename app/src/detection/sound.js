@@ -1,6 +1,6 @@
+import { SOUND } from "../config.js";
 import { createBaseline } from "./baseline.js";
 import { createLevelMeter } from "./levelMeter.js";
-import { SOUND } from "./tuning.js";
 
 const BLOCKS_PER_WINDOW = SOUND.windowMs / SOUND.blockMs;
 

@@ -1,6 +1,5 @@
-import { FRAME } from "../config.js";
+import { FRAME, MOTION } from "../config.js";
 import { quantileOf } from "./quantile.js";
-import { MOTION } from "./tuning.js";
 
 const { cellSize } = FRAME;
 const PAIRS = cellSize ** 2 / 4;

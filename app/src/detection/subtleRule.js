@@ -1,7 +1,7 @@
+import { MOTION } from "../config.js";
 import { changedPixels, withoutSpecks } from "./area.js";
 import { setLightAside } from "./lightField.js";
 import { createStepGauge } from "./steps.js";
-import { MOTION } from "./tuning.js";
 
 const NOTHING = { fired: false, level: 0, moved: [] };
 

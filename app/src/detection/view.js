@@ -1,4 +1,4 @@
-import { MOTION } from "./tuning.js";
+import { MOTION } from "../config.js";
 
 /** Both the spacing of the pixels read and the reach of the detail measured. */
 const STRIDE = 3;
