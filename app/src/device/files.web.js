@@ -1,5 +1,7 @@
 import { indexedDb } from "./indexedDb";
 
+const BATCH = 100;
+
 const typeOf = (name) => (name.endsWith(".jpg") ? "image/jpeg" : "video/mp4");
 
 // "0" is the character after "/", so this is every name below the folder.
@@ -18,16 +20,26 @@ export const files = {
         return bytes;
     },
 
+    // In batches, each starting past the last one's folder: a key at a time is slow, and all
+    // the keys below "media" are too many.
     list: async (folder) => {
-        const { store } = (await indexedDb()).transaction("files");
-        const entries = [];
-        let cursor = await store.openKeyCursor(inside(folder));
-        while (cursor) {
-            const [entry, below] = cursor.key.slice(folder.length + 1).split("/");
-            entries.push(entry);
-            cursor = await cursor.continue(below && `${folder}/${entry}0`);
+        const db = await indexedDb();
+        const entries = new Set();
+        const entryOf = (key) => key.slice(folder.length + 1).split("/")[0];
+        let keys = await db.getAllKeys("files", inside(folder), BATCH);
+        while (keys.length > 0) {
+            keys.forEach((key) => entries.add(entryOf(key)));
+            const last = keys.at(-1);
+            const path = `${folder}/${entryOf(last)}`;
+            const rest = IDBKeyRange.bound(
+                path === last ? last : `${path}/\uffff`,
+                `${folder}0`,
+                true,
+                true
+            );
+            keys = await db.getAllKeys("files", rest, BATCH);
         }
-        return entries;
+        return [...entries];
     },
 
     remove: async (name) => {
