@@ -12,7 +12,7 @@ import { activeHome, keepGeofence, resetGeofence } from "./geofence";
 import { changeLink, currentLink, isSending } from "./link";
 import { notifier } from "./notifier";
 import { purgeRemoteEvents, refreshRemoteEvents } from "./remoteEvents";
-import { heartbeat, stateReport } from "./report";
+import { heartbeat, selectSensors, stateReport } from "./report";
 import { syncNow } from "./round";
 import { followArchive, stopUploads } from "./uploads";
 import { describeTrouble } from "./wording";
@@ -78,7 +78,7 @@ export const startSync = () => {
             }
         ),
         watch(
-            ({ monitor, sensors }) => [monitor.state, sensors.motion, sensors.sound],
+            (state) => ({ mode: state.monitor.state, ...selectSensors(state) }),
             () => stateReport.send().catch(showSyncError)
         ),
         watch(

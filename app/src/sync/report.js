@@ -2,6 +2,7 @@ import { AppState } from "react-native";
 
 import { PARTING_REQUEST } from "@/device/network";
 import { store } from "@/state";
+import { selectMotionStatus } from "@/state/watchStatus";
 
 import { api, introduction } from "./api";
 import { coalesce } from "./coalesce";
@@ -35,14 +36,19 @@ const reporter = (read, post) => {
     };
 };
 
+/** Each sensor's status for the server. A camera that runs but is blind counts as down. */
+export const selectSensors = (state) => {
+    const { motion, sound } = state.sensors;
+    return { motion: selectMotionStatus(state) === motion ? motion : "down", sound };
+};
+
 /** The sub phone's MonitorState and sensors. */
 export const stateReport = reporter(
     () => {
-        const { monitor, sensors, link } = store.getState();
+        const { monitor, link } = store.getState();
         if (link.role !== "sub") return null;
         const { state, changedAt, changedBy } = monitor;
-        const { motion, sound } = sensors;
-        return { state, changedAt, changedBy, sensors: { motion, sound } };
+        return { state, changedAt, changedBy, sensors: selectSensors(store.getState()) };
     },
     (body) => {
         const sentAt = new Date().toISOString();

@@ -19,7 +19,7 @@ const COMMAND_NAMES = { arm: "Arm", disarm: "Disarm", requestVideo: "Video reque
 /** Why a paused sub phone is not watching. */
 export const PAUSE_REASONS = {
     background: "The app left the sub phone's screen, so nothing is being watched.",
-    noSensor: "Neither the camera nor the microphone works, so nothing is being watched.",
+    noSensor: "Neither the camera nor the microphone can detect anything now.",
     starting: "The camera and microphone are starting."
 };
 

@@ -1,4 +1,5 @@
 // Follows ios/LocationModule.swift, EXGeofencingTaskConsumer.m and the permission requesters.
+import { ownProcess } from "../support/phone/system.js";
 import { permissionAnswer, services } from "../support/services.js";
 import { executeTask } from "./expo-task-manager.js";
 
@@ -9,9 +10,8 @@ export const GeofencingRegionState = { Unknown: 0, Inside: 1, Outside: 2 };
 const { Unknown, Inside, Outside } = GeofencingRegionState;
 const METRES_PER_DEGREE = 111_195;
 
-// Both last only as long as the process.
+// It lasts only as long as the process.
 let regionStates = {};
-let alwaysWasAsked = false;
 
 const answer = (status) =>
     permissionAnswer(status, { accuracy: services.preciseLocation ? "full" : "reduced" });
@@ -27,14 +27,14 @@ export const requestForegroundPermissionsAsync = async () => {
 export const getBackgroundPermissionsAsync = async () => {
     const statuses = {
         always: "granted",
-        whenInUse: alwaysWasAsked ? "denied" : "undetermined"
+        whenInUse: services.alwaysAskedBy === ownProcess ? "denied" : "undetermined"
     };
     return answer(statuses[services.locationAccess] ?? services.locationAccess);
 };
 
 export const requestBackgroundPermissionsAsync = async () => {
     if ((await getBackgroundPermissionsAsync()).status === "undetermined") {
-        alwaysWasAsked = true;
+        services.alwaysAskedBy = ownProcess;
         services.locationAccess = services.locationAnswer;
     }
     return getBackgroundPermissionsAsync();

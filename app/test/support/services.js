@@ -12,6 +12,8 @@ const factorySettings = () => ({
     locationAccess: "undetermined",
     locationAnswer: "always",
     preciseLocation: true,
+    /** The process that asked for "always". Only that one knows of a refusal. */
+    alwaysAskedBy: null,
     /** Null while the phone cannot tell where it is. */
     position: { latitude: 51.5, longitude: -0.12 },
     /** The registered `{ taskName, regions }`, which iOS keeps when the app is killed. */

@@ -263,7 +263,12 @@ describe("heartbeat and state", () => {
             state: "armed",
             changedBy: "manual"
         });
-        await dispatch(rig.app.sensorsChanged({ motion: "down", sound: "down" }));
+        await dispatch(rig.app.sensorsChanged({ view: "covered" }));
+        expect((await rig.other.state()).sensors).toEqual({
+            motion: "down",
+            sound: "on"
+        });
+        await dispatch(rig.app.sensorsChanged({ sound: "down" }));
         expect(await rig.other.state()).toMatchObject({ reason: "noSensor" });
 
         phone.setAppState("background");

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useSelector } from "react-redux";
 
+import Label from "@/components/Common/Label";
 import SwitchRow from "@/components/Common/SwitchRow";
 import Warning from "@/components/Common/Warning";
 import { locationPermission } from "@/device/location";
@@ -55,13 +56,16 @@ const AutoSwitchRow = () => {
         <>
             <SwitchRow
                 label="Auto switching"
-                hint={
-                    obstacle ?? "Arms when you leave home, and disarms when you return."
-                }
+                hint="Arms when you leave home, and disarms when you return."
                 value={isActive}
                 disabled={Boolean(obstacle)}
                 onChange={(on) => (on ? turnOn() : setOn(false))}
             />
+            {obstacle && (
+                <Label size="small" tone="muted">
+                    {obstacle}
+                </Label>
+            )}
             {!obstacle && access?.location === "denied" && (
                 <Warning action={OPEN_SETTINGS}>
                     Auto switching is off, because it needs location access set to Always,
