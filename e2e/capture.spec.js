@@ -1,0 +1,110 @@
+import { button } from "./support/dashboard.js";
+import { expect, test } from "./support/fixtures.js";
+import { storedEvents, storedNames } from "./support/storage.js";
+import { expectWholeClip, provoke } from "./support/timedEvents.js";
+import { IGNORING_TIME_CODE, timedRoom } from "./support/timedRoom.js";
+
+const BOTH = "Monitoring – motion and sound";
+
+const banner = (page) => page.getByTestId("banner");
+
+const inTimedRoom = (openPhone, options) =>
+    openPhone({
+        role: "sub",
+        settings: IGNORING_TIME_CODE,
+        prepare: timedRoom(320, 180),
+        ...options
+    });
+
+const armed = async (openPhone) => {
+    const page = await inTimedRoom(openPhone);
+    await button(page, "Arm away mode").click();
+    await expect(banner(page)).toContainText(BOTH);
+    return page;
+};
+
+// Segments start every 2 s from the camera's opening. `npm run soak` tries every phase.
+for (const [act, trigger, afterMs] of [
+    ["wave", "motion", 6300],
+    ["clap", "sound", 7700]
+]) {
+    test(`a ${act}'s photos and clip show the right moments, unmirrored`, async ({
+        openPhone
+    }, testInfo) => {
+        const page = await armed(openPhone);
+        const atMs = (await page.evaluate(() => window.room.openedAt)) + afterMs;
+        const measured = await provoke(page, act, atMs, testInfo.outputPath("media"));
+
+        expect(measured.event.trigger).toBe(trigger);
+        expect(measured.photoErrorsMs).toHaveLength(3);
+        for (const error of measured.photoErrorsMs)
+            expect(Math.abs(error)).toBeLessThanOrEqual(100);
+        expectWholeClip(measured);
+    });
+}
+
+test("an event cut off by a reload is finished at the next launch", async ({
+    openPhone
+}) => {
+    const page = await armed(openPhone);
+    await page.evaluate(() => window.room.clap());
+    await expect
+        .poll(() => storedNames(page), { intervals: [100] })
+        .toContainEqual(expect.stringMatching(/^work\//));
+    await page.reload();
+
+    await expect(button(page, "Resume")).toBeVisible();
+    await expect
+        .poll(() => storedEvents(page))
+        .toMatchObject([{ clipStatus: "kept", photos: [{}, {}, {}] }]);
+    await expect.poll(() => storedNames(page)).toHaveLength(4);
+});
+
+for (const [sensor, left] of [
+    ["camera", "Monitoring – sound"],
+    ["microphone", "Monitoring – motion"]
+]) {
+    test(`a ${sensor} that stops without a word is owned up to, then restarted`, async ({
+        openPhone
+    }) => {
+        const page = await armed(openPhone);
+        await page.evaluate((name) => window.room[name].getTracks()[0].stop(), sensor);
+
+        const title = banner(page).getByRole("status");
+        await expect
+            .poll(() => title.textContent(), { intervals: [100] })
+            .toMatch(new RegExp(`^${left}(?! and)`));
+        await expect(title).toHaveText(BOTH);
+    });
+}
+
+test("a second tab waits for the first, and leaves it watching", async ({
+    openPhone
+}) => {
+    const first = await armed(openPhone);
+    const second = await first.context().newPage();
+    await second.goto(first.url());
+    await expect(second.getByText("It is open in another tab")).toBeVisible();
+    await expect(banner(first)).toContainText(BOTH);
+
+    await first.close();
+    await expect(button(second, "Resume")).toBeVisible();
+});
+
+test("Test this phone reports a real capture in text to copy, and keeps nothing", async ({
+    openPhone
+}) => {
+    const permissions = ["camera", "microphone", "clipboard-read", "clipboard-write"];
+    const page = await inTimedRoom(openPhone, { permissions });
+    await button(page, "Settings").click();
+    await button(page, "Test this phone").click();
+    await button(page, "Start the test").click();
+    await button(page, "Copy the report").click({ timeout: 40_000 });
+
+    const report = await page.evaluate(() => navigator.clipboard.readText());
+    expect(report).toMatch(/Gaps: mean \d+ ms/);
+    expect(report).toMatch(/Analysis: \d\.\d frames a second of 5/);
+    expect(report).toMatch(/Microphone: mean -\d\d dBFS/);
+    expect(report).toMatch(/Clip: plays; 10\.0 s/);
+    expect(await storedNames(page)).toEqual([]);
+});

@@ -1,0 +1,9 @@
+import config from "../playwright.config.js";
+
+export default {
+    ...config,
+    testDir: ".",
+    testMatch: "soak.js",
+    outputDir: "../test-results/soak",
+    timeout: 0
+};
