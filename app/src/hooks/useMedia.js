@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { useEventSource } from "./useEventSource";
 
@@ -12,12 +12,16 @@ export const useMedia = (event, asset) => {
     const [result, setResult] = useState({});
     // The event's record is replaced as its parts arrive, which must not reopen this one.
     const key = asset ? `${event.id} ${asset.id} ${attempt}` : null;
-    const open = useEffectEvent(() => source.openMedia(event, asset));
+    // Not useEffectEvent, which React 19.2 leaves stale inside a memo() component.
+    const open = useRef(null);
+    useEffect(() => {
+        open.current = () => source.openMedia(event, asset);
+    });
 
     useEffect(() => {
         if (!key) return undefined;
         let shown = true;
-        const opening = open().catch((error) => ({ error }));
+        const opening = open.current().catch((error) => ({ error }));
         opening.then((media) => shown && setResult({ ...media, key }));
         return () => {
             shown = false;

@@ -107,6 +107,14 @@ test("a long scroll is forgotten on leaving, though the source keeps its list", 
     });
 });
 
+test("a row gets its thumbnail when the first photo arrives", async () => {
+    const app = await withEvents(() => [eventFrom(0, { photos: [] })]);
+    const open = jest.spyOn(require("@/device/files").files, "open");
+    const { photos } = eventFrom(0);
+    await app.perform(() => app.archive.update(app.events[0].id, () => ({ photos })));
+    expect(open.mock.calls).toEqual([[photos[0].localUri]]);
+});
+
 test("Delete asks, then removes the event, its files and its row", async () => {
     const app = await withEvents(() => [
         eventFrom(HOUR),

@@ -30,7 +30,8 @@ const PhotoArea = ({ event, shape, onAspect }) => {
 
     if (photos.length === 0) {
         const message = NO_PHOTOS[event.clipStatus] ?? "This event has no photos here.";
-        return <MediaBox message={message} />;
+        // Its own key: in a browser, a reused view never reports its layout to the carousel.
+        return <MediaBox key="empty" message={message} />;
     }
 
     const show = (index) => {
