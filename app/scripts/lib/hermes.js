@@ -28,22 +28,28 @@ const MISSING = `
     import { toByteArray } from "base64-js";
     globalThis.atob = (text) => Array.from(toByteArray(text), (c) => String.fromCharCode(c)).join("");
     Object.hasOwn = (object, key) => Object.prototype.hasOwnProperty.call(object, key);
+    Object.defineProperty(Array.prototype, "findLastIndex", { value(test) { return this.map(test).lastIndexOf(true); } });
     Object.defineProperty(Array.prototype, "at", { value(index) { return this.slice(index)[0]; } });`;
 
-/** Bundles the module at `url` as for a phone, runs it on Hermes and returns what it prints. */
-export const runOnHermes = (url) => {
+/**
+ * Bundles the module at `url` as for a phone, runs it on Hermes and returns what it prints.
+ * The `platform` "browser" is for packages that leave out their Node parts only there.
+ */
+export const runOnHermes = (url, platform = "neutral") => {
     const { outputFiles } = buildSync({
         stdin: {
             contents: `${MISSING} require(${JSON.stringify(fileURLToPath(url))});`,
-            resolveDir: fileURLToPath(new URL(".", url))
+            resolveDir: fileURLToPath(new URL(".", import.meta.url))
         },
         bundle: true,
         write: false,
         conditions: ["react-native"],
-        platform: "neutral",
-        mainFields: ["react-native", "main"],
+        platform,
+        mainFields: ["react-native", platform, "main"],
         format: "iife",
-        target: "es2019"
+        target: "es2019",
+        supported: { "async-generator": false, "for-await": false },
+        alias: { "@": fileURLToPath(new URL("../../src", import.meta.url)) }
     });
     const { code } = transformSync(outputFiles[0].text, {
         configFile: false,
