@@ -1,13 +1,15 @@
 // Long enough for a page that is being reloaded to let go.
 const PATIENCE_MS = 1500;
 
+let becoming;
+
 /**
  * The browser's twin of `becomeSoleInstance`. A second tab would overwrite the first one's
  * state and finish its events early, so it calls `onWaiting` and waits for that one to close.
  * Web Locks need https and Safari 15.4; without them there is no guard.
  */
 export const becomeSoleInstance = (onWaiting) =>
-    new Promise((resolve) => {
+    (becoming ??= new Promise((resolve) => {
         if (!navigator.locks) return resolve();
         const timer = setTimeout(onWaiting, PATIENCE_MS);
         navigator.locks.request("home-camera", () => {
@@ -15,4 +17,4 @@ export const becomeSoleInstance = (onWaiting) =>
             resolve();
             return new Promise(() => {});
         });
-    });
+    }));
