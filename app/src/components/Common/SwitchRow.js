@@ -1,6 +1,6 @@
 import { Switch, View } from "react-native";
 
-import { colors } from "@/theme";
+import { DISABLED, colors } from "@/theme";
 
 import Row from "./Row";
 import Touchable from "./Touchable";
@@ -14,10 +14,12 @@ const SwitchRow = ({ label, hint, value, onChange, disabled }) => (
         label={label}
         aria-checked={value}
         disabled={disabled}
+        // The hint says why it is disabled, so only the switch is dimmed.
+        disabledStyle={null}
         onPress={() => onChange(!value)}
     >
         <Row label={label} hint={hint}>
-            <View aria-hidden inert pointerEvents="none">
+            <View aria-hidden inert pointerEvents="none" style={disabled && DISABLED}>
                 <Switch
                     value={value}
                     trackColor={TRACK}

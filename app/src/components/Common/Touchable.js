@@ -3,7 +3,14 @@ import { Pressable, StyleSheet } from "react-native";
 import { DISABLED, PRESSED, TOUCH } from "@/theme";
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-const Touchable = ({ label, role = "button", disabled, style, ...props }) => (
+const Touchable = ({
+    label,
+    role = "button",
+    disabled,
+    disabledStyle = DISABLED,
+    style,
+    ...props
+}) => (
     <Pressable
         role={role}
         aria-label={label}
@@ -12,7 +19,7 @@ const Touchable = ({ label, role = "button", disabled, style, ...props }) => (
             styles.target,
             style,
             pressed && PRESSED,
-            disabled && DISABLED
+            disabled && disabledStyle
         ]}
         {...props}
     />

@@ -13,14 +13,16 @@ import SyncHost from "@/components/Remote/SyncHost";
 import { useLaunch } from "@/hooks/useLaunch";
 import { store } from "@/state";
 import { persistOptions, queryClient } from "@/state/queryClient";
-import { FONT, colors } from "@/theme";
+import { FONT, TOUCH, colors } from "@/theme";
 
 import Navigator from "./Navigator";
 
 const TOAST = {
     style: { backgroundColor: colors.raised },
     titleStyle: { fontFamily: FONT, fontWeight: "normal" },
-    descriptionStyle: { fontFamily: FONT }
+    descriptionStyle: { fontFamily: FONT },
+    actionButtonStyle: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: "center" },
+    actionButtonTextStyle: { fontFamily: FONT, fontWeight: "normal" }
 };
 
 const AppRoot = () => {
