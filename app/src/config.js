@@ -119,6 +119,7 @@ export const VIDEO = {
     quality: "720p",
     width: 1280,
     height: 720,
+    frameRate: 30,
     bitsPerSecond: 1_500_000,
     segmentMs: 2 * SECOND,
     photoQuality: 0.8

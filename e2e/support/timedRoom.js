@@ -99,8 +99,6 @@ const timesIn = (path, t0) => {
         filter,
         "-fps_mode",
         "passthrough",
-        "-enc_time_base",
-        "-1",
         "-f",
         "rawvideo",
         "-"

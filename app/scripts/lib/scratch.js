@@ -5,8 +5,6 @@ import { promisify } from "node:util";
 
 import { SECOND, VIDEO } from "../../src/config.js";
 
-const FRAME_RATE = 30;
-
 const ffmpeg = async (input, args) => {
     const all = ["-v", "error", "-i", `file:${resolve(input)}`, ...args];
     const options = { encoding: "buffer", maxBuffer: 2 ** 28 };
@@ -54,10 +52,10 @@ export async function* segmentsOf(file, folder) {
             "-preset",
             "ultrafast"
         ],
-        ...["-vf", `fps=${FRAME_RATE}:start_time=0,scale='trunc(iw*${fit}/2)*2':-2`],
+        ...["-vf", `fps=${VIDEO.frameRate}:start_time=0,scale='trunc(iw*${fit}/2)*2':-2`],
         ...[
             "-g",
-            FRAME_RATE,
+            VIDEO.frameRate,
             "-sc_threshold",
             "0",
             "-f",

@@ -5,7 +5,7 @@ import {
     Output
 } from "mediabunny";
 
-import { CAPTURE, SECOND } from "../config.js";
+import { CAPTURE, SECOND, VIDEO } from "../config.js";
 import { readFootage } from "./footage.js";
 import { nearestMoments } from "./nearest.js";
 
@@ -13,6 +13,8 @@ import { nearestMoments } from "./nearest.js";
 const START = -CAPTURE.preRollMs / SECOND;
 const END = CAPTURE.postRollMs / SECOND;
 const SHORTEST_FRAME = 0.005;
+// A camera may run this part faster than its stated rate.
+const RATE_SLACK = 0.2;
 
 /** Reads the segments that are whole. A damaged one costs only itself. */
 const readWhole = async (segments) => {
@@ -26,6 +28,31 @@ const readWhole = async (segments) => {
         read.push({ ...footage, offsetMs, durationMs, packets });
     }
     return read;
+};
+
+/** The camera's frame rate, or the multiple of it that the fastest segment needs. */
+const rateOf = (segments) => {
+    const rates = segments.map(
+        ({ packets, durationMs }) => (packets.length * SECOND) / durationMs
+    );
+    return (
+        VIDEO.frameRate *
+        Math.max(1, Math.ceil(Math.max(...rates) / VIDEO.frameRate - RATE_SLACK))
+    );
+};
+
+/**
+ * Gives each frame a beat of its own at a steady rate. Recorders jitter and segments meet at
+ * any phase, and a player that finds two frames on one beat drops one or complains.
+ */
+const onTheBeat = (packets, rate) => {
+    const beats = new Map();
+    let beat = -Infinity;
+    for (const packet of [...packets].sort((a, b) => a.timestamp - b.timestamp)) {
+        beat = Math.max(beat + 1, Math.round(packet.timestamp * rate));
+        beats.set(packet, beat);
+    }
+    return packets.map((packet) => packet.clone({ timestamp: beats.get(packet) / rate }));
 };
 
 /** Cutting in decoding order never takes away a frame that a kept one depends on. */
@@ -84,17 +111,23 @@ const toThousandths = (seconds) => Math.round(seconds * SECOND) / SECOND;
  */
 export const joinClip = async (segments) => {
     const whole = (await readWhole(segments)).filter(
-        ({ offsetMs, durationMs, packets }) =>
-            offsetMs + durationMs > -CAPTURE.preRollMs && cutAt(packets, END).length > 0
+        ({ offsetMs, durationMs }) =>
+            offsetMs + durationMs > -CAPTURE.preRollMs && offsetMs < CAPTURE.postRollMs
     );
     if (whole.length === 0) return null;
 
     const anchor = nearestMoments(whole, 0)[0].segment;
     const joinable = whole.filter(({ format }) => format === anchor.format);
-    const start = Math.max(START, joinable[0].offsetMs / SECOND);
-    const joined = joinable.flatMap((segment, index) =>
-        cutAt(segment.packets, joinable[index + 1]?.packets[0].timestamp ?? END)
+    const rate = rateOf(joinable);
+    const runs = joinable.map((segment) => onTheBeat(segment.packets, rate));
+    const start = Math.max(
+        START,
+        Math.round((joinable[0].offsetMs / SECOND) * rate) / rate
     );
+    const joined = runs.flatMap((run, index) =>
+        cutAt(run, runs[index + 1]?.[0].timestamp ?? END)
+    );
+    if (joined.length === 0) return null;
     const { packets, end } = fitEnd(fromKeyFrame(joined, start));
 
     return {

@@ -8,7 +8,12 @@ import { createVideo, stillAt } from "./stills";
 import { browserPermission, openStream } from "./userMedia";
 
 const CONSTRAINTS = {
-    video: { facingMode: "user", width: VIDEO.width, height: VIDEO.height, frameRate: 30 }
+    video: {
+        facingMode: "user",
+        width: VIDEO.width,
+        height: VIDEO.height,
+        frameRate: VIDEO.frameRate
+    }
 };
 
 // Stretched rather than cropped, so that the cells drawn over it lie on what they cover.

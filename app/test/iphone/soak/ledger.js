@@ -17,10 +17,7 @@ const faultIn = (names) => {
         "-i",
         containerPath(name)
     ]);
-    // By default ffmpeg rounds times to a frame rate that it guesses, wrongly if there are gaps,
-    // and then objects to the repeats that it has made.
-    const output = "-vsync passthrough -enc_time_base 1/90000 -f null -".split(" ");
-    const outputs = names.flatMap((_, index) => ["-map", `${index}`, ...output]);
+    const outputs = names.flatMap((_, index) => ["-map", `${index}`, "-f", "null", "-"]);
     const { status, stderr } = spawnSync(
         "ffmpeg",
         ["-hide_banner", "-nostats", "-loglevel", "level+info", ...inputs, ...outputs],
