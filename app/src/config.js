@@ -111,7 +111,7 @@ export const SOUND = {
     /** A buffer that is this far off its expected time follows a drop-out. */
     dropOutMs: 150,
     /** The least sound that makes a baseline. */
-    learnMs: 1800
+    learnMs: 1300
 };
 
 /** What the camera records. `quality` is expo-camera's name for the size. */

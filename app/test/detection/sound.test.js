@@ -120,8 +120,8 @@ describe("the baseline", () => {
 });
 
 describe("start-up, silence and drop-outs", () => {
-    test("it is ready after 2 s of sound", () => {
-        expect(listen(record(() => ROOM_DB, 3)).findIndex(({ ready }) => ready)).toBe(19);
+    test("it is ready after 1.5 s of sound", () => {
+        expect(listen(record(() => ROOM_DB, 3)).findIndex(({ ready }) => ready)).toBe(14);
     });
 
     test.each([
