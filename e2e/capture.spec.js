@@ -23,6 +23,18 @@ const armed = async (openPhone) => {
     return page;
 };
 
+/** Has each recording draw nothing the first time, as it now and then does on a busy phone. */
+const missFirstFrames = (page) =>
+    page.evaluate(() => {
+        const { prototype } = CanvasRenderingContext2D;
+        const { drawImage } = prototype;
+        const tried = new WeakSet();
+        prototype.drawImage = function (video, ...rest) {
+            if (!video.src || tried.has(video)) drawImage.call(this, video, ...rest);
+            tried.add(video);
+        };
+    });
+
 // Segments start every 2 s from the camera's opening. `npm run soak` tries every phase.
 for (const [act, trigger, afterMs] of [
     ["wave", "motion", 6300],
@@ -32,6 +44,7 @@ for (const [act, trigger, afterMs] of [
         openPhone
     }, testInfo) => {
         const page = await armed(openPhone);
+        await missFirstFrames(page);
         const atMs = (await page.evaluate(() => window.room.openedAt)) + afterMs;
         const measured = await provoke(page, act, atMs, testInfo.outputPath("media"));
 

@@ -1,4 +1,4 @@
-import { SECOND, VIDEO } from "@/config";
+import { CAPTURE, SECOND, VIDEO } from "@/config";
 
 import { files } from "./files";
 
@@ -12,6 +12,19 @@ const once = (video, type) =>
         video.onerror = () => reject(new Error("The browser cannot read the recording."));
     });
 
+// A busy browser can say "seeked" before it has the frame. It then draws nothing, which would
+// make a black photo.
+const drawWhenThere = async (context, video) => {
+    const giveUpAtMs = performance.now() + CAPTURE.photoTimeoutMs;
+    while (performance.now() < giveUpAtMs) {
+        context.drawImage(video, 0, 0);
+        const [, , , alpha] = context.getImageData(0, 0, 1, 1).data;
+        if (alpha > 0) return;
+        await new Promise((resolve) => setTimeout(resolve, SECOND / VIDEO.frameRate));
+    }
+    throw new Error("The browser drew no picture from the recording.");
+};
+
 /** The browser's twin of `stillAt` in stills.js. */
 export const stillAt = async (name, timeMs) => {
     const { uri, release } = await files.open(name);
@@ -24,7 +37,7 @@ export const stillAt = async (name, timeMs) => {
         video.currentTime = Math.max(timeMs, 1) / SECOND;
         await once(video, "seeked");
         Object.assign(canvas, { width: video.videoWidth, height: video.videoHeight });
-        canvas.getContext("2d").drawImage(video, 0, 0);
+        await drawWhenThere(canvas.getContext("2d"), video);
         const jpeg = await new Promise((resolve) =>
             canvas.toBlob(resolve, "image/jpeg", VIDEO.photoQuality)
         );
