@@ -93,3 +93,10 @@ test("the app has scenes, turns sideways and opens its own links", () => {
         )
     );
 });
+
+test("a launch for the geofence starts JavaScript without a window", () => {
+    const path = join(scratch, "ios/HomeCamera/AppDelegate.swift");
+    const source = readFileSync(path, "utf8");
+    assert.match(source, /"EXTaskService"[^}]*initializeReactHost\(/);
+    assert.doesNotMatch(source, /startReactNative\(/);
+});
