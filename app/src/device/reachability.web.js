@@ -1,3 +1,5 @@
+import pTimeout from "p-timeout";
+
 import { SYNC } from "@/config";
 
 /**
@@ -8,8 +10,9 @@ export const whyUnreachable = async (url) => {
     if (location.protocol === "https:" && url.startsWith("http:")) {
         return "A browser may not read an http address from an https page. Try https.";
     }
-    const signal = AbortSignal.timeout(SYNC.timeoutMs);
-    return fetch(url, { method: "HEAD", mode: "no-cors", signal }).then(
+    // Safari before 16 has no AbortSignal.timeout.
+    const answer = fetch(url, { method: "HEAD", mode: "no-cors" });
+    return pTimeout(answer, { milliseconds: SYNC.timeoutMs }).then(
         () => "The site does not let browsers read it (CORS). The iPhone app can.",
         () => "The site did not answer. Check the address and the connection."
     );
