@@ -125,7 +125,13 @@ export const VIDEO = {
     photoQuality: 0.8
 };
 
-export const AUDIO = { sampleRate: 48_000, bufferMs: 100, reanchorEveryMs: 500 };
+export const AUDIO = {
+    sampleRate: 48_000,
+    bufferMs: 100,
+    reanchorEveryMs: 500,
+    // expo-audio records with no gain, so that a quiet room could pass for digital silence.
+    iphoneGainDb: 20
+};
 
 export const CAPTURE = {
     // Finished segments kept behind the one being analysed.

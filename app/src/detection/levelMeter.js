@@ -14,6 +14,7 @@ const FLAT_POWER = 10 ** (SOUND.flatDb / 10);
 export const createLevelMeter = ({ onLevel, onBreak }) => {
     const powers = new Float64Array(SOUND.windowMs / SOUND.blockMs);
     let rate = 0;
+    let gain = 1;
     let expectedAtMs = 0;
     let blockOfSecond = 0;
     let block = { filled: 0, sum: 0, squares: 0 };
@@ -38,7 +39,7 @@ export const createLevelMeter = ({ onLevel, onBreak }) => {
         block.filled = block.sum = block.squares = 0;
         blockOfSecond = (blockOfSecond + 1) % BLOCKS_PER_SECOND;
         // Written so that samples that are not numbers count as silence too.
-        if (!(spread > FLAT_POWER)) return interrupt();
+        if (!(gain * spread > FLAT_POWER)) return interrupt();
 
         // A constant offset is not sound, but the slow swing of a thud is.
         liveBlocks++;
@@ -46,14 +47,16 @@ export const createLevelMeter = ({ onLevel, onBreak }) => {
         powers[liveBlocks % powers.length] = spread + (mean - offset) ** 2;
         let total = 0;
         for (let i = 0; i < powers.length; i++) total += powers[i];
-        const windowDb = 10 * Math.log10(total / Math.min(liveBlocks, powers.length));
+        const windowDb =
+            10 * Math.log10((gain * total) / Math.min(liveBlocks, powers.length));
         const isSettled = liveBlocks > SETTLE_BLOCKS;
         levelDb = isSettled ? Math.max(windowDb, levelDb - DECAY_PER_BLOCK) : windowDb;
         if (levelDb < SOUND.silenceDb) interrupt();
         else if (isSettled) onLevel(atMs, levelDb);
     };
 
-    const measure = ({ atMs, samples, sampleRate }) => {
+    const measure = ({ atMs, samples, sampleRate, gainDb = 0 }) => {
+        gain = 10 ** (gainDb / 10);
         if (sampleRate !== rate || Math.abs(atMs - expectedAtMs) > SOUND.dropOutMs) {
             rate = sampleRate;
             block = { filled: 0, sum: 0, squares: 0 };

@@ -5,9 +5,9 @@ import { createLevelMeter } from "./levelMeter.js";
 const BLOCKS_PER_WINDOW = SOUND.windowMs / SOUND.blockMs;
 
 /**
- * Finds sounds that are louder than usual. `push` takes `{ atMs, samples, sampleRate }`
- * and keeps no samples. Its `level` is 1 on the trigger line, and each of its `triggers`
- * is dated from the moment that the loud sound began.
+ * Finds sounds that are louder than usual. `push` takes `{ atMs, samples, sampleRate }`,
+ * with `gainDb` if the microphone is a faint one, and keeps no samples. Its `level` is 1 on
+ * the trigger line, and each of its `triggers` is dated from when the loud sound began.
  */
 export const createSoundDetector = ({ sensitivity }) => {
     const baseline = createBaseline();

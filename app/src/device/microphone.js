@@ -24,7 +24,11 @@ const open = ({ onBuffer, onFault }) => {
     const subscription = stream.addListener(
         "audioStreamBuffer",
         ({ data, sampleRate, channels }) =>
-            onBuffer({ samples: firstChannel(data, channels), sampleRate })
+            onBuffer({
+                samples: firstChannel(data, channels),
+                sampleRate,
+                gainDb: AUDIO.iphoneGainDb
+            })
     );
     const starting = stream.start().catch(onFault);
 

@@ -74,6 +74,9 @@ class AudioStream {
                     endMs,
                     (sampleRate * channels * BUFFER_MS) / 1000
                 );
+                if (system.audioScale !== 1) {
+                    samples = samples.map((sample) => sample * system.audioScale);
+                }
                 if (muted) samples.fill(0);
                 if (this.options.encoding === "int16") {
                     samples = Int16Array.from(samples, (sample) => sample * 0x7fff);

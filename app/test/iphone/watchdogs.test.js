@@ -39,6 +39,16 @@ const expectItDetects = async (app, sensor) => {
     await expectTidy(app);
 };
 
+test("a room at -105 dBFS is not taken for a dead microphone, and a clap in it is heard", async () => {
+    const app = await installApp();
+    phone.settings.audioScale = 0.005;
+    await app.arm();
+    const statuses = statusesOf(app, "sound");
+    await phone.advance(3000);
+    expect(statuses).toEqual(["starting", "on"]);
+    await expectItDetects(app, "sound");
+});
+
 describe.each([
     ["a recording that never ends", "motion", phone.camera.hang],
     ["a frozen picture", "motion", phone.camera.freeze],

@@ -21,6 +21,8 @@ export const factorySettings = () => ({
     },
     /** How much faster than the phone's clock the microphone's runs, in parts per million. */
     audioDriftPpm: 0,
+    /** What the microphone multiplies the room's sound by. */
+    audioScale: 1,
     /** When off, scenes change on 200 ms steps, so few files differ and ffmpeg is spared. */
     timeCode: true,
     /** Each is given `(name, detail)` before a native call acts, and may throw. */
