@@ -29,6 +29,7 @@ export default {
     preset: "jest-expo",
     resolver: "react-native-worklets/jest/resolver",
     testMatch: ["<rootDir>/test/**/*.test.js"],
+    maxWorkers: "100%",
     testTimeout: 120_000,
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
