@@ -2,17 +2,21 @@ import { readFileSync } from "node:fs";
 
 import { SIDEWAYS, expect, test } from "./support/fixtures.js";
 import { makeAudio, makeVideo, probe } from "./support/media.js";
-import { seedEvents, storedEvents, storedFile, storedNames } from "./support/storage.js";
+import { banner, button, rows } from "./support/page.js";
+import {
+    EVENT_WAIT,
+    clipIsKept,
+    seedEvents,
+    storedEvents,
+    storedFile,
+    storedNames
+} from "./support/storage.js";
 
 const BOTH = "Monitoring – motion and sound";
 const MINUTE = 60_000;
 const WEEK = 7 * 24 * 60 * MINUTE;
-const EVENT_WAIT = { timeout: 45_000 };
 
 const path = (name) => test.info().outputPath(name);
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-const banner = (page) => page.getByTestId("banner");
-const rows = (page) => page.getByRole("button", { name: /Expires in/ });
 
 const inRoom = (
     openPhone,
@@ -35,11 +39,6 @@ const disarm = async (page) => {
     await button(page, "Stop monitoring").click();
     await expect(button(page, "Arm away mode")).toBeVisible();
 };
-
-const firstClipKept = (page) =>
-    expect
-        .poll(async () => (await storedEvents(page))[0]?.clipStatus, EVENT_WAIT)
-        .toBe("kept");
 
 const streamsOf = (bytes) =>
     probe(path("probed"), bytes).streams.map((stream) => stream.codec_name);
@@ -69,7 +68,7 @@ test("Acceptance 3: a wave makes one event with three photos and a silent clip",
 }) => {
     const page = await inRoom(openPhone, { waves: [[11, 14]] });
     await arm(page);
-    await firstClipKept(page);
+    await clipIsKept(page);
     await expect(banner(page)).toContainText("1 event today");
     await disarm(page);
 
@@ -96,7 +95,7 @@ test("Acceptance 4: motion twice within 30 s makes exactly one event", async ({
     ];
     const page = await inRoom(openPhone, { waves });
     await arm(page);
-    await firstClipKept(page);
+    await clipIsKept(page);
 
     // The second wave is seen, and passes.
     await expect(page.getByText("Over the line")).toBeVisible(EVENT_WAIT);
@@ -111,7 +110,7 @@ test("Acceptance 5: a clap makes a sound event, and no stored file holds audio",
 }) => {
     const page = await inRoom(openPhone, { claps: [10] });
     await arm(page);
-    await firstClipKept(page);
+    await clipIsKept(page);
     await disarm(page);
 
     await button(page, "Events").click();

@@ -1,12 +1,10 @@
-import { button } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";
+import { banner, button } from "./support/page.js";
 import { storedEvents, storedNames } from "./support/storage.js";
 import { expectWholeClip, provoke } from "./support/timedEvents.js";
 import { IGNORING_TIME_CODE, timedRoom } from "./support/timedRoom.js";
 
 const BOTH = "Monitoring – motion and sound";
-
-const banner = (page) => page.getByTestId("banner");
 
 const inTimedRoom = (openPhone, options) =>
     openPhone({

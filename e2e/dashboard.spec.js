@@ -1,5 +1,6 @@
-import { button, card, clockAt, stored, test } from "./support/dashboard.js";
+import { card, clockAt, stored, test } from "./support/dashboard.js";
 import { SIDEWAYS, expect } from "./support/fixtures.js";
+import { button } from "./support/page.js";
 
 const NOON = "2027-01-06T12:00:00Z";
 

@@ -1,28 +1,15 @@
 import { readdirSync } from "node:fs";
 
-import { spawnServer } from "home-camera-server/testing";
-
-import { test as base, expect } from "./support/fixtures.js";
+import { expect, test } from "./support/fixtures.js";
 import { makeAudio, makeVideo } from "./support/media.js";
+import { button, rows } from "./support/page.js";
 import { openPairing, pairPhones, syncNow } from "./support/pairing.js";
-import { seedEvents, storedEvents, storedNames } from "./support/storage.js";
+import { EVENT_WAIT, clipIsKept, seedEvents, storedNames } from "./support/storage.js";
 
 const MINUTE = 60_000;
-const EVENT_WAIT = { timeout: 45_000 };
-
-// The same real server, with a clock that the test can move.
-const test = base.extend({
-    server: async ({ serverEnv }, use) => {
-        const server = await spawnServer({ env: serverEnv });
-        await use(server);
-        await server.stop();
-    }
-});
 
 const path = (name) => test.info().outputPath(name);
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const heading = (page, name) => page.getByRole("heading", { name, exact: true });
-const rows = (page) => page.getByRole("button", { name: /Expires in/ });
 
 const openPair = async (openPhone, { sending, waves, main: mainOptions }) => {
     const room = waves && {
@@ -43,11 +30,6 @@ const syncUntil = (page, locator) =>
         await syncNow(page);
         await expect(locator).toBeVisible({ timeout: 1000 });
     }).toPass(EVENT_WAIT);
-
-const clipIsKept = (sub) =>
-    expect
-        .poll(async () => (await storedEvents(sub))[0]?.clipStatus, EVENT_WAIT)
-        .toBe("kept");
 
 const mediaOn = (server) =>
     readdirSync(server.dataDir, { recursive: true, withFileTypes: true }).filter(

@@ -1,5 +1,6 @@
-import { button, card, drag, stored, test } from "./support/dashboard.js";
+import { card, drag, stored, test } from "./support/dashboard.js";
 import { expect } from "./support/fixtures.js";
+import { button } from "./support/page.js";
 
 const CLIPBOARD = ["clipboard-read", "clipboard-write"];
 

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 
-import { button } from "./support/dashboard.js";
 import { expect, test } from "./support/fixtures.js";
+import { button } from "./support/page.js";
 import { storedEvents, storedNames } from "./support/storage.js";
 import { expectWholeClip, provoke } from "./support/timedEvents.js";
 import { IGNORING_TIME_CODE, timedRoom } from "./support/timedRoom.js";

@@ -1,5 +1,6 @@
-import { button, card, clockAt, drag, stored, test } from "./support/dashboard.js";
+import { card, clockAt, drag, stored, test } from "./support/dashboard.js";
 import { expect } from "./support/fixtures.js";
+import { button } from "./support/page.js";
 
 const addTask = async (page, title) => {
     await page.getByLabel("New task").fill(title);

@@ -44,8 +44,6 @@ export const test = base.extend({
 /** A `prepare` that starts the page's clock at `time`, and lets the test move it. */
 export const clockAt = (time) => (page) => page.clock.install({ time });
 
-export const button = (page, name) => page.getByRole("button", { name, exact: true });
-
 /** The dashboard card with this title, while it is the one shown. */
 export const card = (page, name) => page.getByRole("region", { name, exact: true });
 

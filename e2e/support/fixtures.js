@@ -1,7 +1,7 @@
 import { test as base, chromium, expect } from "@playwright/test";
+import { spawnServer } from "home-camera-server/testing";
 
 import { findChromium } from "../../scripts/lib/setup.js";
-import { spawnServer } from "./server.js";
 
 export const UPRIGHT = { width: 375, height: 667 };
 export const SIDEWAYS = { width: 667, height: 375 };
@@ -29,9 +29,8 @@ const launch = ({ video, audio }) =>
 export const test = base.extend({
     serverEnv: [{}, { option: true }],
 
-    server: async ({ serverEnv }, use, testInfo) => {
-        const DATA_DIR = testInfo.outputPath("data");
-        const server = await spawnServer({ DATA_DIR, ...serverEnv });
+    server: async ({ serverEnv }, use) => {
+        const server = await spawnServer({ env: serverEnv });
         await use(server);
         await server.stop();
     },

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
+import { button } from "./page.js";
 
 /** Opens Server and pairing from the first screen. */
 export const openPairing = async (page) => {
@@ -9,7 +9,7 @@ export const openPairing = async (page) => {
 };
 
 /** Goes back from Server and pairing to the first screen. */
-export const leavePairing = async (page) => {
+const leavePairing = async (page) => {
     await button(page, "Back").click();
     await expect(page).toHaveURL(/settings$/);
     await button(page, "Back").click();

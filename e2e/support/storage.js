@@ -1,4 +1,8 @@
 /** The browser's stored events and files, read and written behind the app's back. */
+import { expect } from "@playwright/test";
+
+/** Long enough for an event to be detected and stored. */
+export const EVENT_WAIT = { timeout: 45_000 };
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -85,3 +89,9 @@ export const seedEvents = async (page, agesMs) =>
         },
         { agesMs, lifetimeMs: WEEK_MS }
     );
+
+/** Waits until the page's first stored event has its clip. */
+export const clipIsKept = (page) =>
+    expect
+        .poll(async () => (await storedEvents(page))[0]?.clipStatus, EVENT_WAIT)
+        .toBe("kept");

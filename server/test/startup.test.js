@@ -19,10 +19,18 @@ import { admit, serve, tempFolder } from "./support.js";
 
 const inPackage = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
-/** Runs the server's own command on loopback. */
+// Run as an installed package, whose .env is in the home folder, so a developer's is not read.
+const COMMAND = [
+    "--preserve-symlinks",
+    "--preserve-symlinks-main",
+    inPackage("../node_modules/home-camera-server/index.js")
+];
+
+/** Runs the server's own command on loopback, with an empty home folder. */
 const launch = (t, args, env) => {
-    const child = spawn(process.execPath, [inPackage("index.js"), ...args], {
-        env: { HOST: "127.0.0.1", PORT: "0", DATA_DIR: tempFolder(t), ...env }
+    const HOME = tempFolder(t);
+    const child = spawn(process.execPath, [...COMMAND, ...args], {
+        env: { HOME, USERPROFILE: HOME, HOST: "127.0.0.1", PORT: "0", ...env }
     });
     t.after(() => child.kill("SIGKILL"));
     const output = { stdout: "", stderr: "" };

@@ -7,7 +7,7 @@ import { join } from "node:path";
 import { DAY_MS } from "../lib/limits.js";
 import { readConfig, startServer } from "../lib/server.js";
 
-export const SENSORS_ON = { motion: "on", sound: "on" };
+const SENSORS_ON = { motion: "on", sound: "on" };
 
 /** A folder that is removed after the test. */
 export const tempFolder = (t) => {
