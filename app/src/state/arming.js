@@ -52,9 +52,9 @@ export const arm = (changedBy) => async (dispatch, getState) => {
     const isManual = changedBy === "manual";
     // Nobody may be there to answer a question, unless the owner has just tapped.
     if (!(await maySense({ ask: isManual }))) {
-        throw new Error(
-            "Away mode needs the camera or the microphone, and both are denied."
-        );
+        const message =
+            "Away mode needs the camera or the microphone, and both are denied.";
+        throw Object.assign(new Error(message), { denied: true });
     }
     if (isInBackground()) throw new Error("Away mode starts only while the app is open.");
 

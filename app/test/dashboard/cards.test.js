@@ -159,5 +159,5 @@ test("the calendar is optional: the card never asks, and Settings does", async (
     eventStore.answer = "denied";
     screen.rerender(<CalendarAccess />);
     fireEvent.press(await screen.findByLabelText("Allow Calendar and Reminders"));
-    expect(await screen.findByLabelText("Open iPhone settings")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Open system settings")).toBeOnTheScreen();
 });

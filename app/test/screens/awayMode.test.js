@@ -95,6 +95,23 @@ test.each([
     }
 );
 
+test("with both sensors denied, arming is refused and system settings are offered", async () => {
+    const permissions = { camera: "denied", microphone: "denied" };
+    const app = await renderApp({ role: "sub", device: { permissions } });
+    await app.press("Arm away mode");
+    expect(app.store.getState().monitor.state).toBe("idle");
+    expect(screen.getByText(/both are denied/)).toBeOnTheScreen();
+    expect(screen.getByText("Open system settings")).toBeOnTheScreen();
+});
+
+test("the dashboard says when this phone has lost its server", async () => {
+    const app = await renderApp({ role: "sub" });
+    expect(screen.queryByText("Sign in again")).toBeNull();
+    await app.perform(() => require("@/sync/link").dropLink("This phone was unpaired."));
+    await app.press("Sign in again");
+    expect(app.pathname()).toBe("/pairing");
+});
+
 test("a call takes sound off the banner until the microphone is back", async () => {
     await armedApp();
     phone.microphone.setOnCall(true);

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import OfflineBadge from "@/components/Remote/OfflineBadge";
 import { DASHBOARD, MINUTE } from "@/config";
 import { useNow } from "@/hooks/useNow";
 import { space } from "@/theme";
@@ -37,7 +38,12 @@ const Dashboard = () => {
             <Sky hour={new Date(now).getHours()} />
             <SafeAreaView style={styles.fill}>
                 <View style={[styles.page, { transform: driftAt(now) }]}>
-                    <Toolbar />
+                    <View>
+                        <Toolbar />
+                        <View style={styles.badge}>
+                            <OfflineBadge />
+                        </View>
+                    </View>
                     <View
                         style={[styles.body, sideways ? styles.sideways : styles.upright]}
                     >
@@ -59,6 +65,7 @@ const styles = StyleSheet.create({
         padding: space.lg,
         paddingHorizontal: space.lg + space.sm
     },
+    badge: { alignItems: "flex-end" },
     body: { flex: 1, gap: space.lg },
     upright: { marginTop: space.lg },
     sideways: { flexDirection: "row" }

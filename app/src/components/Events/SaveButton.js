@@ -4,13 +4,8 @@ import { toast } from "sonner-native";
 
 import Button from "@/components/Common/Button";
 import { saveToPhotos } from "@/device/photoLibrary";
-import { openSystemSettings } from "@/device/systemSettings";
 import { useMedia } from "@/hooks/useMedia";
-
-const OPEN_SETTINGS = {
-    label: "Open system settings",
-    onClick: () => openSystemSettings()
-};
+import { showError } from "@/utils/showError";
 
 const nameOf = (event, asset) => {
     const ending = asset === event.clip ? ".mp4" : `-${asset.index + 1}.jpg`;
@@ -24,11 +19,7 @@ const SaveButton = ({ label, event, asset }) => {
     const { mutate, isPending } = useMutation({
         mutationFn: () => saveToPhotos({ uri, name: nameOf(event, asset) }),
         onSuccess: (outcome) => outcome && toast(outcome),
-        onError: ({ message, denied }) =>
-            toast.error("Not saved", {
-                description: message,
-                action: denied && OPEN_SETTINGS
-            })
+        onError: showError("Not saved")
     });
 
     return (

@@ -6,17 +6,11 @@ import SwitchRow from "@/components/Common/SwitchRow";
 import Warning from "@/components/Common/Warning";
 import { locationPermission } from "@/device/location";
 import { notificationPermission } from "@/device/notifications";
-import { openSystemSettings } from "@/device/systemSettings";
 import { useAppState } from "@/hooks/useAppState";
 import { useSetting } from "@/hooks/useSetting";
 import { selectPaired } from "@/state/linkSlice";
 import { isHomeAddress } from "@/sync/address";
-import { showError } from "@/utils/showError";
-
-const OPEN_SETTINGS = {
-    label: "Open system settings",
-    onPress: () => openSystemSettings()
-};
+import { OPEN_SETTINGS, showError } from "@/utils/showError";
 
 const readAccess = async () => ({
     location: await locationPermission(),

@@ -3,8 +3,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import Label from "@/components/Common/Label";
 import Warning from "@/components/Common/Warning";
 import { calendarPermission } from "@/device/calendar";
-import { openSystemSettings } from "@/device/systemSettings";
-import { showError } from "@/utils/showError";
+import { OPEN_SETTINGS, showError } from "@/utils/showError";
 
 /** Offers the way to allow Calendar and Reminders until both are allowed. */
 const CalendarAccess = () => {
@@ -29,7 +28,7 @@ const CalendarAccess = () => {
     }
     const action =
         status === "denied"
-            ? { label: "Open iPhone settings", onPress: () => openSystemSettings() }
+            ? OPEN_SETTINGS
             : { label: "Allow Calendar and Reminders", onPress: () => ask() };
     return (
         <Warning action={action}>

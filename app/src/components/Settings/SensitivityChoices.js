@@ -7,7 +7,7 @@ const LEVELS = [
     { value: "high", label: "High" }
 ];
 const MOTION_HINTS = {
-    low: "Only large, quick movement. For homes with pets.",
+    low: "Misses most people: only large, quick movement counts. For homes with pets.",
     med: "People, also when slow or far away.",
     high: "The slightest movement, a curtain's too."
 };
