@@ -12,6 +12,7 @@ const STATUSES = {
     alreadyPaired: 409,
     noSubPhone: 409,
     notRequested: 409,
+    sendingOff: 409,
     deleted: 410,
     expired: 410,
     tooLarge: 413,

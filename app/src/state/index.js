@@ -8,16 +8,18 @@ import { createSaver, readSlices } from "./persistence";
 import { presenceSlice } from "./presenceSlice";
 import { profileSlice } from "./profileSlice";
 import { sensorsSlice } from "./sensorsSlice";
-import { settingsSlice } from "./settingsSlice";
+import { settingsChanged, settingsSlice } from "./settingsSlice";
 import { tasksSlice } from "./tasksSlice";
 
+// In the order of writing. The link follows the notices that it marks as given, and comes
+// before the settings, whose unsent changes it holds.
 const DURABLE = [
     monitorSlice,
     profileSlice,
+    noticesSlice,
+    linkSlice,
     settingsSlice,
     tasksSlice,
-    linkSlice,
-    noticesSlice,
     presenceSlice
 ];
 const durableNames = DURABLE.map(({ name }) => name);
@@ -50,6 +52,8 @@ let restoring;
 export const restoreState = () =>
     (restoring ??= readSlices(durableNames).then((slices) => {
         store.dispatch(restored(slices));
+        // A kill may have come between storing the link and storing the settings.
+        store.dispatch(settingsChanged(store.getState().link.unsentSettings));
         // A new process is not watching, whatever the last one was doing.
         if (store.getState().monitor.state === "armed") store.dispatch(paused());
         store.subscribe(saveState);

@@ -1,4 +1,5 @@
 import { files } from "@/device/files";
+import { deletes } from "@/sync/deletes";
 
 import { archive } from "./archive";
 import { afterReads, patchEventList } from "./eventQueries";
@@ -13,7 +14,11 @@ export const localEvents = {
     queryOptions: { staleTime: Infinity, gcTime: 0 },
     page: ({ cursor }) => archive.page({ cursor }),
     get: (id) => archive.get(id),
-    remove: (event) => archive.remove(event.id),
+    remove: async (event) => {
+        // Stored first: after a kill, the server's answer to it removes the event here too.
+        if (event.offered) await deletes.add(event);
+        await archive.remove(event.id);
+    },
     openMedia: (event, asset) => files.open(asset.localUri)
 };
 

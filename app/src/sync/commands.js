@@ -8,8 +8,8 @@ import { api } from "./api";
 import { linkError } from "./errors";
 
 /**
- * A thunk that posts `{ id, type, changedBy }`, and resolves to the `command` and the sub
- * phone's `state`. Posting the same id again makes no second command.
+ * A thunk that posts `{ id, type, changedBy }`, and resolves to the `command` and whether
+ * the sub phone `isListening`. Posting the same id again makes no second command.
  */
 export const postCommand = (body) => async (dispatch, getState) => {
     if (!selectPaired(getState())) {
@@ -19,14 +19,15 @@ export const postCommand = (body) => async (dispatch, getState) => {
     dispatch(commandSeen(data.command));
     // This is now the owner's last word, whatever the geofence failed to send.
     dispatch(presenceSettled());
-    return data;
+    const { state, appForeground } = data.state;
+    return { command: data.command, isListening: appForeground && state !== "offline" };
 };
 
 /** A thunk that sends "arm" or "disarm" from the main phone, and resolves to the command. */
 export const issueCommand = (type, changedBy) => async (dispatch) => {
-    const { command, state } = await dispatch(
+    const { command, isListening } = await dispatch(
         postCommand({ id: uuid(), type, changedBy })
     );
-    if (state.state === "offline") await announcePending(command);
+    if (!isListening) await announcePending(command);
     return command;
 };

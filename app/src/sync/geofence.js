@@ -43,10 +43,10 @@ const kindOf = ({ identifier, inside }, last) => {
     return last ? null : "enter";
 };
 
-const describeSent = (verb, state) =>
-    state.state === "offline" || state.reason === "background"
-        ? `The sub phone is not answering, so the command to ${verb} away mode is pending.`
-        : `The sub phone was told to ${verb} away mode.`;
+const describeSent = (verb, isListening) =>
+    isListening
+        ? `The sub phone was told to ${verb} away mode.`
+        : `The sub phone is not answering, so the command to ${verb} away mode is pending.`;
 
 const sendCrossing = async ({ id, kind }, isRetry) => {
     const { type, title, verb } = CROSSINGS[kind];
@@ -57,8 +57,10 @@ const sendCrossing = async ({ id, kind }, isRetry) => {
     const callOff = isRetry ? null : await raiseNotification(failure, GIVE_UP_SEC);
     try {
         const command = { id, type, changedBy: "geofence" };
-        const { state } = await store.dispatch(postCommand(command));
-        await notifier.notify(title, describeSent(verb, state), { id: `${id} sent` });
+        const { isListening } = await store.dispatch(postCommand(command));
+        await notifier.notify(title, describeSent(verb, isListening), {
+            id: `${id} sent`
+        });
     } catch (error) {
         const body = `${error.message} Open Home Camera to try again.`;
         await notifier.notify(failure.title, body, { id: `${id} unsent` });

@@ -18,7 +18,7 @@ const wasArmedHereSince = (time) => {
     const { state, armedAt, changedBy } = store.getState().monitor;
     return (
         state !== "idle" &&
-        changedBy === "manual" &&
+        ["manual", "siri"].includes(changedBy) &&
         onServerClock(Date.parse(armedAt)) > Date.parse(time)
     );
 };
@@ -26,7 +26,7 @@ const wasArmedHereSince = (time) => {
 const changeMode = async ({ type, changedBy, issuedAt }) => {
     // A disarm that was held up must not leave the home unwatched after the owner left again.
     if (type === "disarm" && wasArmedHereSince(issuedAt)) {
-        return refusal("The sub phone was armed by hand after this command.");
+        return refusal("The sub phone was armed again after this command.");
     }
     try {
         await store.dispatch((type === "arm" ? arm : disarm)(changedBy));

@@ -1,4 +1,5 @@
 import { skipToken } from "@tanstack/react-query";
+import { shallowEqual } from "react-redux";
 
 import { saveState, store } from "@/state";
 import { commandSeen } from "@/state/linkSlice";
@@ -10,7 +11,7 @@ import { credentialsFor } from "./credentials";
 import { deleteHere } from "./deletes";
 import { actsAs, changeLink, currentLink } from "./link";
 import { applyEventChanges } from "./remoteEvents";
-import { stateReport } from "./report";
+import { selectSensors, stateReport } from "./report";
 import { setPartner } from "./session";
 import { takeSettings } from "./settings";
 
@@ -33,7 +34,10 @@ const applyOnMain = async (answer) => {
 const applyOnSub = async ({ state, changes }) => {
     for (const id of changes.deletedEventIds) await deleteHere(id);
     // A report that timed out can still arrive, after a later one.
-    if (state.reportedState !== store.getState().monitor.state) {
+    const isCurrent =
+        state.reportedState === store.getState().monitor.state &&
+        shallowEqual(state.sensors, selectSensors(store.getState()));
+    if (!isCurrent) {
         stateReport.renew();
         await stateReport.send();
     }

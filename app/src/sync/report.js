@@ -7,7 +7,7 @@ import { selectMotionStatus } from "@/state/watchStatus";
 import { api, introduction } from "./api";
 import { coalesce } from "./coalesce";
 import { credentialsFor } from "./credentials";
-import { changeLink, currentLink } from "./link";
+import { actsAs, changeLink, currentLink } from "./link";
 import { disconnect } from "./session";
 
 const isInForeground = () => AppState.currentState !== "background";
@@ -45,9 +45,8 @@ export const selectSensors = (state) => {
 /** The sub phone's MonitorState and sensors. */
 export const stateReport = reporter(
     () => {
-        const { monitor, link } = store.getState();
-        if (link.role !== "sub") return null;
-        const { state, changedAt, changedBy } = monitor;
+        if (!actsAs("sub")) return null;
+        const { state, changedAt, changedBy } = store.getState().monitor;
         return { state, changedAt, changedBy, sensors: selectSensors(store.getState()) };
     },
     (body) => {

@@ -7,6 +7,7 @@ import { deleteHere, deleteOnServer } from "./deletes";
 import { showSyncError } from "./errors";
 import { currentLink, isSending } from "./link";
 import { createQueue } from "./queue";
+import { takeSettings } from "./settings";
 import { upload } from "./transfer";
 
 const BACKLOG_BATCH = 30;
@@ -76,13 +77,15 @@ const sendClip = async (event, signal) => {
 const sendingQueue = (name, send) =>
     createQueue({
         name,
-        isOpen: isSending,
+        // The server refuses events until it has heard that sending is on.
+        isOpen: () => isSending() && !("syncToMain" in currentLink().unsentSettings),
         work: async ({ id }, signal) => {
             const event = await archive.get(id);
             try {
                 if (event) await send(event, signal);
             } catch (error) {
                 if (error.code === "deleted") return deleteHere(id);
+                if (error.code === "sendingOff") takeSettings({ syncToMain: false });
                 // Another server, or another pairing, asked for the clip.
                 if (error.code === "notRequested") return;
                 if (error.code !== "expired") throw error;

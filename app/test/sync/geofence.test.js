@@ -123,15 +123,27 @@ test("moving the home or its radius is no crossing", async () => {
     expect(await commandTypes()).toEqual(["arm"]);
 });
 
-test("the notice says that the command is pending when the sub phone is offline", async () => {
-    await switchOnAt(0);
-    await rig.server.advanceClock(6 * MINUTE);
-    await wakeInBackground();
-    await moveTo(500);
-    expect(shownNotifications()).toEqual([
-        expect.stringMatching(/^You left home.*pending/)
-    ]);
-});
+test.each([
+    ["offline", () => rig.server.advanceClock(6 * MINUTE)],
+    [
+        "idle and has just been locked",
+        () =>
+            rig.other.call(`PUT /devices/${rig.other.deviceId}/heartbeat`, {
+                appForeground: false
+            })
+    ]
+])(
+    "the notice says that the command is pending when the sub phone is %s",
+    async (_, lose) => {
+        await switchOnAt(0);
+        await lose();
+        await wakeInBackground();
+        await moveTo(500);
+        expect(shownNotifications()).toEqual([
+            expect.stringMatching(/^You left home.*pending/)
+        ]);
+    }
+);
 
 describe("a command that cannot be sent", () => {
     beforeEach(async () => {

@@ -113,6 +113,17 @@ describe("signing in", () => {
         expect(toasts).toEqual([]);
     });
 
+    test("a change of role whose answer was lost is finished at the next launch", async () => {
+        await install("sub");
+        await connect(rig.server);
+        shape(/heartbeat/, "loseAnswer");
+        await dispatch(rig.app.roleChosen("main"));
+        restoreNetwork();
+        await launch();
+        expect(state().link.role).toBe("main");
+        expect(toasts).toEqual([]);
+    });
+
     test("a lone phone changes role, and a paired one that does is unpaired", async () => {
         await install("sub");
         await connect(rig.server);
@@ -276,6 +287,16 @@ describe("heartbeat and state", () => {
         const { state: shown, devices } = await rig.other.call("GET /state");
         expect(shown).toMatchObject({ state: "paused", reportedState: "paused" });
         expect(devices.find(({ role }) => role === "sub").appForeground).toBe(false);
+    });
+
+    test("a late report of working sensors is put right at the next poll", async () => {
+        await pair("sub");
+        await armWithSensors();
+        await dispatch(rig.app.sensorsChanged({ motion: "down", sound: "down" }));
+        const late = { state: "armed", sensors: { motion: "on", sound: "on" } };
+        await rig.app.api.put("/state", late);
+        await pass(POLL);
+        expect(await rig.other.state()).toMatchObject({ reason: "noSensor" });
     });
 
     test("a phone that was killed while armed never shows as armed again", async () => {

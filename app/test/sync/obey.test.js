@@ -82,17 +82,20 @@ test("a command that expires while the app is suspended never runs", async () =>
     expect(state().monitor.state).toBe("idle");
 });
 
-test("a held-up disarm does not undo a later arming by hand", async () => {
-    shape(/./, "down");
-    await rig.other.command("disarm");
-    await pass(MINUTE);
-    await dispatch(rig.app.arm("manual"));
-    restoreNetwork();
-    await pass(POLL);
-    expect(state().monitor.state).toBe("armed");
+test.each(["manual", "siri"])(
+    "a held-up disarm does not undo a later %s arming",
+    async (changedBy) => {
+        shape(/./, "down");
+        await rig.other.command("disarm");
+        await pass(MINUTE);
+        await dispatch(rig.app.arm(changedBy));
+        restoreNetwork();
+        await pass(POLL);
+        expect(state().monitor.state).toBe("armed");
 
-    await pass(10 * SECOND);
-    await rig.other.command("disarm");
-    await pass(POLL);
-    expect(state().monitor.state).toBe("idle");
-});
+        await pass(10 * SECOND);
+        await rig.other.command("disarm");
+        await pass(POLL);
+        expect(state().monitor.state).toBe("idle");
+    }
+);

@@ -70,6 +70,46 @@ describe("photos", () => {
         expect(requests(/events/)).toEqual([]);
     });
 
+    test("none is taken once the main phone has turned sending off, polled or not", async () => {
+        await pairSending();
+        await rig.other.call("PUT /settings", { syncToMain: false });
+        await detect({ photos: 3 });
+        expect(await rig.other.events()).toEqual([]);
+        expect(requests(/photos/)).toEqual([]);
+        expect(state().settings.syncToMain).toBe(false);
+
+        await change({ syncToMain: true });
+        expect(await photoCounts()).toEqual([3]);
+        expect(toasts).toEqual([]);
+    });
+
+    test("one stored just as sending is turned on does not turn it off again", async () => {
+        await pair("sub");
+        shape(/./, "down");
+        await change({ syncToMain: true });
+        restoreNetwork();
+        await detect();
+        await pass(POLL);
+        expect(await photoCounts()).toEqual([1]);
+        expect(state().settings.syncToMain).toBe(true);
+    });
+
+    test("sending stays off after a kill between the two writes that store it", async () => {
+        await pairSending();
+        const storage = require("@react-native-async-storage/async-storage");
+        const { setItem } = storage;
+        storage.setItem = async (...args) => {
+            await setItem(...args);
+            storage.setItem = () => new Promise(() => {});
+        };
+        shape(/./, "down");
+        await change({ syncToMain: false });
+        restoreNetwork();
+        await launch(() => detect());
+        expect(state().settings.syncToMain).toBe(false);
+        expect(requests(/events/)).toEqual([]);
+    });
+
     test("turning sending off stops the upload under way, and the queue", async () => {
         await pairSending();
         shape(/photos/, { uploadMs: 100 * SECOND });
@@ -248,6 +288,17 @@ describe("deletes", () => {
         await quiet();
         restoreNetwork();
         await launch();
+        expect(await rig.other.events()).toEqual([]);
+    });
+
+    test("one is not lost to a kill as the event leaves the archive", async () => {
+        await pairSending();
+        const event = await rig.app.archive.get((await detect()).id);
+        rig.app.archive.subscribe(() => phone.kill());
+        require("@/state/localEvents").localEvents.remove(event);
+        await quiet();
+        await launch();
+        expect(await rig.app.archive.get(event.id)).toBeNull();
         expect(await rig.other.events()).toEqual([]);
     });
 

@@ -1,9 +1,14 @@
+import { ApiError } from "../errors.js";
 import { eventBody, eventsQuery, idParams } from "../schemas.js";
 
 /** Storing, listing and deleting events. */
-export const eventController = ({ events }) => ({
+export const eventController = ({ accounts, events }) => ({
     save: ({ device, body }) => {
         const posted = eventBody.parse(body);
+        // The main phone may have turned it off since the sub phone last polled.
+        if (accounts.settings(device.accountId).syncToMain === false) {
+            throw new ApiError("sendingOff", "Sending records is turned off.");
+        }
         events.save(device, posted);
         return { event: events.find(device.accountId, posted.id) };
     },

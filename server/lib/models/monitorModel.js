@@ -104,6 +104,7 @@ export const monitorModel = ({ db, now }, { devices, changes }) => {
                 changedAt: toIso(changedAt),
                 changedBy,
                 sensors: report.sensors,
+                appForeground: Boolean(sub.appForeground),
                 lastSeenAt: toIso(sub.lastSeenAt)
             };
         }
