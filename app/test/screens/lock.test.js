@@ -73,6 +73,15 @@ test("leaving Events locks it again", async () => {
     expect([isLocked(), showsEvent()]).toEqual([true, false]);
 });
 
+test("a check that passes after Events was left opens nothing", async () => {
+    const app = await lockedApp("/");
+    await app.perform(() => app.store.dispatch(require("@/state/lockSlice").unlocked()));
+    faceId().error = "user_cancel";
+    await app.open("/events");
+
+    expect(isLocked()).toBe(true);
+});
+
 test("switching the lock off takes Face ID", async () => {
     const app = await lockedApp("/settings", { error: "user_cancel" });
     await app.press(SWITCH, "switch");

@@ -25,13 +25,15 @@ const withLock = ({ route, children }) =>
 const Navigator = () => {
     const dispatch = useDispatch();
     const role = useSelector(selectRole);
+    const open = useSelector((state) => state.lock.open);
     const [area] = useSegments();
     const inBackground = useAppState() === "background";
 
     // The sub phone stays in the foreground for days, so leaving these screens also locks.
+    // That includes a Face ID check that passes after they were left.
     useEffect(() => {
-        if (inBackground || !LOCKED.includes(area)) dispatch(locked());
-    }, [area, inBackground, dispatch]);
+        if (open && (inBackground || !LOCKED.includes(area))) dispatch(locked());
+    }, [open, area, inBackground, dispatch]);
 
     return (
         <Stack screenOptions={OPTIONS} screenLayout={withLock}>
