@@ -13,6 +13,7 @@ import { archive } from "./archive";
 import { isInBackground, maySense, pause } from "./arming";
 import { watched } from "./monitorSlice";
 import { createSensorRunner, sensorsWriter } from "./sensorRunner";
+import { selectArmedStatus } from "./watchStatus";
 
 export { arm, disarm } from "./arming";
 
@@ -68,13 +69,9 @@ export const startAwayMode = (store) => {
     const tidyUp = () => tidy().catch(showError("Stored events could not be tidied"));
 
     const noteWatching = () => {
-        const {
-            monitor: { state },
-            sensors
-        } = store.getState();
-        const isWatching =
-            state === "armed" && [sensors.motion, sensors.sound].includes("on");
-        if (isWatching) store.dispatch(watched());
+        const state = store.getState();
+        const isArmed = state.monitor.state === "armed";
+        if (isArmed && selectArmedStatus(state).monitoring) store.dispatch(watched());
     };
 
     const follow = () => {

@@ -1,12 +1,7 @@
-import { openSystemSettings } from "@/device/systemSettings";
-import { showError } from "@/utils/showError";
+import { OPEN_SETTINGS } from "@/utils/showError";
 
 import Warning from "./Warning";
 
-const OPEN_SETTINGS = openSystemSettings && {
-    label: "Open system settings",
-    onPress: () => openSystemSettings().catch(showError("Settings did not open"))
-};
 const IN_A_BROWSER = globalThis.isSecureContext
     ? " Allow it in this browser's settings for the site."
     : " Browsers allow that only over https: open the server's https link.";
