@@ -1,4 +1,4 @@
-// Format version 1, written out by hand. Every later release must open exactly this.
+// Format version 1, frozen. Every later release must open exactly this.
 
 const STATE = {
     "state/profile":
