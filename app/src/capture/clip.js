@@ -16,6 +16,10 @@ const SHORTEST_FRAME = 0.005;
 // A camera may run this part faster than its stated rate.
 const RATE_SLACK = 0.2;
 
+/** Whether any of a segment lies between the pre-roll's start and the post-roll's end. */
+export const isInClip = ({ offsetMs, durationMs }) =>
+    offsetMs + durationMs > -CAPTURE.preRollMs && offsetMs < CAPTURE.postRollMs;
+
 /** Reads the segments that are whole. A damaged one costs only itself. */
 const readWhole = async (segments) => {
     const read = [];
@@ -110,10 +114,7 @@ const toThousandths = (seconds) => Math.round(seconds * SECOND) / SECOND;
  * or to null if no segment is usable.
  */
 export const joinClip = async (segments) => {
-    const whole = (await readWhole(segments)).filter(
-        ({ offsetMs, durationMs }) =>
-            offsetMs + durationMs > -CAPTURE.preRollMs && offsetMs < CAPTURE.postRollMs
-    );
+    const whole = await readWhole(segments.filter(isInClip));
     if (whole.length === 0) return null;
 
     const anchor = nearestMoments(whole, 0)[0].segment;

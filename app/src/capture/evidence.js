@@ -3,7 +3,7 @@ import pTimeout from "p-timeout";
 
 import { CAPTURE } from "../config.js";
 import { clipName, photoName } from "./archive.js";
-import { joinClip } from "./clip.js";
+import { isInClip, joinClip } from "./clip.js";
 import { readFootage } from "./footage.js";
 import { nearestMoments } from "./nearest.js";
 
@@ -163,12 +163,7 @@ export const createEvidence = ({ event, segments = [], stored = false }, ports) 
     return {
         /** Takes more segments (`{ offsetMs, durationMs, bytes }`) and keeps those it needs. */
         add: (more) => {
-            const needed = more.filter(
-                (segment) =>
-                    endOf(segment) > -CAPTURE.preRollMs &&
-                    segment.offsetMs < CAPTURE.postRollMs
-            );
-            footage = [...footage, ...needed];
+            footage = [...footage, ...more.filter(isInClip)];
             inTurn(pass);
         },
 
