@@ -12,6 +12,12 @@ export const RADIUS_M = { min: 100, max: 1000 };
 export const ROTATE_SEC = { min: 5, max: 60 };
 export const FEED_URL_MAX_LENGTH = 2000;
 
+export const COMMAND_DETAIL_MAX_LENGTH = 200;
+
+/** Characters in each code, not counting its dashes. */
+export const CODE_LENGTH = { pairing: 8, setup: 12 };
+
+export const RETENTION_MS = 7 * 24 * 60 * MINUTE_MS;
 export const OFFLINE_AFTER_MS = 5 * MINUTE_MS;
 export const COMMAND_LIFETIME_MS = 10 * MINUTE_MS;
 

@@ -58,5 +58,5 @@ const explain = (error) => {
 export const sendError = (error, request, response, next) => {
     if (response.headersSent) return next(error);
     const { code, message } = explain(error);
-    response.status(STATUSES[code]).json({ error: { code, message } });
+    response.status(STATUSES[code]).type("json").json({ error: { code, message } });
 };

@@ -4,7 +4,6 @@ export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 export const MB = 1_000_000;
 
-export const RETENTION_MS = 7 * DAY_MS;
 export const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
 export const CLOCK_TOLERANCE_MS = MINUTE_MS;
 

@@ -4,6 +4,7 @@ import { z } from "zod";
 import {
     CARDS,
     CHANGED_BY,
+    COMMAND_DETAIL_MAX_LENGTH,
     FEED_URL_MAX_LENGTH,
     RADIUS_M,
     ROLES,
@@ -85,7 +86,7 @@ export const commandsQuery = z.object({
 
 export const outcomeBody = z.object({
     status: z.enum(["done", "failed"]),
-    detail: z.string().max(200).nullish()
+    detail: z.string().max(COMMAND_DETAIL_MAX_LENGTH).nullish()
 });
 
 export const eventBody = z.object({

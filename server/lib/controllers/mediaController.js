@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { pipeline } from "node:stream/promises";
 import { promisify } from "node:util";
 
 import multer from "multer";
@@ -50,16 +49,6 @@ const receive = async ({ name, format, fits }, request, response) => {
     if (!bytes) throw new ApiError("invalid", "file: Expected a multipart file");
     if (!fits(bytes)) throw new ApiError("wrongType", `The ${name} is not ${format}.`);
     return bytes;
-};
-
-/** The single range asked for. A malformed header or several ranges get the whole file. */
-const requestedRange = (request, response, size) => {
-    const ranges = request.range(size, { combine: true });
-    if (ranges === -1) {
-        response.set("Content-Range", `bytes */${size}`);
-        throw new ApiError("badRange", `The file has only ${size} bytes.`);
-    }
-    return ranges?.type === "bytes" && ranges.length === 1 ? ranges[0] : null;
 };
 
 /** Uploads and downloads of a `PHOTO` or a `CLIP`. */
@@ -136,24 +125,17 @@ export const mediaController = (context) => {
             const row = media.find(accountId, eventId, slot);
             if (!row) throw missing;
 
-            const range = requestedRange(request, response, row.bytes);
-            const { start, end } = range ?? { start: 0, end: row.bytes - 1 };
-            const stream = await files.read(row.id, { start, end }).catch((error) => {
-                throw error.code === "ENOENT" ? missing : error;
-            });
-            if (range) {
-                response
-                    .status(206)
-                    .set("Content-Range", `bytes ${start}-${end}/${row.bytes}`);
-            }
-            response.set({
-                "Accept-Ranges": "bytes",
-                "Content-Type": kind.type,
-                "Content-Length": end - start + 1
-            });
-            await pipeline(stream, response).catch((error) => {
+            await files.send(row.id, response.type(kind.type)).catch((error) => {
+                if (error.status === 404) throw missing;
+                if (error.status === 416) {
+                    throw new ApiError(
+                        "badRange",
+                        `The file has only ${row.bytes} bytes.`
+                    );
+                }
                 // Players hang up once they have enough.
-                if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+                if (error.code !== "ECONNABORTED" && error.syscall !== "write")
+                    throw error;
             });
         }
     };

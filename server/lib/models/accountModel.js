@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { CODE_LENGTH } from "../contract.js";
 import { PAIRING_CODE_LIFETIME_MS } from "../limits.js";
 import { hashCode, makeCode } from "../secrets.js";
 import { toIso } from "../time.js";
@@ -29,7 +30,7 @@ export const accountModel = ({ db, now }) => {
         },
 
         issueCode: (id) => {
-            const code = makeCode(2);
+            const code = makeCode(CODE_LENGTH.pairing);
             const expiresAt = now() + PAIRING_CODE_LIFETIME_MS;
             const sql = "REPLACE INTO pairingCodes VALUES (?, ?, ?, NULL)";
             db.run(sql, id, hashCode(code), expiresAt);

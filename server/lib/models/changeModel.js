@@ -1,4 +1,5 @@
-import { PAGE, RETENTION_MS, TOMBSTONE_LIFETIME_MS } from "../limits.js";
+import { RETENTION_MS } from "../contract.js";
+import { PAGE, TOMBSTONE_LIFETIME_MS } from "../limits.js";
 
 /**
  * The log that phones poll. Kinds are "mode", "command", "newEvent", "event" and

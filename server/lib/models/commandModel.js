@@ -1,5 +1,5 @@
-import { COMMAND_LIFETIME_MS } from "../contract.js";
-import { PAGE, RETENTION_MS } from "../limits.js";
+import { COMMAND_LIFETIME_MS, RETENTION_MS } from "../contract.js";
+import { PAGE } from "../limits.js";
 import { toIso } from "../time.js";
 
 const toCommand = ({ seq, accountId, issuedAt, expiresAt, ...fields }) => ({

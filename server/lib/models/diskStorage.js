@@ -1,6 +1,7 @@
 import { appendFileSync, mkdirSync, readdirSync } from "node:fs";
 import { open, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import { promisify } from "node:util";
 
 import { StartError } from "../errors.js";
 import { openDatabase } from "./database.js";
@@ -19,7 +20,13 @@ const filesIn = (folder) => ({
         await writeFile(join(folder, id), bytes, { flush: true, mode: 0o600 });
         await syncFolder(folder);
     },
-    read: async (id, range) => (await open(join(folder, id))).createReadStream(range),
+    /** Answers a request with the file, or with the range of it that was asked for. */
+    send: (id, response) =>
+        promisify(response.sendFile).call(response, id, {
+            root: folder,
+            etag: false,
+            lastModified: false
+        }),
     remove: (id) => rm(join(folder, id), { force: true }),
     list: () => readdirSync(folder).filter((name) => OUR_FILE.test(name))
 });

@@ -1,5 +1,5 @@
+import { RETENTION_MS } from "../contract.js";
 import { ApiError } from "../errors.js";
-import { RETENTION_MS } from "../limits.js";
 import { clockSkew, toIso } from "../time.js";
 
 const LIVE = "SELECT * FROM events WHERE accountId = ? AND expiresAt > ?";
