@@ -2,8 +2,61 @@ import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 
+// The folders of app/src, lowest first. Each may import only itself and those on earlier lines.
+const ENGINE = ["detection", "capture"];
+const LAYERS = [
+    ["device"],
+    ["utils"],
+    ["state"],
+    ["sync/client"],
+    ["events"],
+    ["away"],
+    ["sync/sub", "sync/main"],
+    ["sync"],
+    ["hooks"],
+    ["components"]
+];
+
+const forbidImports = (files, regex, message) => ({
+    files: [`app/src/${files}`],
+    rules: { "no-restricted-imports": ["error", { patterns: [{ regex, message }] }] }
+});
+
+// The engine also runs in plain Node, so its imports are relative.
+const engineRules = ENGINE.map((folder, index) =>
+    forbidImports(
+        `${folder}/**`,
+        `^(@/|@?expo|react|\\.\\./(?!${["config", ...ENGINE.slice(0, index)].join("|")}))`,
+        "The engine is pure: hand it what it needs."
+    )
+);
+
+const layerRules = LAYERS.flatMap((folders, index) =>
+    folders.map((folder) => {
+        const allowed = [
+            "config",
+            "theme",
+            ...ENGINE,
+            ...LAYERS.slice(0, index).flat(),
+            folder
+        ];
+        return forbidImports(
+            folder === "sync" ? "sync/*.js" : `${folder}/**`,
+            `^(\\.\\./|@/(?!(${allowed.join("|")})(/|$)))`,
+            `${folder} may import only the layers below it, by their "@/" path.`
+        );
+    })
+);
+
 export default defineConfig([
-    globalIgnores(["app/dist", "app/ios", "app/.expo", "server/web", "test-results"]),
+    globalIgnores([
+        "app/dist",
+        "app/ios",
+        "app/.expo",
+        "app/.ios-check-*",
+        "server/web",
+        "test-results"
+    ]),
     expo,
     {
         rules: {
@@ -26,20 +79,6 @@ export default defineConfig([
     },
     { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
     { files: ["app/test/**"], languageOptions: { globals: globals.jest } },
-    {
-        files: ["app/src/{detection,capture}/**"],
-        rules: {
-            "no-restricted-imports": [
-                "error",
-                {
-                    patterns: [
-                        {
-                            regex: "^(@/|@?expo|react|\\.\\./(?!config\\.js|detection/))",
-                            message: "The engine is pure: hand it what it needs."
-                        }
-                    ]
-                }
-            ]
-        }
-    }
+    ...engineRules,
+    ...layerRules
 ]);

@@ -1,4 +1,5 @@
 /** Every number that sets the app's behaviour. Times are in milliseconds. */
+import { RETENTION_MS } from "home-camera-server/contract";
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -172,14 +173,14 @@ export const STORAGE = { lowBytes: 500_000_000, fullBytes: 150_000_000 };
 
 export const PHONE_TEST = { durationMs: 15 * SECOND };
 
-export const RETENTION = { lifetimeMs: 7 * DAY, purgeEveryMs: HOUR };
+export const RETENTION = { lifetimeMs: RETENTION_MS, purgeEveryMs: HOUR };
 
 export const EVENTS = { pageSize: 30 };
 
 export const AWAY = {
     leaveDelaysSec: [0, 30, 60],
     lowBattery: 0.2,
-    noteWatchingEveryMs: 10 * SECOND
+    saveWatchedUntilEveryMs: 10 * SECOND
 };
 
 export const DASHBOARD = {
@@ -192,6 +193,8 @@ export const DASHBOARD = {
     weatherRetryMs: MINUTE,
     weatherStaleMs: HOUR,
     headlinesEveryMs: 30 * MINUTE,
+    headlinesRetryMs: 5 * MINUTE,
+    feedTimeoutMs: 30 * SECOND,
     feedMaxBytes: 5_000_000
 };
 
@@ -202,5 +205,23 @@ export const SYNC = {
     heartbeatEveryMs: MINUTE,
     pollEveryMs: 15 * SECOND,
     firstRetryMs: MINUTE,
-    longestRetryMs: HOUR
+    longestRetryMs: HOUR,
+    // While the owner waits for the other phone.
+    quickPollEveryMs: 3 * SECOND,
+    // The sub phone's state is shown as current for this long after the server gave it.
+    stateFreshMs: 45 * SECOND,
+    stateRedrawEveryMs: 5 * SECOND,
+    // Progress counts bytes handed to the system, which may need long to send its last ones.
+    transferStallMs: MINUTE,
+    // While armed, old events are sent a fifth of the time, which leaves the rest to detection.
+    backlog: { batchSize: 30, armedRestFactor: 4, longestRestMs: 30 * SECOND }
 };
+
+export const LOCATION = {
+    positionTimeoutMs: 30 * SECOND,
+    // iOS gives a woken app about 10 s, so a failure notice is scheduled ahead with this delay.
+    failureNoticeDelayMs: 20 * SECOND
+};
+
+// A page that is being reloaded needs this long to release the one-tab lock.
+export const LAUNCH = { otherTabWaitMs: 1500 };

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createArchive } from "../../src/capture/archive.js";
 import { createEngine } from "../../src/capture/engine.js";
-import { createKeeper } from "../../src/capture/keeper.js";
+import { createEventRecorder } from "../../src/capture/eventRecorder.js";
 import { framesOf, probe, soundOf } from "./decode.js";
 import { scratchPhone, segmentsOf } from "./scratch.js";
 
@@ -37,7 +37,7 @@ export const replayFile = async (file, { settings, folder, withMedia }) => {
     const events = new Map();
     archive.subscribe(({ event }) => events.set(event.id, event));
     let firstFailure;
-    const keeper = createKeeper({
+    const recorder = createEventRecorder({
         ...phone,
         archive,
         newId: randomUUID,
@@ -45,7 +45,7 @@ export const replayFile = async (file, { settings, folder, withMedia }) => {
         wallTimeOf: Math.round,
         onHealth: ({ failure }) => (firstFailure ??= failure)
     });
-    const engine = createEngine({ settings, keeper });
+    const engine = createEngine({ settings, recorder });
 
     const takeSegment = (segment) => engine.addSegment(segment).then(engine.stored);
     await interleave([

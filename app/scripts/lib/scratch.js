@@ -11,7 +11,7 @@ const ffmpeg = async (input, args) => {
     return (await promisify(execFile)("ffmpeg", all, options)).stdout;
 };
 
-/** What the keeper needs of a phone, made of a folder and ffmpeg. Records stay in memory. */
+/** What the recorder needs of a phone, made of a folder and ffmpeg. Records stay in memory. */
 export const scratchPhone = (folder) => ({
     openCollection: () => {
         const records = new Map();

@@ -1,18 +1,13 @@
-import { AppState } from "react-native";
-
 import { SECOND } from "@/config";
+import { isInBackground } from "@/device/appState";
 import { camera } from "@/device/camera";
 import { microphone } from "@/device/microphone";
-
-import { armed, disarmed, paused } from "./monitorSlice";
-import { sensorsChanged } from "./sensorsSlice";
+import { armed, disarmed, paused } from "@/state/monitorSlice";
+import { sensorsChanged } from "@/state/sensorsSlice";
 
 let countdown = null;
-// Counts requests, so that one still waiting for a permission yields to a later one.
+// Numbers each arm and disarm, so that one still waiting for a permission yields to a later one.
 let requests = 0;
-
-/** Face ID and Siri make the app "inactive", and the sensors keep running through that. */
-export const isInBackground = () => AppState.currentState === "background";
 
 /** Asks for both sensors, one question at a time. Resolves to whether either may be used. */
 export const maySense = async ({ ask }) => {

@@ -1,30 +1,31 @@
-import { AppState } from "react-native";
 import { v4 as uuid } from "uuid";
 
-import { createKeeper } from "@/capture/keeper";
+import { createEventRecorder } from "@/capture/eventRecorder";
 import { AWAY, RETENTION } from "@/config";
+import { appState, isInBackground } from "@/device/appState";
 import { camera } from "@/device/camera";
 import { openCollection } from "@/device/database";
 import { files } from "@/device/files";
+import { createSignal } from "@/device/signal";
+import { archive } from "@/events/archive";
+import { onStateChange } from "@/state/listeners";
+import { watched } from "@/state/monitorSlice";
 import { showError } from "@/utils/showError";
-import { createSignal } from "@/utils/signal";
 
-import { archive } from "./archive";
-import { isInBackground, maySense, pause } from "./arming";
-import { watched } from "./monitorSlice";
-import { createSensorRunner, sensorsWriter } from "./sensorRunner";
-import { selectArmedStatus } from "./watchStatus";
+import { maySense, pause } from "./arming";
+import { selectArmedStatus } from "./monitoringStatus";
+import { createSensorRunner, sensorsUpdater } from "./sensorRunner";
 
-export { arm, disarm } from "./arming";
+const selectIsArmed = ({ monitor }) => monitor.state === "armed";
 
 // The job that has the sensors while the phone is not armed, or null.
 const trial = createSignal(null);
 
 /**
  * Runs the sensors and keeps nothing, for as long as the phone is open and not armed. The
- * `observer` is that of `startWatch`. Returns the way to stop.
+ * `observer` is that of `startSensorSession`. Returns the way to stop.
  */
-export const startTrial = (store, observer) => {
+export const startTrial = (observer) => {
     const job = { observer };
     let isWanted = true;
     maySense({ ask: true })
@@ -41,9 +42,9 @@ export const startTrial = (store, observer) => {
  * the last launch left and purges expired ones. Returns the way to stop.
  */
 export const startAwayMode = (store) => {
-    const show = sensorsWriter(store);
+    const show = sensorsUpdater(store);
     const runner = createSensorRunner(store);
-    const keeper = createKeeper({
+    const recorder = createEventRecorder({
         archive,
         openCollection,
         files,
@@ -53,59 +54,63 @@ export const startAwayMode = (store) => {
         wallTimeOf: (atMs) => Math.round(Date.now() - (performance.now() - atMs)),
         onHealth: show
     });
-    const away = { keeper };
-    let { settings, monitor } = store.getState();
+    const armedJob = { recorder };
 
     const checkStorage = async () => {
-        await keeper.checkSpace();
+        await recorder.checkSpace();
         show({ evictable: !(await files.protect()) });
     };
 
     const tidy = async () => {
-        await keeper.recover();
+        await recorder.recover();
         await archive.purge();
-        await keeper.checkSpace();
+        await recorder.checkSpace();
     };
     const tidyUp = () => tidy().catch(showError("Stored events could not be tidied"));
 
-    const noteWatching = () => {
+    const saveWatchedUntil = () => {
         const state = store.getState();
-        const isArmed = state.monitor.state === "armed";
-        if (isArmed && selectArmedStatus(state).monitoring) store.dispatch(watched());
+        if (selectIsArmed(state) && selectArmedStatus(state).monitoring)
+            store.dispatch(watched());
     };
 
-    const follow = () => {
-        const [lastSettings, lastState] = [settings, monitor.state];
-        ({ settings, monitor } = store.getState());
-        const isArmed = monitor.state === "armed";
-        if (settings !== lastSettings) runner.configure(settings);
-        if (isArmed && lastState !== "armed") {
-            keeper.forgetFailure();
+    const chooseJob = () => {
+        if (isInBackground()) runner.run(null);
+        else runner.run(selectIsArmed(store.getState()) ? armedJob : trial.get());
+    };
+
+    const onArmedChange = (isArmed) => {
+        if (isArmed) {
+            recorder.clearFailure();
             checkStorage().catch(showError("Free space could not be checked"));
         }
-        if (isInBackground()) runner.run(null);
-        else runner.run(isArmed ? away : trial.get());
+        chooseJob();
     };
 
-    const appState = AppState.addEventListener("change", (state) => {
+    const onAppState = (state) => {
         if (state === "background") {
-            noteWatching();
+            saveWatchedUntil();
             store.dispatch(pause());
         }
-        follow();
-    });
-    const unsubscribes = [store.subscribe(follow), trial.subscribe(follow)];
+        chooseJob();
+    };
+
+    const unsubscribes = [
+        appState.subscribe(onAppState),
+        onStateChange(selectIsArmed, onArmedChange),
+        onStateChange(({ settings }) => settings, runner.configure),
+        trial.subscribe(chooseJob)
+    ];
     const timers = [
         setInterval(tidyUp, RETENTION.purgeEveryMs),
-        setInterval(noteWatching, AWAY.noteWatchingEveryMs)
+        setInterval(saveWatchedUntil, AWAY.saveWatchedUntilEveryMs)
     ];
 
     camera.sweep();
     tidyUp();
-    follow();
+    chooseJob();
 
     return () => {
-        appState.remove();
         unsubscribes.forEach((unsubscribe) => unsubscribe());
         timers.forEach(clearInterval);
         runner.run(null);

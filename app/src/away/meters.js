@@ -1,4 +1,4 @@
-import { createSignal } from "@/utils/signal";
+import { createSignal } from "@/device/signal";
 
 /** Each sensor's latest reading, or null. They change too often to go through Redux. */
 export const meters = { motion: createSignal(null), sound: createSignal(null) };

@@ -2,23 +2,17 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { FRAME } from "@/config";
 
+import { SENSOR_WORDING, describeDetecting } from "./sensorWording";
+
 const CELL_COUNT = (FRAME.long * FRAME.short) / FRAME.cellSize ** 2;
 
-const MOTION_TROUBLES = {
-    denied: "Camera not allowed",
-    down: "Camera stopped",
-    covered: "Lens covered",
-    dark: "Too dark to see",
-    ignored: "Every area is ignored"
-};
-const SOUND_TROUBLES = { denied: "Microphone not allowed", down: "Microphone stopped" };
-
-/** The key of `settings.ignoredCells` for the way the camera's frames stand. */
-export const selectStance = ({ sensors }) => (sensors.upright ? "upright" : "sideways");
+/** The key of `settings.ignoredCells` that is in use: "upright" or "sideways". */
+export const selectOrientation = ({ sensors }) =>
+    sensors.upright ? "upright" : "sideways";
 
 /** The cells that motion detection ignores as the phone stands now. */
 export const selectIgnoredCells = (state) =>
-    state.settings.ignoredCells[selectStance(state)];
+    state.settings.ignoredCells[selectOrientation(state)];
 
 /** "idle", "leaving" during the countdown, "armed" or "paused". */
 export const selectPhase = ({ monitor, sensors }) =>
@@ -37,12 +31,6 @@ export const selectMotionStatus = (state) => {
 /** Sound's status in `sensors`. */
 export const selectSoundStatus = (state) => state.sensors.sound;
 
-const titleOf = (detecting, troubles) => {
-    if (detecting.length === 2) return "Monitoring – motion and sound";
-    if (detecting.length === 1) return `Monitoring – ${detecting[0]} only`;
-    return troubles.length === 2 ? "Armed, but not detecting" : "Starting…";
-};
-
 /**
  * What an armed phone's banner says: `{ title, troubles, monitoring }`. A sensor is named only
  * while it could raise an event.
@@ -50,13 +38,17 @@ const titleOf = (detecting, troubles) => {
 export const selectArmedStatus = createSelector(
     [selectMotionStatus, selectSoundStatus],
     (motion, sound) => {
-        const detecting = [motion === "on" && "motion", sound === "on" && "sound"];
-        const names = detecting.filter(Boolean);
-        const troubles = [MOTION_TROUBLES[motion], SOUND_TROUBLES[sound]].filter(Boolean);
+        const detecting = describeDetecting({ motion, sound });
+        const troubles = [
+            SENSOR_WORDING.motion[motion].trouble,
+            SENSOR_WORDING.sound[sound].trouble
+        ].filter(Boolean);
+        const idleTitle =
+            troubles.length === 2 ? "Armed, but not detecting" : "Starting…";
         return {
-            title: titleOf(names, troubles),
+            title: detecting ? `Monitoring – ${detecting}` : idleTitle,
             troubles,
-            monitoring: names.length > 0
+            monitoring: detecting !== null
         };
     }
 );

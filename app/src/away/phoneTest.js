@@ -39,12 +39,12 @@ const tryClip = async (footage) => {
  * Runs a real capture and keeps none of it. Resolves to the report as text, or to null as soon
  * as `signal` is aborted.
  */
-export const testPhone = async (store, signal) => {
+export const testPhone = async (signal) => {
     await maySense({ ask: true });
     if (signal.aborted) return null;
 
     const report = createPhoneReport(() => performance.now());
-    const stop = startTrial(store, report.observer);
+    const stop = startTrial(report.observer);
     await new Promise((resolve) => {
         signal.addEventListener("abort", resolve);
         setTimeout(resolve, PHONE_TEST.durationMs);
@@ -52,7 +52,7 @@ export const testPhone = async (store, signal) => {
     const lines = report.lines();
     try {
         if (signal.aborted) return null;
-        // Before stopping, whose sweep would take the decoder's temporary files from under it.
+        // Before stopping, which deletes the temporary files that the decoder is using.
         const clip = await tryClip(report.footage());
         const system =
             Platform.OS === "web" ? navigator.userAgent : `iOS ${Platform.Version}`;

@@ -1,15 +1,15 @@
 import pLimit from "p-limit";
 
-import { startWatch } from "@/capture/watch";
+import { startSensorSession } from "@/capture/sensorSession";
 import { camera } from "@/device/camera";
 import { microphone } from "@/device/microphone";
+import { sensorsChanged } from "@/state/sensorsSlice";
 import { showError } from "@/utils/showError";
 
 import { meters } from "./meters";
-import { sensorsChanged } from "./sensorsSlice";
 
 /** Returns `show(fields)`, which dispatches only those that differ from the sensors slice. */
-export const sensorsWriter = (store) => (fields) => {
+export const sensorsUpdater = (store) => (fields) => {
     const { sensors } = store.getState();
     if (Object.keys(fields).some((key) => fields[key] !== sensors[key])) {
         store.dispatch(sensorsChanged(fields));
@@ -17,29 +17,29 @@ export const sensorsWriter = (store) => (fields) => {
 };
 
 /**
- * Gives the one camera and microphone to one job at a time. A job is `{ keeper, observer }`,
+ * Gives the one camera and microphone to one job at a time. A job is `{ recorder, observer }`,
  * both optional. It starts only after the last has stored its events and swept its files.
  */
 export const createSensorRunner = (store) => {
-    const show = sensorsWriter(store);
-    const inTurn = pLimit(1);
+    const show = sensorsUpdater(store);
+    const serially = pLimit(1);
     let current = null;
 
     const start = (run) => {
         if (run !== current) return;
-        const { keeper, observer } = run.job;
-        // A stopped watch still works through its backlog, which is not news for the screen.
+        const { recorder, observer } = run.job;
+        // A stopped session still analyses its waiting segments, which the screen must not show.
         const ifCurrent =
             (listener) =>
             (...args) =>
                 run === current && listener(...args);
 
-        run.watch = startWatch({
+        run.session = startSensorSession({
             camera,
             microphone,
             now: () => performance.now(),
             settings: store.getState().settings,
-            keeper,
+            recorder,
             observer: {
                 ...observer,
                 onStatus: ifCurrent((sensor, status, reason) => {
@@ -80,13 +80,13 @@ export const createSensorRunner = (store) => {
             });
 
             // Stopping begins at once, since an app in the background has only seconds.
-            const stopping = last?.watch
+            const stopping = last?.session
                 ?.stop()
                 .catch(showError("The camera did not stop cleanly"));
-            inTurn(() => stopping);
-            if (next) inTurn(start, next);
+            serially(() => stopping);
+            if (next) serially(start, next);
         },
 
-        configure: (settings) => current?.watch?.configure(settings)
+        configure: (settings) => current?.session?.configure(settings)
     };
 };

@@ -29,7 +29,8 @@ const fileNamesOf = ({ photos, clip }) =>
 export const createArchive = ({ openCollection, files, now }) => {
     const events = openCollection("events", sortKeyOf);
     const listeners = new Set();
-    const inTurn = pLimit(1);
+    const removalHooks = new Set();
+    const serially = pLimit(1);
     // Hours that have not changed since they were searched for orphans. A week has 80,000
     // files, which is too many to list every hour beside a running camera.
     const searched = new Set();
@@ -96,14 +97,14 @@ export const createArchive = ({ openCollection, files, now }) => {
         /** How many events were detected from one ISO time up to another. */
         count: (from, before) => events.count({ from, before }),
 
-        add: (event) => inTurn(() => save("added", event)),
+        add: (event) => serially(() => save("added", event)),
 
         /**
          * Merges in the fields that `change(event)` returns, after writing `file`
          * (`{ name, bytes }`) if one is given. Resolves to null if the event is gone.
          */
         update: (id, change, file) =>
-            inTurn(async () => {
+            serially(async () => {
                 const event = await events.get(id);
                 if (!event) return null;
                 if (file) {
@@ -114,15 +115,24 @@ export const createArchive = ({ openCollection, files, now }) => {
             }),
 
         remove: (id) =>
-            inTurn(async () => {
+            serially(async () => {
                 const event = await events.get(id);
-                if (event) await erase("removed", event);
+                if (!event) return;
+                for (const hook of removalHooks) await hook(event);
+                await erase("removed", event);
             }),
 
-        /** Deletes expired events and files that no event names, in short turns. */
+        /** Has `remove` wait for `hook(event)` before it erases. Returns the way to stop. */
+        beforeRemove: (hook) => {
+            removalHooks.add(hook);
+            return () => removalHooks.delete(hook);
+        },
+
+        /** Deletes expired events and files that no event names, in batches between other changes. */
         purge: async () => {
-            while (await inTurn(eraseSomeExpired));
-            for (const hour of await files.list(MEDIA)) await inTurn(removeOrphans, hour);
+            while (await serially(eraseSomeExpired));
+            for (const hour of await files.list(MEDIA))
+                await serially(removeOrphans, hour);
         },
 
         /**

@@ -7,7 +7,7 @@ import {
 
 import { CAPTURE, SECOND, VIDEO } from "../config.js";
 import { readFootage } from "./footage.js";
-import { nearestMoments } from "./nearest.js";
+import { nearestMoments } from "./nearestMoments.js";
 
 // Times in this file are seconds from the trigger.
 const START = -CAPTURE.preRollMs / SECOND;
@@ -20,7 +20,7 @@ const RATE_SLACK = 0.2;
 export const isInClip = ({ offsetMs, durationMs }) =>
     offsetMs + durationMs > -CAPTURE.preRollMs && offsetMs < CAPTURE.postRollMs;
 
-/** Reads the segments that are whole. A damaged one costs only itself. */
+/** Reads the segments that are whole. A damaged one is left out. */
 const readWhole = async (segments) => {
     const read = [];
     for (const { offsetMs, durationMs, bytes } of segments) {
@@ -46,17 +46,17 @@ const rateOf = (segments) => {
 };
 
 /**
- * Gives each frame a beat of its own at a steady rate. Recorders jitter and segments meet at
- * any phase, and a player that finds two frames on one beat drops one or complains.
+ * Moves each frame to a time slot of its own at a steady rate. Recorders jitter and segments meet
+ * at any phase, and a player that finds two frames in one slot drops one or reports an error.
  */
-const onTheBeat = (packets, rate) => {
-    const beats = new Map();
-    let beat = -Infinity;
+const onSteadyRate = (packets, rate) => {
+    const slots = new Map();
+    let slot = -Infinity;
     for (const packet of [...packets].sort((a, b) => a.timestamp - b.timestamp)) {
-        beat = Math.max(beat + 1, Math.round(packet.timestamp * rate));
-        beats.set(packet, beat);
+        slot = Math.max(slot + 1, Math.round(packet.timestamp * rate));
+        slots.set(packet, slot);
     }
-    return packets.map((packet) => packet.clone({ timestamp: beats.get(packet) / rate }));
+    return packets.map((packet) => packet.clone({ timestamp: slots.get(packet) / rate }));
 };
 
 /** Cutting in decoding order never takes away a frame that a kept one depends on. */
@@ -67,7 +67,7 @@ const cutAt = (packets, until) => {
     return index < 0 ? packets : packets.slice(0, index);
 };
 
-/** From the last key frame that is shown by `start`, less frames that lean on earlier ones. */
+/** From the last key frame that is shown by `start`, less frames that depend on earlier ones. */
 const fromKeyFrame = (packets, start) => {
     const index = packets.findLastIndex(
         ({ type, timestamp }) => type === "key" && timestamp <= start
@@ -120,7 +120,7 @@ export const joinClip = async (segments) => {
     const anchor = nearestMoments(whole, 0)[0].segment;
     const joinable = whole.filter(({ format }) => format === anchor.format);
     const rate = rateOf(joinable);
-    const runs = joinable.map((segment) => onTheBeat(segment.packets, rate));
+    const runs = joinable.map((segment) => onSteadyRate(segment.packets, rate));
     const start = Math.max(
         START,
         Math.round((joinable[0].offsetMs / SECOND) * rate) / rate

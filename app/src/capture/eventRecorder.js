@@ -1,6 +1,6 @@
 import { RETENTION, STORAGE } from "../config.js";
-import { createDesk } from "./desk.js";
-import { createEvidence } from "./evidence.js";
+import { createEventWriter } from "./eventWriter.js";
+import { createPendingSegments } from "./pendingSegments.js";
 
 const spaceFor = (freeBytes) => {
     if (freeBytes < STORAGE.fullBytes) return "full";
@@ -12,7 +12,7 @@ const spaceFor = (freeBytes) => {
  * dates a moment of the monotonic clock, and `still(name, timeMs)` reads a JPEG out of a stored
  * recording. `onHealth` gets `{ space }` or `{ failure }`.
  */
-export const createKeeper = ({
+export const createEventRecorder = ({
     archive,
     openCollection,
     files,
@@ -22,10 +22,10 @@ export const createKeeper = ({
     wallTimeOf,
     onHealth
 }) => {
-    const desk = createDesk({ openCollection, files });
-    const inHand = new Set();
+    const pendingSegments = createPendingSegments({ openCollection, files });
+    const writingIds = new Set();
     let latestFailure = null;
-    // The owner is away, so a failure that cost evidence outlasts the events that follow it.
+    // A failure that lost part of an event stays on screen, even after later events are stored.
     let lastingFailure = null;
 
     const onFailure = (error) => {
@@ -44,37 +44,41 @@ export const createKeeper = ({
         return space;
     };
 
-    const take = (work) => {
-        inHand.add(work.event.id);
-        return createEvidence(work, {
+    const startWriter = (start) => {
+        writingIds.add(start.event.id);
+        return createEventWriter(start, {
             archive,
-            desk,
+            pendingSegments,
             still,
             newId,
             hasRoomForClips: async () => (await checkSpace()) !== "full",
             onFailure,
             onOutcome,
-            onFinished: () => inHand.delete(work.event.id)
+            onFinished: () => writingIds.delete(start.event.id)
         });
     };
 
     const recoverOne = async (id) => {
-        if (inHand.has(id)) return;
+        if (writingIds.has(id)) return;
         const event = await archive.get(id);
-        if (!event) return desk.close(id);
-        await take({ event, segments: await desk.segmentsOf(id), stored: true }).finish();
+        if (!event) return pendingSegments.close(id);
+        await startWriter({
+            event,
+            segments: await pendingSegments.segmentsOf(id),
+            stored: true
+        }).finish();
     };
 
     return {
         checkSpace,
 
-        /** Takes the last failure off show. */
-        forgetFailure: () => {
+        /** Stops showing the last failure. */
+        clearFailure: () => {
             lastingFailure = null;
             onHealth({ failure: null });
         },
 
-        /** Starts the event of `{ kind, atMs }` and its score. See evidence.js for the result. */
+        /** Starts the event of `{ kind, atMs }` and its score. Returns its writer. */
         begin: ({ kind, atMs: t0, ...score }) => {
             const detectedAt = wallTimeOf(t0);
             const event = {
@@ -91,21 +95,22 @@ export const createKeeper = ({
                 clip: null,
                 clipStatus: "pending"
             };
-            const evidence = take({ event });
+            const writer = startWriter({ event });
             const fromT0 = ({ atMs, ...rest }) => ({
                 ...rest,
                 offsetMs: Math.round(atMs - t0)
             });
             return {
-                ...evidence,
+                ...writer,
                 t0,
-                add: (segments) => evidence.add(segments.map(fromT0))
+                add: (segments) => writer.add(segments.map(fromT0))
             };
         },
 
         /** Finishes every event that was left unfinished. */
         recover: async () => {
-            for (const id of await desk.ids()) await recoverOne(id).catch(onFailure);
+            for (const id of await pendingSegments.ids())
+                await recoverOne(id).catch(onFailure);
         }
     };
 };

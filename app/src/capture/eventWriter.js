@@ -1,180 +1,98 @@
 import pLimit from "p-limit";
-import pTimeout from "p-timeout";
 
 import { CAPTURE } from "../config.js";
-import { clipName, photoName } from "./archive.js";
-import { isInClip, joinClip } from "./clip.js";
-import { readFootage } from "./footage.js";
-import { nearestMoments } from "./nearest.js";
+import { isInClip } from "./clip.js";
+import {
+    discardSegments,
+    duePhotoIndexes,
+    storeClip,
+    storePhoto,
+    storeRecord,
+    storeSegment
+} from "./eventSteps.js";
 
-const endOf = ({ offsetMs, durationMs }) => offsetMs + durationMs;
+/** What is known of an event, and which of it is on disk. */
+const createDraft = ({ event, segments = [], stored = false }) => ({
+    event,
+    segments,
+    // "collecting" footage, then "finishing", and "lastTry" once the retries are spent.
+    stage: "collecting",
+    storedEvent: stored ? event : null,
+    storedSegments: new Set(segments),
+    photoIndexes: new Set(event.photos.map(({ index }) => index)),
+    isClipSettled: event.clipStatus !== "pending"
+});
 
-const isDamaged = async ({ bytes }) => !(await readFootage(bytes).catch(() => null));
+/** Runs one step. Resolves to whether it succeeded, and reports its failure. */
+const attempt = (step, draft, ports, item) =>
+    step(draft, ports, item).then(
+        () => true,
+        (error) => {
+            ports.onFailure(error);
+            return false;
+        }
+    );
+
+/** Stores every part that is due and still missing. Resolves to whether all of them were. */
+const storeDueParts = async (draft, ports) => {
+    const results = [await attempt(storeRecord, draft, ports)];
+    if (!draft.storedEvent) return false;
+    for (const segment of draft.segments.filter(
+        (each) => !draft.storedSegments.has(each)
+    )) {
+        results.push(await attempt(storeSegment, draft, ports, segment));
+    }
+    for (const index of duePhotoIndexes(draft)) {
+        results.push(await attempt(storePhoto, draft, ports, index));
+    }
+    if (draft.stage !== "collecting")
+        results.push(await attempt(storeClip, draft, ports));
+    return results.every(Boolean);
+};
+
+/** One try at finishing the event. Resolves to whether it is stored whole. */
+const finishEvent = async (draft, ports, isLastTry) => {
+    draft.stage = isLastTry ? "lastTry" : "finishing";
+    const isWhole = await storeDueParts(draft, ports);
+    if (!isWhole && !isLastTry) return false;
+    const isCleared = await attempt(discardSegments, draft, ports);
+    if (isCleared || isLastTry) ports.onFinished();
+    return isWhole && isCleared;
+};
 
 /**
- * Stores one event as its parts come to exist: the record, the segments around it (held on
- * disk, so that a later launch can finish it), each photo, then the clip. Every pass does
- * whatever is still missing, so a step that failed is simply tried again by the next.
- * `stored` says that the record and these `segments` are on disk already.
+ * Stores one event as its parts come to exist: the record, the segments around it, each photo,
+ * then the clip. `start` is `{ event }`, or `{ event, segments, stored: true }` for one that an
+ * earlier launch left on disk. eventRecorder.js supplies the `ports`.
  */
-export const createEvidence = ({ event, segments = [], stored = false }, ports) => {
-    const { archive, desk, still, newId, hasRoomForClips } = ports;
-    const { onFailure, onOutcome, onFinished } = ports;
-    const { id } = event;
-    const inTurn = pLimit(1);
-    const held = new Set(segments);
-    const photoIndexes = new Set(event.photos.map(({ index }) => index));
-    let footage = segments;
-    let record = event;
-    let storedRecord = stored ? event : null;
-    let hasClip = event.clipStatus !== "pending";
+export const createEventWriter = (start, ports) => {
+    const draft = createDraft(start);
+    const serially = pLimit(1);
 
-    const assetAt = (localUri) => ({
-        id: newId(),
-        eventId: id,
-        localUri,
-        cloudAssetId: null
-    });
-
-    const storeRecord = async () => {
-        const latest = record;
-        if (latest === storedRecord) return;
-        const { trigger, motionScore, soundDbAboveBaseline } = latest;
-        if (storedRecord) {
-            await archive.update(id, () => ({
-                trigger,
-                motionScore,
-                soundDbAboveBaseline
-            }));
-        } else {
-            await desk.open(latest);
-            await archive.add(latest);
-        }
-        storedRecord = latest;
-    };
-
-    const hold = async (segment) => {
-        await desk.hold(id, segment);
-        held.add(segment);
-    };
-
-    const storePhoto = async (index, { segment, timeMs }) => {
-        const bytes = await pTimeout(still(desk.nameOf(id, segment), timeMs), {
-            milliseconds: CAPTURE.photoTimeoutMs,
-            message: "A photo could not be read from the recording."
-        });
-        const name = photoName(event, index);
-        const photo = { ...assetAt(name), index };
-        const withPhoto = ({ photos }) => ({
-            photos: [...photos, photo].sort((a, b) => a.index - b.index)
-        });
-        await archive.update(id, withPhoto, { name, bytes });
-        photoIndexes.add(index);
-    };
-
-    // The nearest frame gets every chance, unless its segment is damaged: a retry mends no file.
-    const takePhoto = async (index, { isComplete, isLastChance }) => {
-        const moments = nearestMoments(footage, CAPTURE.photoOffsetsMs[index]);
-        for (const moment of moments) {
-            try {
-                return await storePhoto(index, moment);
-            } catch (error) {
-                const isHopeless =
-                    isLastChance || (isComplete && (await isDamaged(moment.segment)));
-                if (!isHopeless || moment === moments.at(-1)) throw error;
-            }
-        }
-    };
-
-    const settleClip = async (clipStatus, clip = null, file = undefined) => {
-        await archive.update(id, () => ({ clipStatus, clip }), file);
-        hasClip = true;
-    };
-
-    const storeClip = async () => {
-        if (footage.length === 0) return settleClip("noCamera");
-        if (!(await hasRoomForClips())) return settleClip("noSpace");
-        const joined = await joinClip(footage);
-        if (!joined) return settleClip("failed");
-        const { bytes, ...measured } = joined;
-        const name = clipName(event);
-        await settleClip(
-            "kept",
-            { ...assetAt(name), ...measured, hasAudio: false },
-            { name, bytes }
-        );
-    };
-
-    const succeeds = (work) =>
-        work.then(
-            () => true,
-            (error) => {
-                onFailure(error);
-                return false;
-            }
-        );
-
-    /** Resolves to whether every step that is due succeeded. */
-    const pass = async ({ isComplete = false, isLastChance = false } = {}) => {
-        let isClean = true;
-        const attempt = async (work) => {
-            if (!(await succeeds(work))) isClean = false;
-        };
-
-        await attempt(storeRecord());
-        if (!storedRecord) return false;
-        for (const segment of footage)
-            if (!held.has(segment)) await attempt(hold(segment));
-        for (const [index, offsetMs] of CAPTURE.photoOffsetsMs.entries()) {
-            const isDue =
-                isComplete ||
-                footage.some((segment) => held.has(segment) && endOf(segment) > offsetMs);
-            if (isDue && !photoIndexes.has(index))
-                await attempt(takePhoto(index, { isComplete, isLastChance }));
-        }
-        if (isComplete && !hasClip) await attempt(storeClip());
-        return isClean;
-    };
-
-    const clearDesk = async () => {
-        footage = [];
-        held.clear();
-        if (!hasClip) await settleClip("failed");
-        await desk.close(id);
-    };
-
-    const complete = async (isLastChance) => {
-        const isWhole = await pass({ isComplete: true, isLastChance });
-        if (!isWhole && !isLastChance) return false;
-        const isCleared = await succeeds(clearDesk());
-        if (isCleared || isLastChance) onFinished();
-        return isWhole && isCleared;
-    };
-
-    /** Runs `work(isLastChance)` until it resolves to true, or the retries are spent. */
-    const keepTrying = (work, [delayMs, ...later] = CAPTURE.retryDelaysMs) =>
-        inTurn(async () => {
-            const isLastChance = delayMs === undefined;
-            const isDone = await work(isLastChance);
-            if (isDone || isLastChance) onOutcome(isDone);
-            else setTimeout(() => keepTrying(work, later), delayMs);
+    /** Runs `work(isLastTry)` until it resolves to true, or the retries are spent. */
+    const withRetries = (work, [delayMs, ...later] = CAPTURE.retryDelaysMs) =>
+        serially(async () => {
+            const isLastTry = delayMs === undefined;
+            const isDone = await work(isLastTry);
+            if (isDone || isLastTry) ports.onOutcome(isDone);
+            else setTimeout(() => withRetries(work, later), delayMs);
         });
 
     return {
         /** Takes more segments (`{ offsetMs, durationMs, bytes }`) and keeps those it needs. */
-        add: (more) => {
-            footage = [...footage, ...more.filter(isInClip)];
-            inTurn(pass);
+        add: (segments) => {
+            draft.segments = [...draft.segments, ...segments.filter(isInClip)];
+            serially(storeDueParts, draft, ports);
         },
 
         /** Notes a trigger in the cooldown. Only the first of the other kind changes anything. */
         merge: ({ kind, atMs, ...score }) => {
-            if (record.trigger === "both" || record.trigger === kind) return;
-            record = { ...record, ...score, trigger: "both" };
-            keepTrying(() => succeeds(storeRecord()));
+            if (["both", kind].includes(draft.event.trigger)) return;
+            draft.event = { ...draft.event, ...score, trigger: "both" };
+            withRetries(() => attempt(storeRecord, draft, ports));
         },
 
         /** Stores the clip from the footage so far. Resolves after the first try. */
-        finish: () => keepTrying(complete)
+        finish: () => withRetries((isLastTry) => finishEvent(draft, ports, isLastTry))
     };
 };

@@ -3,10 +3,10 @@ import { durationOf } from "./footage.js";
 const WORK = "work";
 
 /**
- * The work in hand: which events are unfinished, and their segments. Each segment is named by
- * its offset from the trigger, so the folder alone is enough to finish the event after a kill.
+ * The unfinished events and their segments, on disk. Each segment is named by its offset from
+ * the trigger, so the folder alone is enough to finish the event after a kill.
  */
-export const createDesk = ({ openCollection, files }) => {
+export const createPendingSegments = ({ openCollection, files }) => {
     const unfinished = openCollection("unfinished", ({ detectedAt }) => detectedAt);
     const nameOf = (id, { offsetMs }) => `${WORK}/${id}/${offsetMs}.mov`;
 
@@ -21,20 +21,20 @@ export const createDesk = ({ openCollection, files }) => {
 
         open: ({ id, detectedAt }) => unfinished.put({ id, detectedAt }),
 
-        hold: (id, segment) => files.write(nameOf(id, segment), segment.bytes),
+        write: (id, segment) => files.write(nameOf(id, segment), segment.bytes),
 
         close: async (id) => {
             await files.remove(`${WORK}/${id}`);
             await unfinished.remove(id);
         },
 
-        /** The ids of everything that was opened or held, and not closed. */
+        /** The ids of the events that were opened or have segments, and were not closed. */
         ids: async () => {
             const opened = (await unfinished.range()).map(({ id }) => id);
             return [...new Set([...opened, ...(await files.list(WORK))])];
         },
 
-        /** An event's held segments, in order, less those cut short by a kill or damaged. */
+        /** An event's segments, in order, less those cut short by a kill or damaged. */
         segmentsOf: async (id) => {
             const offsets = (await files.list(`${WORK}/${id}`))
                 .filter((name) => name.endsWith(".mov"))

@@ -14,8 +14,8 @@ const dbfsOf = (samples) => {
 };
 
 /**
- * Listens to a watch for "Test this phone". `observer` goes to the watch, `footage()` is what
- * a trigger midway would have joined, and `lines()` says what was measured.
+ * Measures a sensor session for "Test this phone". `observer` goes to the session, `footage()` is
+ * what a trigger midway would have joined, and `lines()` says what was measured.
  */
 export const createPhoneReport = (now) => {
     const startedAtMs = now();

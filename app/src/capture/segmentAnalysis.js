@@ -5,16 +5,16 @@ import { CAPTURE, FRAME } from "../config.js";
 
 /**
  * Reads frames out of finished segments, for a camera that has no live ones. The further it
- * falls behind the fewer it reads, and past the longest backlog it leaves a segment.
+ * falls behind the fewer it reads, and past the longest backlog it skips a segment.
  */
-export const createAnalysis = ({ onFrame, onError }) => {
-    const inTurn = pLimit(1);
+export const createSegmentAnalysis = ({ onFrame, onError }) => {
+    const serially = pLimit(1);
     let latest = Promise.resolve();
 
     const readFrames = async ({ atMs, durationMs, frames }) => {
         let offsetMs = 0;
         const lastMs = durationMs - FRAME.intervalMs / 2;
-        while (offsetMs <= lastMs && inTurn.pendingCount <= CAPTURE.longestBacklog) {
+        while (offsetMs <= lastMs && serially.pendingCount <= CAPTURE.longestBacklog) {
             try {
                 const frame = await pTimeout(frames.at(offsetMs), {
                     milliseconds: CAPTURE.frameTimeoutMs
@@ -26,7 +26,7 @@ export const createAnalysis = ({ onFrame, onError }) => {
             }
             offsetMs +=
                 FRAME.intervalMs *
-                (1 + Math.min(inTurn.pendingCount, CAPTURE.longestBacklog));
+                (1 + Math.min(serially.pendingCount, CAPTURE.longestBacklog));
         }
         frames.discard();
     };
@@ -34,11 +34,11 @@ export const createAnalysis = ({ onFrame, onError }) => {
     return {
         /** Takes `{ atMs, durationMs, frames: { at(offsetMs), discard() } }`. */
         add: (segment) => {
-            latest = inTurn(readFrames, segment).catch(onError);
+            latest = serially(readFrames, segment).catch(onError);
         },
 
         /** How many segments are being analysed or waiting to be. */
-        backlog: () => inTurn.activeCount + inTurn.pendingCount,
+        backlog: () => serially.activeCount + serially.pendingCount,
 
         drained: () => latest
     };

@@ -1,19 +1,26 @@
 import { WATCHDOG } from "../config.js";
 import { createAudioClock } from "./audioClock.js";
 import { createEngine } from "./engine.js";
-import { createFreezeCheck } from "./freeze.js";
+import { createFreezeCheck } from "./freezeCheck.js";
 import { createWatchdog } from "./watchdog.js";
 
 /**
  * Runs the camera and the microphone into an engine, each under a watchdog, until `stop()`.
  * The `observer` is the engine's, with `onStatus(sensor, status, reason)` besides.
  */
-export const startWatch = ({ camera, microphone, now, settings, keeper, observer }) => {
+export const startSensorSession = ({
+    camera,
+    microphone,
+    now,
+    settings,
+    recorder,
+    observer
+}) => {
     const isFrozen = createFreezeCheck();
 
     const engine = createEngine({
         settings,
-        keeper,
+        recorder,
         observer: {
             onError: observer.onError,
             onSegment: (segment) => {
@@ -21,7 +28,7 @@ export const startWatch = ({ camera, microphone, now, settings, keeper, observer
                 observer.onSegment?.(segment);
             },
             onMotion: (reading, frame) => {
-                // Darkness can repeat to the bit, and a live camera tells of a freeze itself.
+                // A dark picture can repeat exactly, and a live camera reports a freeze itself.
                 const canFreeze = !camera.hasLiveFrames && reading.view === "clear";
                 if (canFreeze && isFrozen(frame))
                     motion.fail("The picture is frozen.", frame.atMs);

@@ -1,7 +1,7 @@
 import { WATCHDOG } from "../config.js";
 
 /**
- * Keeps one sensor running and tells the truth about it. The sensor is "on" only while each of
+ * Keeps one sensor running and reports its real status. The sensor is "on" only while each of
  * its `signs` of life (keys of `WATCHDOG.quietMs`) keeps coming; otherwise it is restarted.
  * `open(onFault)` starts it and returns `{ close() }`, which must not hang.
  * `onStatus(status, reason)` hears of

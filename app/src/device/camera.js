@@ -4,9 +4,9 @@ import pTimeout from "p-timeout";
 import { useSyncExternalStore } from "react";
 
 import { SECOND, VIDEO, WATCHDOG } from "@/config";
-import { createSignal } from "@/utils/signal";
 
 import { permissionFrom } from "./permission";
+import { createSignal } from "./signal";
 import { STILL_FOLDERS, discard, frameAt, stillAt } from "./stills";
 
 // The bitrate applies only if the codec is named.
@@ -88,7 +88,7 @@ const open = ({ now, onReady, onSegment, onFault }) => {
     });
 
     return {
-        // Stopping ends the recording in hand early, and its segment is still delivered.
+        // Stopping ends the current recording early, and its segment is still delivered.
         close: async () => {
             closedAtMs = now();
             try {
@@ -106,7 +106,7 @@ const open = ({ now, onReady, onSegment, onFault }) => {
 
 /**
  * The front camera, as a loop of short silent recordings whose frames are read afterwards.
- * `capture/watch.js` is the only caller, and `CameraPreview` must be mounted.
+ * `capture/sensorSession.js` is the only caller, and `CameraPreview` must be mounted.
  */
 export const camera = {
     hasLiveFrames: false,

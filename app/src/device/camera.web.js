@@ -26,7 +26,7 @@ const readFrames = ({ now, onFrame, onFault }) => {
     const context = canvas.getContext("2d", { willReadFrequently: true });
 
     const timer = setInterval(() => {
-        // A browser may pause a video that is out of sight, and its last frame is not news.
+        // A browser may pause a video that is out of sight, and its last frame must not be read again.
         if (video.paused) return video.play().catch(onFault);
         if (video.readyState < video.HAVE_CURRENT_DATA) return;
         const atMs = now();

@@ -18,7 +18,7 @@ export const locationPermission = async ({ ask = false } = {}) => {
     return status === "granted" && accuracy === "reduced" ? "denied" : status;
 };
 
-/** The system's watch on some circles, which wakes the app even after it was closed. */
+/** The system's monitoring of some circles, which wakes the app even after it was closed. */
 export const geofence = {
     /**
      * Call once, as the app loads. `onReport({ identifier, inside })` hears of each crossing,

@@ -1,12 +1,12 @@
 import * as Notifications from "expo-notifications";
 
+import { permissionFrom } from "./permission";
+
 /** Resolves to "granted", "denied" or "undetermined". */
-export const notificationPermission = async ({ ask = false } = {}) => {
-    const { status } = await (ask
-        ? Notifications.requestPermissionsAsync()
-        : Notifications.getPermissionsAsync());
-    return status;
-};
+export const notificationPermission = permissionFrom(
+    Notifications.getPermissionsAsync,
+    Notifications.requestPermissionsAsync
+);
 
 /**
  * Raises a local notification, now or in `afterSec`, even if the app is suspended by then.

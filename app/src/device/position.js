@@ -1,5 +1,7 @@
 import * as Location from "expo-location";
 
+import { LOCATION } from "@/config";
+
 /** Resolves to this phone's `{ latitude, longitude }`, after asking for access if need be. */
 export const currentPosition = async () => {
     const { status } = await Location.requestForegroundPermissionsAsync();
@@ -10,7 +12,7 @@ export const currentPosition = async () => {
         accuracy: Location.Accuracy.High,
         // Only a browser reads these. Without them it answers from any earlier day.
         maximumAge: 0,
-        timeout: 30_000
+        timeout: LOCATION.positionTimeoutMs
     });
     return { latitude: coords.latitude, longitude: coords.longitude };
 };

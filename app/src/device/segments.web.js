@@ -9,7 +9,7 @@ const OPTIONS = {
 
 /**
  * Records a stream as whole MP4 files, one recorder each, the next started before the last is
- * stopped. Returns the way to stop, which delivers the segment in hand.
+ * stopped. Returns the way to stop, which delivers the unfinished segment.
  */
 export const recordSegments = (stream, { now, onSegment, onFault }) => {
     if (!globalThis.MediaRecorder?.isTypeSupported(OPTIONS.mimeType)) {

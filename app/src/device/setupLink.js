@@ -2,4 +2,4 @@
 export const ownAddress = null;
 
 /** Calls `listener(link)` when the server's link opens the app, as only a browser's can. */
-export const watchSetupLink = () => () => {};
+export const onSetupLink = () => () => {};

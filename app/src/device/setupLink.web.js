@@ -28,7 +28,7 @@ addEventListener("popstate", (event) => {
 });
 
 /** Calls `next(link)` for the link that opened this page, and any pasted into it later. */
-export const watchSetupLink = (next) => {
+export const onSetupLink = (next) => {
     listener = next;
     handOver();
     return () => {

@@ -1,5 +1,4 @@
-// Long enough for a page that is being reloaded to let go.
-const PATIENCE_MS = 1500;
+import { LAUNCH } from "@/config";
 
 let becoming;
 
@@ -11,7 +10,7 @@ let becoming;
 export const becomeSoleInstance = (onWaiting) =>
     (becoming ??= new Promise((resolve) => {
         if (!navigator.locks) return resolve();
-        const timer = setTimeout(onWaiting, PATIENCE_MS);
+        const timer = setTimeout(onWaiting, LAUNCH.otherTabWaitMs);
         navigator.locks.request("home-camera", () => {
             clearTimeout(timer);
             resolve();

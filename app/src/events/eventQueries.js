@@ -1,6 +1,5 @@
 import { sortKeyOf } from "@/capture/archive";
-
-import { queryClient } from "./queryClient";
+import { queryClient } from "@/utils/queryClient";
 
 const PAGES_KEPT = 3;
 
@@ -20,6 +19,13 @@ const withChange = (list, event, kept) => {
     return { ...list, pages };
 };
 
+/** The event with this id in a source's loaded list, if it is there. */
+export const findListedEvent = (keys, id) =>
+    queryClient
+        .getQueryData(keys.list)
+        ?.pages.flatMap(({ events }) => events)
+        .find((event) => event.id === id);
+
 /** Calls `act(query)` for each query under a key, after any read that would overwrite it. */
 export const afterReads = (queryKey, act) =>
     queryClient
@@ -31,8 +37,8 @@ export const afterReads = (queryKey, act) =>
         });
 
 /** Writes a new or changed event into a source's loaded list, or takes out one not `kept`. */
-export const patchEventList = (sourceKey, event, kept) =>
-    afterReads([sourceKey, "list"], ({ queryKey }) =>
+export const patchEventList = (keys, event, kept) =>
+    afterReads(keys.list, ({ queryKey }) =>
         queryClient.setQueryData(
             queryKey,
             (list) => list && withChange(list, event, kept)
@@ -40,8 +46,8 @@ export const patchEventList = (sourceKey, event, kept) =>
     );
 
 /** Forgets all but a list's first pages, so that a long scroll is not read again on opening. */
-export const trimEventList = (sourceKey) =>
-    afterReads([sourceKey, "list"], ({ queryKey }) =>
+export const trimEventList = (keys) =>
+    afterReads(keys.list, ({ queryKey }) =>
         queryClient.setQueryData(queryKey, (list) =>
             list?.pages.length > PAGES_KEPT
                 ? {

@@ -1,6 +1,5 @@
 import { files } from "@/device/files";
-
-import { download } from "./transfer";
+import { download } from "@/sync/client/transfer";
 
 const FOLDER = "received";
 

@@ -1,17 +1,14 @@
 import { v4 as uuid } from "uuid";
 
 import { EVENTS } from "@/config";
-import { patchEventList } from "@/state/eventQueries";
-import { KEPT, queryClient } from "@/state/queryClient";
+import { api } from "@/sync/client/api";
+import { actsAs, onServerClock } from "@/sync/client/connection";
+import { deleteOnServer, deletes } from "@/sync/client/deletes";
+import { PERSISTED, queryClient } from "@/utils/queryClient";
 
-import { api } from "./api";
-import { deleteOnServer, deletes } from "./deletes";
-import { actsAs, onServerClock } from "./link";
+import { findListedEvent, patchEventList } from "./eventQueries";
 import { mediaCache } from "./mediaCache";
-
-const KEY = "remoteEvents";
-const LIST = [KEY, "list"];
-const eventKey = (id) => [KEY, "event", id];
+import { REMOTE_KEYS as keys } from "./queryKeys";
 
 const MOST_PATCHED = 5;
 const GONE = ["notFound", "deleted", "expired"];
@@ -29,16 +26,10 @@ const recallDeletes = async () =>
 
 const asShown = (event) => ({ ...event, clip: event.clip?.url ? event.clip : null });
 
-const listed = (id) =>
-    queryClient
-        .getQueryData(LIST)
-        ?.pages.flatMap(({ events }) => events)
-        .find((event) => event.id === id);
-
 /** Drops every deleted or expired event from the main phone's lists and files. */
 export const purgeRemoteEvents = async () => {
     await recallDeletes();
-    queryClient.setQueryData(LIST, (list) => {
+    queryClient.setQueryData(keys.list, (list) => {
         if (!list?.pages.some(({ events }) => !events.every(isLive))) return undefined;
         const pages = list.pages.map((page) => ({
             ...page,
@@ -46,7 +37,7 @@ export const purgeRemoteEvents = async () => {
         }));
         return { ...list, pages };
     });
-    for (const [key, event] of queryClient.getQueriesData({ queryKey: [KEY, "event"] })) {
+    for (const [key, event] of queryClient.getQueriesData({ queryKey: keys.events })) {
         if (event && !isLive(event)) queryClient.setQueryData(key, null);
     }
     await mediaCache.purge(isGone);
@@ -54,7 +45,7 @@ export const purgeRemoteEvents = async () => {
 
 /** Asks again for whatever is on the screen. */
 export const refreshRemoteEvents = () => {
-    queryClient.invalidateQueries({ queryKey: [KEY] });
+    queryClient.invalidateQueries({ queryKey: keys.all });
 };
 
 /** Brings the main phone's lists in line with the `changes` of one poll. */
@@ -62,15 +53,16 @@ export const applyEventChanges = async ({ events, commands, deletedEventIds }) =
     deletedEventIds.forEach((id) => deleted.add(id));
     if (deletedEventIds.length > 0) await purgeRemoteEvents();
     // A backlog is left to paging, or it would all pile up in the loaded list.
-    if (events.length > MOST_PATCHED) queryClient.invalidateQueries({ queryKey: LIST });
-    else events.forEach((event) => patchEventList(KEY, asShown(event), isLive(event)));
+    if (events.length > MOST_PATCHED)
+        queryClient.invalidateQueries({ queryKey: keys.list });
+    else events.forEach((event) => patchEventList(keys, asShown(event), isLive(event)));
 
     const ids = [
         ...events.map(({ id }) => id),
         ...commands.map(({ eventId }) => eventId)
     ];
     for (const id of new Set(ids.filter(Boolean))) {
-        queryClient.invalidateQueries({ queryKey: eventKey(id) });
+        queryClient.invalidateQueries({ queryKey: keys.event(id) });
     }
 };
 
@@ -78,15 +70,15 @@ export const applyEventChanges = async ({ events, commands, deletedEventIds }) =
 export const requestVideo = async (event) => {
     const body = { id: uuid(), type: "requestVideo", eventId: event.id };
     const { command } = (await api.post("/commands", body)).data;
-    await queryClient.cancelQueries({ queryKey: eventKey(event.id) });
-    queryClient.setQueryData(eventKey(event.id), { ...event, videoRequest: command });
-    queryClient.invalidateQueries({ queryKey: eventKey(event.id) });
+    await queryClient.cancelQueries({ queryKey: keys.event(event.id) });
+    queryClient.setQueryData(keys.event(event.id), { ...event, videoRequest: command });
+    queryClient.invalidateQueries({ queryKey: keys.event(event.id) });
 };
 
 /** The main phone's event source: what the sub phone has sent to the server. */
 export const remoteEvents = {
-    key: KEY,
-    queryOptions: KEPT,
+    keys,
+    queryOptions: { ...PERSISTED, refetchOnReconnect: "always" },
 
     page: async ({ cursor } = {}) => {
         await recallDeletes();
@@ -103,7 +95,7 @@ export const remoteEvents = {
             event = asShown(data.event);
         } catch (error) {
             if ([...GONE, "invalid"].includes(error.code)) return null;
-            event = queryClient.getQueryData(eventKey(id)) ?? listed(id);
+            event = queryClient.getQueryData(keys.event(id)) ?? findListedEvent(keys, id);
             if (!event) throw error;
         }
         return isLive(event) ? event : null;

@@ -1,11 +1,6 @@
 import { useSyncExternalStore } from "react";
-import { AppState } from "react-native";
 
-const subscribe = (onChange) => {
-    const subscription = AppState.addEventListener("change", onChange);
-    return () => subscription.remove();
-};
+import { appState } from "@/device/appState";
 
 /** "active", "inactive" or "background". */
-export const useAppState = () =>
-    useSyncExternalStore(subscribe, () => AppState.currentState);
+export const useAppState = () => useSyncExternalStore(appState.subscribe, appState.get);

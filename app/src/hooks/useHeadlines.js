@@ -1,16 +1,14 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { DASHBOARD } from "@/config";
-import { KEPT } from "@/state/queryClient";
 import { downloadHeadlines } from "@/utils/feed/download";
+import { PERSISTED } from "@/utils/queryClient";
 
 import { useSetting } from "./useSetting";
 
-const RETRY_MS = DASHBOARD.headlinesEveryMs / 6;
-
 /** The query for the feed at `url`. Its last good list outlives failures and restarts. */
 export const headlinesQuery = (url) => ({
-    ...KEPT,
+    ...PERSISTED,
     queryKey: ["headlines", url],
     queryFn: ({ signal }) => downloadHeadlines(url, signal)
 });
@@ -25,7 +23,7 @@ export const useHeadlines = (inView) => {
         subscribed: inView,
         staleTime: DASHBOARD.headlinesEveryMs,
         refetchInterval: ({ state }) =>
-            state.error ? RETRY_MS : DASHBOARD.headlinesEveryMs
+            state.error ? DASHBOARD.headlinesRetryMs : DASHBOARD.headlinesEveryMs
     });
     return { url, headlines: data, error };
 };

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 
-import { meters } from "@/state/meters";
+import { meters } from "@/away/meters";
 
 /**
  * The latest reading of "motion" (`{ level, movedCells }`) or "sound" (`{ level }`), or null.

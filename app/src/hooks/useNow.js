@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
+
+import { appState } from "@/device/appState";
 
 /** The time in ms, renewed as each whole `stepMs` turns and on return to the foreground. */
 export const useNow = (stepMs) => {
@@ -16,10 +17,10 @@ export const useNow = (stepMs) => {
             wait();
         };
         wait();
-        const subscription = AppState.addEventListener("change", renew);
+        const unsubscribe = appState.subscribe(renew);
         return () => {
             clearTimeout(timer);
-            subscription.remove();
+            unsubscribe();
         };
     }, [stepMs]);
 

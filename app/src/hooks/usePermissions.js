@@ -1,29 +1,34 @@
-import { useEffect, useState } from "react";
+import { useQueries, useQueryClient } from "@tanstack/react-query";
 
 import { showError } from "@/utils/showError";
 
-import { useAppState } from "./useAppState";
+const keyOf = ({ name }) => ["permission", name];
 
-const readInto = (setStatuses, { name, permission }, ask) =>
-    permission({ ask }).then(
-        (status) => setStatuses((statuses) => ({ ...statuses, [name]: status })),
-        showError(`${name} access could not be checked`)
-    );
+const read = ({ name, permission }, options) =>
+    permission(options).catch((error) => {
+        showError(`${name} access could not be checked`)(error);
+        return null;
+    });
 
 /**
- * For a constant list of `{ name, permission }`, returns their statuses by name and
- * `ask(entries)`. They are read again on return from the system's Settings.
+ * For a list of `{ name, permission }`, returns their statuses by name, and `ask(entry)`, which
+ * resolves to the owner's answer. They are read again on return from the system's Settings.
  */
 export const usePermissions = (entries) => {
-    const [statuses, setStatuses] = useState({});
-    const appState = useAppState();
+    const queryClient = useQueryClient();
+    const results = useQueries({
+        queries: entries.map((entry) => ({
+            queryKey: keyOf(entry),
+            queryFn: () => read(entry),
+            gcTime: 0
+        }))
+    });
 
-    useEffect(() => {
-        entries.forEach((entry) => readInto(setStatuses, entry, false));
-    }, [entries, appState]);
-
-    const ask = async (wanted) => {
-        for (const entry of wanted) await readInto(setStatuses, entry, true);
+    const ask = async (entry) => {
+        const status = await read(entry, { ask: true });
+        queryClient.setQueryData(keyOf(entry), status);
+        return status;
     };
-    return [statuses, ask];
+    const statuses = entries.map(({ name }, index) => [name, results[index].data]);
+    return [Object.fromEntries(statuses), ask];
 };

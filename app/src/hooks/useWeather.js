@@ -3,9 +3,9 @@ import { useSelector } from "react-redux";
 
 import { DASHBOARD } from "@/config";
 import { useLocales } from "@/device/locale";
-import { selectSignedIn } from "@/state/linkSlice";
-import { KEPT } from "@/state/queryClient";
-import { api } from "@/sync/api";
+import { selectSignedIn } from "@/state/connectionSlice";
+import { api } from "@/sync/client/api";
+import { PERSISTED } from "@/utils/queryClient";
 import { describeWeather } from "@/utils/weather";
 
 const readWeatherCache = async ({ signal }) => {
@@ -24,7 +24,7 @@ export const useWeather = (inView, now) => {
     const signedIn = useSelector(selectSignedIn);
     const [{ temperatureUnit }] = useLocales();
     const { data, error } = useQuery({
-        ...KEPT,
+        ...PERSISTED,
         queryKey: ["weather"],
         queryFn: readWeatherCache,
         enabled: signedIn,

@@ -22,7 +22,7 @@ const initialState = {
     role: null,
     partnerId: null,
     everPaired: false,
-    // `{ address, code }` from the server's link, until it has been used.
+    // `{ address, code }` from the server's setup link, until it has been used.
     invitation: null,
     // Why the owner must sign in again, or null.
     prompt: null,
@@ -37,14 +37,14 @@ const initialState = {
     obeyed: null
 };
 
-/** This phone's link to the owner's server. */
-export const linkSlice = createSlice({
-    name: "link",
+/** This phone's connection to the owner's server. */
+export const connectionSlice = createSlice({
+    name: "connection",
     initialState,
     reducers: {
-        linkReset: (link, { payload }) => ({ ...initialState, ...payload }),
-        linkChanged: (link, { payload }) => {
-            Object.assign(link, payload);
+        connectionReset: (connection, { payload }) => ({ ...initialState, ...payload }),
+        connectionChanged: (connection, { payload }) => {
+            Object.assign(connection, payload);
         },
         settingsSent: ({ unsentSettings }, { payload }) => {
             for (const [name, value] of Object.entries(payload)) {
@@ -52,27 +52,36 @@ export const linkSlice = createSlice({
                     delete unsentSettings[name];
             }
         },
-        commandSeen: (link, { payload: command }) => {
-            const known = link.command;
+        commandSeen: (connection, { payload: command }) => {
+            const known = connection.command;
             const isLate =
                 known?.id === command.id
                     ? known.status !== "pending"
                     : known?.issuedAt > command.issuedAt;
-            if (!isLate) link.command = command;
+            if (!isLate) connection.command = command;
         }
     },
     extraReducers: (builder) =>
-        builder.addCase(settingsChanged, (link, { payload, meta }) => {
-            if (!link.id || meta?.fromServer) return;
+        builder.addCase(settingsChanged, (connection, { payload, meta }) => {
+            if (!connection.id || meta?.fromServer) return;
             for (const name of SHARED_SETTINGS.filter((each) => each in payload)) {
-                link.unsentSettings[name] = payload[name];
+                connection.unsentSettings[name] = payload[name];
             }
         }),
     selectors: {
-        selectSignedIn: (link) => link.id !== null,
-        selectPaired: (link) => link.partnerId !== null
+        selectSignedIn: (connection) => connection.id !== null,
+        selectPaired: (connection) => connection.partnerId !== null
     }
 });
 
-export const { linkReset, linkChanged, settingsSent, commandSeen } = linkSlice.actions;
-export const { selectSignedIn, selectPaired } = linkSlice.selectors;
+export const { connectionReset, connectionChanged, settingsSent, commandSeen } =
+    connectionSlice.actions;
+export const { selectSignedIn, selectPaired } = connectionSlice.selectors;
+
+/** Whether this phone has this role, by its own choice and on the server. */
+export const selectActsAs = ({ profile, connection }, role) =>
+    profile.role === role && connection.role === role;
+
+/** Whether events may leave this phone. */
+export const selectSending = (state) =>
+    selectActsAs(state, "sub") && selectPaired(state) && state.settings.syncToMain;

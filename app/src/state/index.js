@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, createAction } from "@reduxjs/toolkit";
 
-import { linkSlice } from "./linkSlice";
+import { connectionSlice } from "./connectionSlice";
+import { listeners } from "./listeners";
 import { lockSlice } from "./lockSlice";
 import { monitorSlice, paused } from "./monitorSlice";
 import { noticesSlice } from "./noticesSlice";
@@ -11,13 +12,13 @@ import { sensorsSlice } from "./sensorsSlice";
 import { settingsChanged, settingsSlice } from "./settingsSlice";
 import { tasksSlice } from "./tasksSlice";
 
-// In the order of writing. The link follows the notices that it marks as given, and comes
-// before the settings, whose unsent changes it holds.
+// Stored in this order, for a kill may come between two writes. The connection records which
+// notices were given, so it follows them, and it holds unsent settings, so it precedes those.
 const DURABLE = [
     monitorSlice,
     profileSlice,
     noticesSlice,
-    linkSlice,
+    connectionSlice,
     settingsSlice,
     tasksSlice,
     presenceSlice
@@ -40,7 +41,8 @@ export const store = configureStore({
     reducer: (state, action) =>
         restored.match(action)
             ? overDefaults(state, action.payload)
-            : sliceReducer(state, action)
+            : sliceReducer(state, action),
+    middleware: (defaults) => defaults().prepend(listeners.middleware)
 });
 
 /** Resolves once every change so far is stored. Changes are also saved without it. */
@@ -52,8 +54,8 @@ let restoring;
 export const restoreState = () =>
     (restoring ??= readSlices(durableNames).then((slices) => {
         store.dispatch(restored(slices));
-        // A kill may have come between storing the link and storing the settings.
-        store.dispatch(settingsChanged(store.getState().link.unsentSettings));
+        // A kill may have come between storing the connection and storing the settings.
+        store.dispatch(settingsChanged(store.getState().connection.unsentSettings));
         // A new process is not watching, whatever the last one was doing.
         if (store.getState().monitor.state === "armed") store.dispatch(paused());
         store.subscribe(saveState);

@@ -4,7 +4,10 @@ import { showError } from "@/utils/showError";
 
 const FORMAT_VERSION = 1;
 
-const keyOf = (name) => `state/${name}`;
+// The slices whose key in format version 1 is not their name.
+const STORED_NAMES = { connection: "link" };
+
+const keyOf = (name) => `state/${STORED_NAMES[name] ?? name}`;
 
 /** Reads the stored slices. It rejects rather than let defaults overwrite what it can't read. */
 export const readSlices = async (names) => {

@@ -1,36 +1,28 @@
-import { AppState } from "react-native";
-import { shallowEqual } from "react-redux";
+import { onlineManager } from "@tanstack/react-query";
 
 import { RETENTION, SYNC } from "@/config";
-import { watchSetupLink } from "@/device/setupLink";
-import { store } from "@/state";
+import { appState } from "@/device/appState";
+import { onSetupLink } from "@/device/setupLink";
+import { purgeRemoteEvents, refreshRemoteEvents } from "@/events/remoteEvents";
+import { selectSending } from "@/state/connectionSlice";
+import { onStateChange } from "@/state/listeners";
 import { showError } from "@/utils/showError";
 
-import { codeInLink, readCode } from "./address";
-import { showSyncError } from "./errors";
-import { activeHome, keepGeofence, resetGeofence } from "./geofence";
-import { changeLink, currentLink, isSending } from "./link";
-import { notifier } from "./notifier";
-import { purgeRemoteEvents, refreshRemoteEvents } from "./remoteEvents";
-import { heartbeat, selectSensors, stateReport } from "./report";
-import { syncNow } from "./round";
-import { followArchive, stopUploads } from "./uploads";
-import { describeTrouble } from "./wording";
+import { codeInLink, readCode } from "./client/address";
+import { changeConnection, currentConnection } from "./client/connection";
+import { showSyncError } from "./client/errors";
+import { heartbeat } from "./client/heartbeat";
+import { notifier } from "./client/notifier";
+import { describeTrouble } from "./client/wording";
+import { keepGeofence, resetGeofence, selectActiveHome } from "./main/geofence";
+import { forwardDeletes } from "./sub/eventRemoval";
+import { selectSensors, stateReport } from "./sub/stateReport";
+import { followArchive, stopUploads } from "./sub/uploads";
+import { syncNow } from "./syncCycle";
 
 const POLLS_PER_HEARTBEAT = SYNC.heartbeatEveryMs / SYNC.pollEveryMs;
 
 const showGeofenceError = showError("Auto switching failed");
-
-/** Calls `onChange` whenever what `read(state)` gives is no longer shallowly equal. */
-const watch = (read, onChange) => {
-    let last = read(store.getState());
-    return store.subscribe(() => {
-        const next = read(store.getState());
-        if (shallowEqual(next, last)) return;
-        last = next;
-        onChange(next);
-    });
-};
 
 const purge = () =>
     purgeRemoteEvents().catch(showError("Expired events were not removed"));
@@ -40,15 +32,19 @@ const keepInvitation = (link) => {
         address: new URL(link).origin,
         code: readCode(codeInLink(link))
     };
-    changeLink({ invitation });
+    changeConnection({ invitation });
     syncNow();
 };
 
-const onAppState = (appState) => {
-    if (appState === "background") {
-        // Not a whole round: iOS is about to suspend the app.
+// To react-query, "online" means that the owner's server answers, whatever the system says.
+onlineManager.setEventListener(() => undefined);
+const reportOnline = () => onlineManager.setOnline(!currentConnection().offline);
+
+const onAppState = (state) => {
+    if (state === "background") {
+        // Not a whole cycle: iOS is about to suspend the app.
         heartbeat.send().catch(showSyncError);
-    } else if (appState === "active") {
+    } else if (state === "active") {
         syncNow();
         purge();
         keepGeofence().catch(showGeofenceError);
@@ -66,37 +62,42 @@ export const startSync = () => {
         setInterval(tick, SYNC.pollEveryMs),
         setInterval(purge, RETENTION.purgeEveryMs)
     ];
-    const appState = AppState.addEventListener("change", onAppState);
 
     const stops = [
+        appState.subscribe(onAppState),
         followArchive(),
-        watch(
-            ({ link, profile }) => [link.id, link.role, profile.role],
+        forwardDeletes(),
+        onStateChange(({ connection }) => connection.offline, reportOnline),
+        onStateChange(
+            ({ connection, profile }) => [connection.id, connection.role, profile.role],
             () => {
                 syncNow();
                 purge().then(refreshRemoteEvents);
             }
         ),
-        watch(
+        onStateChange(
             (state) => ({ mode: state.monitor.state, ...selectSensors(state) }),
             () => stateReport.send().catch(showSyncError)
         ),
-        watch(
-            ({ link }) => link.unsentSettings,
+        onStateChange(
+            ({ connection }) => connection.unsentSettings,
             (unsent) => Object.keys(unsent).length > 0 && syncNow()
         ),
-        watch(() => isSending() && currentLink().id, stopUploads),
-        watch(activeHome, () => resetGeofence().catch(showGeofenceError)),
-        watch(describeTrouble, (trouble) => {
+        onStateChange(
+            (state) => selectSending(state) && state.connection.id,
+            stopUploads
+        ),
+        onStateChange(selectActiveHome, () => resetGeofence().catch(showGeofenceError)),
+        onStateChange(describeTrouble, (trouble) => {
             if (trouble) notifier.notify(trouble.title, trouble.body);
         }),
-        watchSetupLink(keepInvitation)
+        onSetupLink(keepInvitation)
     ];
+    reportOnline();
     onAppState("active");
 
     return () => {
         timers.forEach(clearInterval);
-        appState.remove();
         stops.forEach((stop) => stop());
     };
 };

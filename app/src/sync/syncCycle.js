@@ -1,20 +1,20 @@
 import { store } from "@/state";
-import { selectPaired } from "@/state/linkSlice";
+import { selectPaired } from "@/state/connectionSlice";
+import { coalesce } from "@/sync/client/coalesce";
+import { actsAs, currentConnection } from "@/sync/client/connection";
+import { deletes } from "@/sync/client/deletes";
+import { showSyncError } from "@/sync/client/errors";
+import { acceptInvitation } from "@/sync/client/session";
+import { pushSettings } from "@/sync/client/settings";
+import { keepGeofence } from "@/sync/main/geofence";
+import { runCommands } from "@/sync/sub/runCommands";
+import { stateReport } from "@/sync/sub/stateReport";
+import { hurryUploads, sendUploads } from "@/sync/sub/uploads";
 
-import { coalesce } from "./coalesce";
-import { deletes } from "./deletes";
-import { showSyncError } from "./errors";
-import { keepGeofence } from "./geofence";
-import { actsAs, currentLink } from "./link";
-import { obeyCommands } from "./obey";
+import { heartbeat } from "./client/heartbeat";
 import { poll } from "./poll";
-import { refreshRemoteEvents } from "./remoteEvents";
-import { heartbeat, stateReport } from "./report";
-import { acceptInvitation } from "./session";
-import { pushSettings } from "./settings";
-import { hurryUploads, sendUploads } from "./uploads";
 
-let lastRoundFailed = false;
+let lastCycleFailed = false;
 
 const exchange = async () => {
     // The state goes first, or a heartbeat would revive the "armed" of a killed process.
@@ -22,27 +22,25 @@ const exchange = async () => {
     await heartbeat.send();
     await pushSettings();
     await poll();
-    if (actsAs("sub") && selectPaired(store.getState())) await obeyCommands();
+    if (actsAs("sub") && selectPaired(store.getState())) await runCommands();
 };
 
 const catchUp = async () => {
     await deletes.hurry();
     if (store.getState().presence.unsent) await keepGeofence();
-    if (!lastRoundFailed) return;
-    await hurryUploads();
-    refreshRemoteEvents();
+    if (lastCycleFailed) await hurryUploads();
 };
 
-/** One round with the server. It never rejects, and does not wait for uploads. */
+/** One cycle of reports, polls and commands. It never rejects, and does not wait for uploads. */
 export const syncNow = coalesce(async () => {
     await acceptInvitation();
-    if (!currentLink().id) return;
+    if (!currentConnection().id) return;
     try {
         await exchange();
         await catchUp();
-        lastRoundFailed = false;
+        lastCycleFailed = false;
     } catch (error) {
-        lastRoundFailed = true;
+        lastCycleFailed = true;
         showSyncError(error);
     }
     deletes.drain().catch(showSyncError);

@@ -1,8 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, focusManager } from "@tanstack/react-query";
 
 import { RETENTION } from "@/config";
+import { appState } from "@/device/appState";
+
+focusManager.setEventListener((setFocused) =>
+    appState.subscribe((state) => setFocused(state === "active"))
+);
 
 // Requests are tried whatever the system says of the network: the server may be on this one.
 export const queryClient = new QueryClient({
@@ -13,7 +18,7 @@ export const queryClient = new QueryClient({
 });
 
 /** Spread into a query's options to keep its last good answer across restarts. */
-export const KEPT = { meta: { kept: true }, gcTime: RETENTION.lifetimeMs };
+export const PERSISTED = { meta: { kept: true }, gcTime: RETENTION.lifetimeMs };
 
 export const persistOptions = {
     persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "queries" }),
@@ -24,5 +29,5 @@ export const persistOptions = {
             Boolean(meta?.kept) && state.data !== undefined,
         shouldDehydrateMutation: () => false
     },
-    hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT.gcTime } } }
+    hydrateOptions: { defaultOptions: { queries: { gcTime: PERSISTED.gcTime } } }
 };

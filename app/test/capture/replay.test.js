@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import { inspectClip } from "../support/phone/evidence.js";
+import { inspectClip } from "../support/phone/inspect.js";
 
 const folder = mkdtempSync(join(tmpdir(), "replay-test-"));
 afterAll(() => rmSync(folder, { recursive: true }));

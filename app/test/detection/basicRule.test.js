@@ -3,8 +3,8 @@ import fc from "fast-check";
 import { createArea } from "@/detection/area";
 import { createBasicRule } from "@/detection/basicRule";
 
+import { NOTHING_IGNORED, firings, readingsOf } from "./readings";
 import { film, room, timesOf, withShape, withWalker } from "./scenes";
-import { NOTHING_IGNORED, firings, watch } from "./watch";
 
 const SIZE = 64 * 48;
 const GROUND = 100;
@@ -83,8 +83,8 @@ test.each(["high", "med", "low"])("at %s a box must move three times", (sensitiv
 });
 
 test("the meter reads 1 on the trigger line", () => {
-    expect(watch(growing(307), "low")[1].level).toBeCloseTo(1, 2);
-    expect(watch(growing(154), "low")[1].level).toBeCloseTo(0.5, 2);
+    expect(readingsOf(growing(307), "low")[1].level).toBeCloseTo(1, 2);
+    expect(readingsOf(growing(154), "low")[1].level).toBeCloseTo(0.5, 2);
 });
 
 test("motionScore is the rule's score whatever the frames and the sensitivity", () => {
@@ -94,7 +94,7 @@ test("motionScore is the rule's score whatever the frames and the sensitivity", 
     const frames = fc.array(pixels, { minLength: 2, maxLength: 5 });
     fc.assert(
         fc.property(frames, fc.constantFrom("low", "med", "high"), (all, sensitivity) => {
-            const readings = watch(all.map(frameOf), sensitivity);
+            const readings = readingsOf(all.map(frameOf), sensitivity);
             for (let n = 1; n < all.length; n++) {
                 const changed = all[n].filter(
                     (gray, i) => Math.abs(gray - all[n - 1][i]) > 25
@@ -127,7 +127,7 @@ test("in steady light, whatever the plain rule catches fires on the same frame",
                 top: 0,
                 left: -shape.width
             });
-            const readings = watch(film(entering, timesOf(2)), "low");
+            const readings = readingsOf(film(entering, timesOf(2)), "low");
             const isOver = (n) => readings[n]?.motionScore > 0.1;
             const first = readings.findIndex((_, n) => [n - 2, n - 1, n].every(isOver));
             expect(readings.findIndex(({ fired }) => fired)).toBe(first);

@@ -2,6 +2,7 @@ import fc from "fast-check";
 
 import { createMotionDetector } from "@/detection/motion";
 
+import { NOTHING_IGNORED, firings, readingsOf } from "./readings";
 import {
     cover,
     film,
@@ -13,7 +14,6 @@ import {
     withShape,
     withWalker
 } from "./scenes";
-import { NOTHING_IGNORED, firings, watch } from "./watch";
 
 // Looking up a global for each pixel is slow inside Jest.
 const { abs, floor, sin } = Math;
@@ -201,7 +201,7 @@ describe("sensitivity", () => {
 
 describe("breaks in the frames", () => {
     test("it is ready from the second frame", () => {
-        expect(watch(film(ROOM, [0, 200, 400])).map(({ ready }) => ready)).toEqual([
+        expect(readingsOf(film(ROOM, [0, 200, 400])).map(({ ready }) => ready)).toEqual([
             false,
             true,
             true
@@ -232,7 +232,7 @@ describe("breaks in the frames", () => {
             ...film(scene, times.slice(0, 15)),
             ...film(scene, times.slice(15), { upright: true })
         ];
-        const readings = watch(turning(ROOM));
+        const readings = readingsOf(turning(ROOM));
         expect(readings.some(({ fired }) => fired)).toBe(false);
         expect(readings[14]).toMatchObject({ upright: false });
         expect(readings[15]).toMatchObject({ upright: true, ready: true });
@@ -250,14 +250,14 @@ describe("ignored cells", () => {
         const filmed = (scene) => film(scene, timesOf(7), { upright: way === "upright" });
 
         test("a television fires, and its cells are the ones that moved", () => {
-            expect(watch(filmed(television))[9]).toMatchObject({
+            expect(readingsOf(filmed(television))[9]).toMatchObject({
                 fired: true,
                 movedCells: CELLS[way]
             });
         });
 
         test("ignored, it adds nothing to any reading", () => {
-            for (const reading of watch(filmed(television), "high", CELLS)) {
+            for (const reading of readingsOf(filmed(television), "high", CELLS)) {
                 expect(reading).toMatchObject({
                     fired: false,
                     motionScore: 0,
@@ -304,7 +304,7 @@ describe("ignored cells", () => {
 });
 
 describe("the view", () => {
-    const views = (scene) => watch(film(scene, timesOf(8))).map(({ view }) => view);
+    const views = (scene) => readingsOf(film(scene, timesOf(8))).map(({ view }) => view);
     const changesOf = (scene) =>
         views(scene).filter((view, n, all) => view !== all[n - 1]);
 

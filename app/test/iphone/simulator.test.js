@@ -8,8 +8,8 @@ import { getThumbnailAsync } from "expo-video-thumbnails";
 import jpeg from "jpeg-js";
 import { createRef } from "react";
 
-import { inspectClip, inspectPhoto } from "../support/phone/evidence.js";
 import { phone, room } from "../support/phone/index.js";
+import { inspectClip, inspectPhoto } from "../support/phone/inspect.js";
 
 const OPTIONS = { maxDuration: 2, codec: "avc1" };
 

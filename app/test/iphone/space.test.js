@@ -1,8 +1,8 @@
 import { existsSync, mkdirSync, writeFileSync } from "node:fs";
 import { dirname } from "node:path";
 
-import { probe, readPhoneFile } from "../support/phone/evidence.js";
 import { phone, room } from "../support/phone/index.js";
+import { probe, readPhoneFile } from "../support/phone/inspect.js";
 import { containerPath } from "../support/phone/system.js";
 import {
     armedApp,

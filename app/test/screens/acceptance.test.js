@@ -2,13 +2,13 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { DAY, MINUTE, SECOND } from "@/config";
 
+import { phone, room } from "../support/phone/index.js";
 import {
     inspectClip,
     inspectPhoto,
     probe,
     readPhoneFile
-} from "../support/phone/evidence.js";
-import { phone, room } from "../support/phone/index.js";
+} from "../support/phone/inspect.js";
 import { relaunchApp, renderApp } from "../support/renderApp.js";
 import { eventFrom, storeEvents } from "../support/storedEvents.js";
 

@@ -11,7 +11,7 @@ const BOTH = "Monitoring – motion and sound";
 const banner = () => within(screen.getByTestId("banner"));
 const isAwake = () => require("expo-keep-awake").isScreenKeptAwake();
 const armBy = (app, changedBy) =>
-    app.perform(() => app.store.dispatch(require("@/state/awayMode").arm(changedBy)));
+    app.perform(() => app.store.dispatch(require("@/away/arming").arm(changedBy)));
 
 const armedApp = async (options) => {
     const app = await renderApp({ role: "sub", ...options });
@@ -107,7 +107,9 @@ test("with both sensors denied, arming is refused and system settings are offere
 test("the dashboard says when this phone has lost its server", async () => {
     const app = await renderApp({ role: "sub" });
     expect(screen.queryByText("Sign in again")).toBeNull();
-    await app.perform(() => require("@/sync/link").dropLink("This phone was unpaired."));
+    await app.perform(() =>
+        require("@/sync/client/connection").dropConnection("This phone was unpaired.")
+    );
     await app.press("Sign in again");
     expect(app.pathname()).toBe("/pairing");
 });

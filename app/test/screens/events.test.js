@@ -20,7 +20,7 @@ const rowNames = () =>
         .map((row) => row.props.accessibilityLabel);
 
 const loadedIds = () =>
-    require("@/state/queryClient")
+    require("@/utils/queryClient")
         .queryClient.getQueryData(["localEvents", "list"])
         .pages.flatMap(({ events }) => events.map(({ id }) => id));
 
@@ -94,12 +94,12 @@ test("an event that arrives while a page is being read is not lost", async () =>
 
 test("a long scroll is forgotten on leaving, though the source keeps its list", async () => {
     await renderApp({ role: "main" });
-    const { queryClient } = require("@/state/queryClient");
+    const { queryClient } = require("@/utils/queryClient");
     const key = ["kept", "list"];
     const numbers = [0, 1, 2, 3, 4];
     queryClient.setQueryData(key, { pages: numbers, pageParams: numbers });
 
-    require("@/state/eventQueries").trimEventList("kept");
+    require("@/events/eventQueries").trimEventList({ list: key });
     await phone.advance(1);
     expect(queryClient.getQueryData(key)).toEqual({
         pages: [0, 1, 2],

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 
+import { selectArmedStatus } from "@/away/monitoringStatus";
 import { CELLS, placeOf } from "@/components/Away/cells";
 import { DAY, HOUR, MINUTE, SECOND } from "@/config";
-import { selectArmedStatus } from "@/state/watchStatus";
 import { formatElapsed, formatExpiry, groupByDay } from "@/utils/eventText";
 import { dayOf } from "@/utils/time";
 

@@ -71,11 +71,11 @@ test("version 1 events open, and a newer database is refused", async () => {
     jest.resetModules();
     const db = await require("expo-sqlite").openDatabaseAsync("records.db");
     await db.execAsync(DATABASE);
-    expect((await require("@/state/archive").archive.page()).events).toEqual([EVENT]);
+    expect((await require("@/events/archive").archive.page()).events).toEqual([EVENT]);
 
     await db.execAsync("PRAGMA user_version = 2");
     jest.resetModules();
-    await expect(require("@/state/archive").archive.page()).rejects.toThrow(
+    await expect(require("@/events/archive").archive.page()).rejects.toThrow(
         "newer version"
     );
 });

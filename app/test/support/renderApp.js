@@ -62,7 +62,7 @@ const launch = async ({ url = "/", slices = {}, prepare }) => {
 
     return {
         store: require("@/state").store,
-        archive: require("@/state/archive").archive,
+        archive: require("@/events/archive").archive,
         pathname: () => routing.getRouteInfo().pathname,
 
         /** Runs `action`, such as a dispatch, and lets the screen catch up. */

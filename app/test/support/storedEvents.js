@@ -37,7 +37,7 @@ export const eventFrom = (agoMs, changes) => {
 /** Stores events in the running app's archive. Each file holds its own name. */
 export const storeEvents = async (events) => {
     const { files } = require("@/device/files");
-    const { archive } = require("@/state/archive");
+    const { archive } = require("@/events/archive");
     for (const event of events) {
         await archive.add(event);
         for (const { localUri } of [...event.photos, event.clip].filter(Boolean)) {

@@ -1,4 +1,5 @@
-import { codeInLink, isHomeAddress, readAddress, readCode } from "@/sync/address";
+import { codeInLink, readAddress, readCode } from "@/sync/client/address";
+import { isHomeAddress } from "@/utils/homeAddress";
 
 test.each([
     ["192.168.1.20:5000", "http://192.168.1.20:5000"],

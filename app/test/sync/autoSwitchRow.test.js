@@ -4,9 +4,9 @@ import { Provider } from "react-redux";
 
 import AutoSwitchRow from "@/components/Remote/AutoSwitchRow";
 import { store } from "@/state";
-import { linkReset } from "@/state/linkSlice";
-import { queryClient } from "@/state/queryClient";
+import { connectionReset } from "@/state/connectionSlice";
 import { settingsChanged } from "@/state/settingsSlice";
+import { queryClient } from "@/utils/queryClient";
 
 import { resetServices, services } from "../support/services.js";
 
@@ -17,7 +17,7 @@ const HOME_NETWORK = /cannot reach it once you have left/;
 const switchOn = async ({ address, latitude = 51.5, ...answers }) => {
     Object.assign(resetServices(), answers);
     queryClient.clear();
-    store.dispatch(linkReset({ id: "account", partnerId: "sub", address }));
+    store.dispatch(connectionReset({ id: "account", partnerId: "sub", address }));
     store.dispatch(settingsChanged({ latitude, longitude: 0, autoSwitch: false }));
     render(
         <Provider store={store}>

@@ -46,12 +46,12 @@ describe("signing in", () => {
             code: "badCode",
             message: expect.stringContaining("not the setup code")
         });
-        expect(state().link.id).toBeNull();
+        expect(state().connection.id).toBeNull();
 
         await connect(rig.server);
         await launch();
         expect((await rig.app.api.get("/state")).data.devices).toHaveLength(1);
-        expect(state().link).toMatchObject({ partnerId: null, offline: false });
+        expect(state().connection).toMatchObject({ partnerId: null, offline: false });
         expect(requests(/auth\/session/)).toHaveLength(2);
     });
 
@@ -66,7 +66,7 @@ describe("signing in", () => {
         await launch();
         await rig.app.connect(rig.server.url, code);
         await quiet();
-        expect(state().link.partnerId).toBe(other.deviceId);
+        expect(state().connection.partnerId).toBe(other.deviceId);
     });
 
     test("a new address gets nothing of the old server's, and no events", async () => {
@@ -95,7 +95,7 @@ describe("signing in", () => {
         await rig.other.call(`DELETE /devices/${subDeviceId}`);
         await pass(POLL);
 
-        expect(state().link).toMatchObject({ id: null, partnerId: null });
+        expect(state().connection).toMatchObject({ id: null, partnerId: null });
         expect(state().settings.syncToMain).toBe(false);
         expect(toasts).toEqual([expect.stringMatching(/unpaired.*this phone only/)]);
         network.log.length = 0;
@@ -109,7 +109,7 @@ describe("signing in", () => {
         await rig.server.advanceClock(31 * 24 * 60 * MINUTE);
         await pass(POLL);
         expect(requests(/auth\/session/)).toHaveLength(1);
-        expect(state().link).toMatchObject({ prompt: null, offline: false });
+        expect(state().connection).toMatchObject({ prompt: null, offline: false });
         expect(toasts).toEqual([]);
     });
 
@@ -120,7 +120,7 @@ describe("signing in", () => {
         await dispatch(rig.app.roleChosen("main"));
         restoreNetwork();
         await launch();
-        expect(state().link.role).toBe("main");
+        expect(state().connection.role).toBe("main");
         expect(toasts).toEqual([]);
     });
 
@@ -134,7 +134,7 @@ describe("signing in", () => {
         await pair("sub");
         await dispatch(rig.app.roleChosen("main"));
         expect(await rig.other.state()).toBeNull();
-        expect(state().link).toMatchObject({
+        expect(state().connection).toMatchObject({
             id: null,
             prompt: expect.stringMatching(/role/)
         });
@@ -146,7 +146,10 @@ describe("the stand-in's faults", () => {
         await pair("main", STAND_IN);
         await rig.server.setSwitches({ delayMs: 200 });
         await dispatch(rig.app.issueCommand("arm", "remote"));
-        expect(state().link).toMatchObject({ offline: false, command: { type: "arm" } });
+        expect(state().connection).toMatchObject({
+            offline: false,
+            command: { type: "arm" }
+        });
     });
 
     test.each([
@@ -158,15 +161,15 @@ describe("the stand-in's faults", () => {
         shape(/./, "unanswered");
         const failure = rig.app.api.get("/events").catch((error) => error);
         await pass(10 * SECOND - 1);
-        expect(state().link.offline).toBe(false);
+        expect(state().connection.offline).toBe(false);
         await pass(1);
         expect(await failure).toMatchObject({ code: "timeout" });
-        expect(state().link.offline).toBe(true);
+        expect(state().connection.offline).toBe(true);
 
         await rig.server.setSwitches({ fault: null, delayMs: 0 });
         restoreNetwork();
         await pass(POLL);
-        expect(state().link.offline).toBe(false);
+        expect(state().connection.offline).toBe(false);
     });
 
     test("a 500 shows offline, loses nothing and raises no toast", async () => {
@@ -176,11 +179,11 @@ describe("the stand-in's faults", () => {
         await detect({ photos: 3 });
         await change({ motionSens: "high" });
         await pass(MINUTE);
-        expect(state().link.offline).toBe(true);
+        expect(state().connection.offline).toBe(true);
 
         await rig.server.setSwitches({ fault: null });
         await pass(POLL);
-        expect(state().link.offline).toBe(false);
+        expect(state().connection.offline).toBe(false);
         expect((await rig.other.events())[0].photos).toHaveLength(3);
         expect((await rig.other.settings()).motionSens).toBe("high");
         expect(toasts).toEqual([]);
@@ -210,7 +213,7 @@ describe("the stand-in's faults", () => {
 
         await rig.server.setSwitches({ fault: null });
         await rig.app.signInAgain();
-        expect(state().link.prompt).toBeNull();
+        expect(state().connection.prompt).toBeNull();
     });
 });
 

@@ -25,15 +25,15 @@ import {
 const WEEK = 7 * 24 * 60 * MINUTE;
 
 const shown = () =>
-    require("@/sync/subPhoneStatus").describeSubPhone(
+    require("@/sync/main/subPhoneStatus").describeSubPhone(
         rig.app.queryClient.getQueryData(rig.app.SUB_PHONE_QUERY.queryKey),
-        state().link,
+        state().connection,
         Date.now()
     );
 
 const listQuery = () => ({
     ...rig.app.remoteEvents.queryOptions,
-    queryKey: [rig.app.remoteEvents.key, "list"],
+    queryKey: rig.app.remoteEvents.keys.list,
     queryFn: ({ pageParam }) => rig.app.remoteEvents.page({ cursor: pageParam }),
     initialPageParam: null
 });
@@ -102,7 +102,7 @@ describe("notices", () => {
 
         await rig.server.advanceClock(10 * MINUTE);
         await pass(POLL);
-        expect(state().link.command).toMatchObject({
+        expect(state().connection.command).toMatchObject({
             status: "failed",
             changedBy: "siri"
         });

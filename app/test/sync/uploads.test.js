@@ -212,14 +212,14 @@ describe("back-off", () => {
         const first = await detect({ agoMs: SECOND, bytes });
         const second = await detect({ bytes });
         await pass(MINUTE);
-        expect(state().link).toMatchObject({ quotaFull: true, offline: false });
+        expect(state().connection).toMatchObject({ quotaFull: true, offline: false });
         expect(toasts).toEqual([expect.stringMatching(/^Local only/)]);
         expect((await rig.app.archive.get(second.id)).syncState).toBe("local");
 
         await rig.other.call(`DELETE /events/${first.id}`);
         await pass(2 * MINUTE + POLL);
         expect(await photoCounts()).toEqual([1]);
-        expect(state().link.quotaFull).toBe(false);
+        expect(state().connection.quotaFull).toBe(false);
     });
 });
 
@@ -295,7 +295,7 @@ describe("deletes", () => {
         await pairSending();
         const event = await rig.app.archive.get((await detect()).id);
         rig.app.archive.subscribe(() => phone.kill());
-        require("@/state/localEvents").localEvents.remove(event);
+        require("@/events/localEvents").localEvents.remove(event);
         await quiet();
         await launch();
         expect(await rig.app.archive.get(event.id)).toBeNull();

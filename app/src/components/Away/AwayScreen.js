@@ -4,10 +4,10 @@ import Settings from "lucide-react-native/icons/settings";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
+import { selectPhase } from "@/away/monitoringStatus";
 import IconButton from "@/components/Common/IconButton";
 import Label from "@/components/Common/Label";
-import LinkWarning from "@/components/Remote/LinkWarning";
-import { selectPhase } from "@/state/watchStatus";
+import ConnectionWarning from "@/components/Remote/ConnectionWarning";
 import { space } from "@/theme";
 
 import AwayPicture from "./AwayPicture";
@@ -50,7 +50,7 @@ const AwayScreen = () => {
             <StorageWarnings />
             {sensing && <SensorWarnings />}
             <ScreenAwakeWarning />
-            <LinkWarning />
+            <ConnectionWarning />
             {evictable && (
                 <Label size="small" tone="muted">
                     This browser may clear stored events when space is short. Add the app

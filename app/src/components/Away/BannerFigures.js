@@ -5,8 +5,8 @@ import { useSelector } from "react-redux";
 
 import Label from "@/components/Common/Label";
 import { SECOND } from "@/config";
+import { eventCountQuery } from "@/events/localEvents";
 import { useNow } from "@/hooks/useNow";
-import { eventCountQuery } from "@/state/localEvents";
 import { formatElapsed, formatMoment } from "@/utils/eventText";
 
 /** The time armed, or since when nothing has been watched, and today's count of events. */

@@ -2,8 +2,8 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
+import { selectIgnoredCells, selectOrientation } from "@/away/monitoringStatus";
 import { useSetting } from "@/hooks/useSetting";
-import { selectIgnoredCells, selectStance } from "@/state/watchStatus";
 import { colors } from "@/theme";
 
 import MovedCells from "./MovedCells";
@@ -11,18 +11,18 @@ import { CELLS, placeOf } from "./cells";
 
 /** Marks the ignored cells on the preview. While "editing", a tap on any cell toggles it. */
 const CellGrid = ({ mode }) => {
-    const stance = useSelector(selectStance);
+    const orientation = useSelector(selectOrientation);
     const ignored = useSelector(selectIgnoredCells);
-    const [byStance, setByStance] = useSetting("ignoredCells");
+    const [byOrientation, setByOrientation] = useSetting("ignoredCells");
     const editing = mode === "editing";
 
     const toggle = (cell) => {
         const next = CELLS.filter((each) => ignored.includes(each) !== (each === cell));
-        setByStance({ ...byStance, [stance]: next });
+        setByOrientation({ ...byOrientation, [orientation]: next });
     };
 
     const draw = (cell) => {
-        const { row, column, style } = placeOf(cell, stance);
+        const { row, column, style } = placeOf(cell, orientation);
         const isIgnored = ignored.includes(cell);
         return (
             <Pressable
@@ -46,7 +46,7 @@ const CellGrid = ({ mode }) => {
 
     return (
         <View style={StyleSheet.absoluteFill}>
-            {mode !== "dimmed" && <MovedCells stance={stance} />}
+            {mode !== "dimmed" && <MovedCells orientation={orientation} />}
             {(editing ? CELLS : ignored).map(draw)}
         </View>
     );

@@ -1,37 +1,30 @@
-import { useState } from "react";
 import { useDispatch } from "react-redux";
 
+import { disarm } from "@/away/arming";
 import Button from "@/components/Common/Button";
-import Confirm from "@/components/Common/Confirm";
-import { disarm } from "@/state/awayMode";
+import ConfirmedButton from "@/components/Common/ConfirmedButton";
+
+const QUESTION = {
+    title: "Disarm away mode?",
+    message: "Nothing is detected until you arm it again.",
+    confirmLabel: "Stop monitoring"
+};
 
 /** Disarms after a question. A countdown is cancelled without one. */
 const DisarmButton = ({ leaving, style }) => {
     const dispatch = useDispatch();
-    const [asking, setAsking] = useState(false);
+    const stop = () => dispatch(disarm("manual"));
 
-    const stop = () => {
-        setAsking(false);
-        dispatch(disarm("manual"));
-    };
-
-    return (
-        <>
-            <Button
-                label={leaving ? "Cancel" : "Disarm"}
-                onPress={leaving ? stop : () => setAsking(true)}
-                style={style}
-            />
-            {asking && (
-                <Confirm
-                    title="Disarm away mode?"
-                    message="Nothing is detected until you arm it again."
-                    confirmLabel="Stop monitoring"
-                    onConfirm={stop}
-                    onCancel={() => setAsking(false)}
-                />
-            )}
-        </>
+    return leaving ? (
+        <Button label="Cancel" onPress={stop} style={style} />
+    ) : (
+        <ConfirmedButton
+            label="Disarm"
+            question={QUESTION}
+            action={stop}
+            failure="Away mode is still on"
+            style={style}
+        />
     );
 };
 

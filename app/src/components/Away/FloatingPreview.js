@@ -9,7 +9,7 @@ import CellGrid from "./CellGrid";
 
 const WIDE = 16 / 9;
 
-// The camera stops if its view goes or has no size, so it waits under a speck in the corner.
+// The camera stops if its view goes or has no size, so it is shrunk to a covered corner.
 const TUCKED = { left: 0, top: 0, width: 2, height: 2 };
 
 const fitInside = (slot, aspect) => {

@@ -1,21 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
+import { SENSOR_WORDING } from "@/away/sensorWording";
 import Label from "@/components/Common/Label";
 import { useMeter } from "@/hooks/useMeter";
 import { colors, space } from "@/theme";
 
 // The level at the end of the track. The trigger line is at level 1.
 const FULL = 1.5;
-
-const STATUSES = {
-    off: "Off",
-    starting: "Starting…",
-    down: "Restarting…",
-    denied: "Not allowed",
-    covered: "Covered",
-    dark: "Too dark",
-    ignored: "All ignored"
-};
 
 const percentOf = (level) =>
     Math.round((100 * Math.min(Math.max(level, 0), FULL)) / FULL);
@@ -24,6 +15,7 @@ const percentOf = (level) =>
 const Meter = ({ sensor, label, status }) => {
     const reading = useMeter(sensor);
     const level = status === "on" && reading ? reading.level : 0;
+    const statusText = SENSOR_WORDING[sensor][status].meter;
     const over = level >= 1;
 
     return (
@@ -34,14 +26,14 @@ const Meter = ({ sensor, label, status }) => {
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={percentOf(level)}
-            aria-valuetext={STATUSES[status]}
+            aria-valuetext={statusText}
         >
             <View style={styles.labels}>
                 <Label size="small" tone="muted">
                     {label}
                 </Label>
                 <Label size="small" tone={over ? "warning" : "muted"}>
-                    {over ? "Over the line" : STATUSES[status]}
+                    {over ? "Over the line" : statusText}
                 </Label>
             </View>
             <View style={styles.track}>

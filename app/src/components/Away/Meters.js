@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
-import { selectMotionStatus, selectSoundStatus } from "@/state/watchStatus";
+import { selectMotionStatus, selectSoundStatus } from "@/away/monitoringStatus";
 
 import Meter from "./Meter";
 

@@ -5,12 +5,12 @@ import { colors } from "@/theme";
 
 import { placeOf } from "./cells";
 
-const MovedCells = ({ stance }) =>
+const MovedCells = ({ orientation }) =>
     useMeter("motion")?.movedCells.map((cell) => (
         <View
             key={cell}
             testID="moved"
-            style={[placeOf(cell, stance).style, styles.moved]}
+            style={[placeOf(cell, orientation).style, styles.moved]}
         />
     ));
 

@@ -2,11 +2,11 @@ import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useSelector, useStore } from "react-redux";
 
+import { startAwayMode } from "@/away/awayMode";
+import { selectPhase } from "@/away/monitoringStatus";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
 import { useSetting } from "@/hooks/useSetting";
-import { startAwayMode } from "@/state/awayMode";
 import { selectRole } from "@/state/profileSlice";
-import { selectPhase } from "@/state/watchStatus";
 
 import FloatingPreview from "./FloatingPreview";
 import { SlotContext } from "./PreviewSlot";

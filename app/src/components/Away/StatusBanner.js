@@ -1,9 +1,9 @@
 import { useDispatch, useSelector } from "react-redux";
 
+import { arm } from "@/away/arming";
+import { selectArmedStatus, selectPhase } from "@/away/monitoringStatus";
 import Button from "@/components/Common/Button";
 import Label from "@/components/Common/Label";
-import { arm } from "@/state/awayMode";
-import { selectArmedStatus, selectPhase } from "@/state/watchStatus";
 import { showError } from "@/utils/showError";
 
 import Banner from "./Banner";

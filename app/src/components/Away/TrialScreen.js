@@ -3,8 +3,14 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSelector, useStore } from "react-redux";
+import { useSelector } from "react-redux";
 
+import { startTrial } from "@/away/awayMode";
+import {
+    selectIgnoredCells,
+    selectOrientation,
+    selectPhase
+} from "@/away/monitoringStatus";
 import Button from "@/components/Common/Button";
 import IconButton from "@/components/Common/IconButton";
 import Label from "@/components/Common/Label";
@@ -12,8 +18,6 @@ import Placeholder from "@/components/Common/Placeholder";
 import SensitivityChoices from "@/components/Settings/SensitivityChoices";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
 import { useSetting } from "@/hooks/useSetting";
-import { startTrial } from "@/state/awayMode";
-import { selectIgnoredCells, selectPhase, selectStance } from "@/state/watchStatus";
 import { space } from "@/theme";
 import { goBack } from "@/utils/navigation";
 
@@ -24,16 +28,15 @@ import Stage from "./Stage";
 
 /** "Try it": the sensors run for the owner to watch, and nothing is kept. */
 const TrialScreen = () => {
-    const store = useStore();
     const armed = useSelector(selectPhase) === "armed";
     const denied = useSelector((state) => state.sensors.motion === "denied");
     const hasPicture = useSelector((state) => state.sensors.upright !== null) && !denied;
-    const stance = useSelector(selectStance);
+    const orientation = useSelector(selectOrientation);
     const ignoredCount = useSelector(selectIgnoredCells).length;
-    const [byStance, setByStance] = useSetting("ignoredCells");
+    const [byOrientation, setByOrientation] = useSetting("ignoredCells");
     const [editing, setEditing] = useState(false);
 
-    useFocusEffect(useCallback(() => startTrial(store), [store]));
+    useFocusEffect(useCallback(() => startTrial(), []));
     useScreenAwake(true);
 
     const header = (
@@ -59,7 +62,9 @@ const TrialScreen = () => {
                 <Button
                     label="Clear"
                     disabled={ignoredCount === 0}
-                    onPress={() => setByStance({ ...byStance, [stance]: [] })}
+                    onPress={() =>
+                        setByOrientation({ ...byOrientation, [orientation]: [] })
+                    }
                     style={styles.button}
                 />
                 <Button
@@ -73,7 +78,7 @@ const TrialScreen = () => {
         return (
             <Stage compact header={header} picture={picture} footer={footer}>
                 <Label size="small" tone="muted">
-                    {`Tap what moves by itself, such as a television or a curtain. These areas apply while the phone is ${stance}.`}
+                    {`Tap what moves by itself, such as a television or a curtain. These areas apply while the phone is ${orientation}.`}
                 </Label>
             </Stage>
         );

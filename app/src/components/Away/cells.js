@@ -7,8 +7,8 @@ const SHORT = FRAME.short / FRAME.cellSize;
 export const CELLS = Array.from({ length: LONG * SHORT }, (_, cell) => cell);
 
 /** Where a cell lies on the preview, which is a mirror image: `{ row, column, style }`. */
-export const placeOf = (cell, stance) => {
-    const [columns, rows] = stance === "upright" ? [SHORT, LONG] : [LONG, SHORT];
+export const placeOf = (cell, orientation) => {
+    const [columns, rows] = orientation === "upright" ? [SHORT, LONG] : [LONG, SHORT];
     const row = Math.floor(cell / columns);
     const column = columns - 1 - (cell % columns);
     const style = {

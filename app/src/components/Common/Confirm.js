@@ -13,7 +13,6 @@ const Confirm = ({
     title,
     message,
     confirmLabel,
-    cancelLabel = "Cancel",
     kind = "primary",
     onConfirm,
     onCancel
@@ -26,11 +25,7 @@ const Confirm = ({
                 </Label>
                 <Label tone="muted">{message}</Label>
                 <View style={styles.buttons}>
-                    <Button
-                        label={cancelLabel}
-                        onPress={onCancel}
-                        style={styles.button}
-                    />
+                    <Button label="Cancel" onPress={onCancel} style={styles.button} />
                     <Button
                         label={confirmLabel}
                         kind={kind}

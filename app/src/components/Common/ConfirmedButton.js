@@ -1,15 +1,25 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
-import Button from "@/components/Common/Button";
-import Confirm from "@/components/Common/Confirm";
 import { showError } from "@/utils/showError";
 
-/** A button that asks its `question` before it runs `action`. `failure` titles an error. */
-const ConfirmedAction = ({ label, question, action, failure }) => {
+import Button from "./Button";
+import Confirm from "./Confirm";
+
+/**
+ * A button that asks its `question` (the props of Confirm) before it runs `action`. `failure`
+ * titles an error. `control` is the kind of button, and takes the remaining props.
+ */
+const ConfirmedButton = ({
+    control: Control = Button,
+    question,
+    action,
+    failure,
+    ...props
+}) => {
     const [asking, setAsking] = useState(false);
     const { mutate, isPending } = useMutation({
-        mutationFn: () => action(),
+        mutationFn: async () => action(),
         onError: showError(failure)
     });
     const confirm = () => {
@@ -19,16 +29,10 @@ const ConfirmedAction = ({ label, question, action, failure }) => {
 
     return (
         <>
-            <Button
-                label={label}
-                kind="danger"
-                busy={isPending}
-                onPress={() => setAsking(true)}
-            />
-            {asking && (
+            <Control {...props} busy={isPending} onPress={() => setAsking(true)} />
+            {asking && !props.disabled && (
                 <Confirm
                     {...question}
-                    kind="danger"
                     onConfirm={confirm}
                     onCancel={() => setAsking(false)}
                 />
@@ -37,4 +41,4 @@ const ConfirmedAction = ({ label, question, action, failure }) => {
     );
 };
 
-export default ConfirmedAction;
+export default ConfirmedButton;

@@ -4,8 +4,8 @@ import { colors } from "@/theme";
 
 import Touchable from "./Touchable";
 
-const IconButton = ({ icon: Icon, style, ...props }) => (
-    <Touchable style={[styles.button, style]} {...props}>
+const IconButton = ({ icon: Icon, busy, disabled, style, ...props }) => (
+    <Touchable disabled={disabled || busy} style={[styles.button, style]} {...props}>
         <Icon size={24} color={colors.text} />
     </Touchable>
 );

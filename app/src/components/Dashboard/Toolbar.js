@@ -7,9 +7,9 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 
+import { arm } from "@/away/arming";
 import Button from "@/components/Common/Button";
 import IconButton from "@/components/Common/IconButton";
-import { arm } from "@/state/awayMode";
 import { space } from "@/theme";
 import { showError } from "@/utils/showError";
 

@@ -4,8 +4,8 @@ import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
+import { selectPhase } from "@/away/monitoringStatus";
 import Warning from "@/components/Common/Warning";
-import { selectPhase } from "@/state/watchStatus";
 
 // Muted, so that a browser lets it start by itself and the owner's music keeps playing.
 const mute = (player) => {

@@ -1,46 +1,33 @@
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
-import { useState } from "react";
 
-import Confirm from "@/components/Common/Confirm";
+import ConfirmedButton from "@/components/Common/ConfirmedButton";
 import IconButton from "@/components/Common/IconButton";
 import { useEventSource } from "@/hooks/useEventSource";
-import { showError } from "@/utils/showError";
+
+const QUESTION = {
+    kind: "danger",
+    title: "Delete this event?",
+    message: "Its photos and clip go for good. Copies that you saved stay.",
+    confirmLabel: "Delete event"
+};
 
 const DeleteButton = ({ event }) => {
     const source = useEventSource();
-    const [asking, setAsking] = useState(false);
-    const { mutate, isPending } = useMutation({
-        mutationFn: () => source.remove(event),
-        onSuccess: () => router.dismissTo("/events"),
-        onError: showError("The event is not deleted")
-    });
-
-    const remove = () => {
-        setAsking(false);
-        mutate();
+    const remove = async () => {
+        await source.remove(event);
+        router.dismissTo("/events");
     };
 
     return (
-        <>
-            <IconButton
-                icon={Trash}
-                label="Delete"
-                disabled={isPending}
-                onPress={() => setAsking(true)}
-            />
-            {asking && (
-                <Confirm
-                    kind="danger"
-                    title="Delete this event?"
-                    message="Its photos and clip go for good. Copies that you saved stay."
-                    confirmLabel="Delete event"
-                    onConfirm={remove}
-                    onCancel={() => setAsking(false)}
-                />
-            )}
-        </>
+        <ConfirmedButton
+            control={IconButton}
+            icon={Trash}
+            label="Delete"
+            question={QUESTION}
+            action={remove}
+            failure="The event is not deleted"
+        />
     );
 };
 

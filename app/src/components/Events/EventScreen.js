@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
@@ -7,6 +7,7 @@ import Placeholder from "@/components/Common/Placeholder";
 import Screen from "@/components/Common/Screen";
 import OfflineBadge from "@/components/Remote/OfflineBadge";
 import { MINUTE } from "@/config";
+import { findListedEvent } from "@/events/eventQueries";
 import { useEventSource } from "@/hooks/useEventSource";
 import { useNow } from "@/hooks/useNow";
 import { colors } from "@/theme";
@@ -18,7 +19,6 @@ import EventDetail from "./EventDetail";
 const EventScreen = () => {
     const { id } = useLocalSearchParams();
     const source = useEventSource();
-    const queryClient = useQueryClient();
     const now = useNow(MINUTE);
 
     const {
@@ -27,14 +27,10 @@ const EventScreen = () => {
         refetch
     } = useQuery({
         ...source.queryOptions,
-        queryKey: [source.key, "event", id],
+        queryKey: source.keys.event(id),
         queryFn: () => source.get(id),
         // The list's copy shows at once, and is all there is when the server is out of reach.
-        initialData: () =>
-            queryClient
-                .getQueryData([source.key, "list"])
-                ?.pages.flatMap(({ events }) => events)
-                .find((listed) => listed.id === id),
+        initialData: () => findListedEvent(source.keys, id),
         refetchOnMount: "always"
     });
 

@@ -11,10 +11,10 @@ import Screen from "@/components/Common/Screen";
 import Warning from "@/components/Common/Warning";
 import OfflineBadge from "@/components/Remote/OfflineBadge";
 import { MINUTE } from "@/config";
+import { trimEventList } from "@/events/eventQueries";
 import { useEventSource } from "@/hooks/useEventSource";
 import { useNow } from "@/hooks/useNow";
-import { trimEventList } from "@/state/eventQueries";
-import { selectPaired } from "@/state/linkSlice";
+import { selectPaired } from "@/state/connectionSlice";
 import { selectRole } from "@/state/profileSlice";
 import { colors, space } from "@/theme";
 import { groupByDay } from "@/utils/eventText";
@@ -39,12 +39,12 @@ const EventsScreen = () => {
     const now = useNow(MINUTE);
     const list = useInfiniteQuery({
         ...source.queryOptions,
-        queryKey: [source.key, "list"],
+        queryKey: source.keys.list,
         queryFn: ({ pageParam }) => source.page({ cursor: pageParam }),
         initialPageParam: null,
         getNextPageParam: ({ next }) => next
     });
-    useEffect(() => () => trimEventList(source.key), [source]);
+    useEffect(() => () => trimEventList(source.keys), [source]);
 
     const pages = list.data?.pages;
     const days = useMemo(

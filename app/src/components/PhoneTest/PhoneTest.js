@@ -1,21 +1,20 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
-import { AppState } from "react-native";
-import { useSelector, useStore } from "react-redux";
+import { useSelector } from "react-redux";
 import { toast } from "sonner-native";
 
+import { testPhone } from "@/away/phoneTest";
 import Button from "@/components/Common/Button";
 import Label from "@/components/Common/Label";
 import Screen from "@/components/Common/Screen";
 import Section from "@/components/Common/Section";
 import Warning from "@/components/Common/Warning";
 import { PHONE_TEST, SECOND } from "@/config";
+import { appState } from "@/device/appState";
 import { copyText } from "@/device/clipboard";
-import { testPhone } from "@/state/phoneTest";
 import { showError } from "@/utils/showError";
 
 const PhoneTest = () => {
-    const store = useStore();
     const isArmed = useSelector(({ monitor }) => monitor.state === "armed");
     const controller = useRef(null);
     const {
@@ -26,18 +25,18 @@ const PhoneTest = () => {
     } = useMutation({
         mutationFn: () => {
             controller.current = new AbortController();
-            return testPhone(store, controller.current.signal);
+            return testPhone(controller.current.signal);
         }
     });
 
     // Arming, leaving the screen and leaving the app each take the sensors away.
     useEffect(() => {
         const abort = () => controller.current?.abort();
-        const subscription = AppState.addEventListener("change", (state) => {
+        const unsubscribe = appState.subscribe((state) => {
             if (state === "background") abort();
         });
         return () => {
-            subscription.remove();
+            unsubscribe();
             abort();
         };
     }, [isArmed]);

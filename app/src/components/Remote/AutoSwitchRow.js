@@ -1,21 +1,16 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
 import { useSelector } from "react-redux";
 
 import Label from "@/components/Common/Label";
 import SwitchRow from "@/components/Common/SwitchRow";
 import Warning from "@/components/Common/Warning";
-import { locationPermission } from "@/device/location";
-import { notificationPermission } from "@/device/notifications";
-import { useAppState } from "@/hooks/useAppState";
+import { AUTO_SWITCH_ACCESS } from "@/components/Setup/access";
+import { usePermissions } from "@/hooks/usePermissions";
 import { useSetting } from "@/hooks/useSetting";
-import { selectPaired } from "@/state/linkSlice";
-import { isHomeAddress } from "@/sync/address";
-import { OPEN_SETTINGS, showError } from "@/utils/showError";
+import { selectPaired } from "@/state/connectionSlice";
+import { isHomeAddress } from "@/utils/homeAddress";
+import { OPEN_SETTINGS } from "@/utils/showError";
 
-const readAccess = async () => ({
-    location: await locationPermission(),
-    notifications: await notificationPermission()
-});
+const [LOCATION, NOTIFICATIONS] = AUTO_SWITCH_ACCESS;
 
 const obstacleOf = ({ location, paired, hasHome }) => {
     if (location === "unavailable") {
@@ -29,22 +24,16 @@ const AutoSwitchRow = () => {
     const [isOn, setOn] = useSetting("autoSwitch");
     const paired = useSelector(selectPaired);
     const hasHome = useSelector((state) => state.settings.latitude !== null);
-    const address = useSelector((state) => state.link.address);
-    // Read again on return from the system's Settings.
-    const queryKey = ["autoSwitchAccess", useAppState()];
-    const { data: access, refetch } = useQuery({ queryKey, queryFn: readAccess });
+    const address = useSelector((state) => state.connection.address);
+    const [statuses, ask] = usePermissions(AUTO_SWITCH_ACCESS);
 
-    const { mutate: turnOn } = useMutation({
-        mutationFn: async () => {
-            if ((await locationPermission({ ask: true })) !== "granted") return;
-            await notificationPermission({ ask: true });
-            setOn(true);
-        },
-        onError: showError("Auto switching did not start"),
-        onSettled: () => refetch()
-    });
+    const turnOn = async () => {
+        if ((await ask(LOCATION)) !== "granted") return;
+        await ask(NOTIFICATIONS);
+        setOn(true);
+    };
 
-    const obstacle = obstacleOf({ location: access?.location, paired, hasHome });
+    const obstacle = obstacleOf({ location: statuses.Location, paired, hasHome });
     const isActive = isOn && !obstacle;
     return (
         <>
@@ -60,7 +49,7 @@ const AutoSwitchRow = () => {
                     {obstacle}
                 </Label>
             )}
-            {!obstacle && access?.location === "denied" && (
+            {!obstacle && statuses.Location === "denied" && (
                 <Warning action={OPEN_SETTINGS}>
                     Auto switching is off, because it needs location access set to Always,
                     with Precise Location on.
@@ -73,7 +62,7 @@ const AutoSwitchRow = () => {
                     https address that works from outside.
                 </Warning>
             )}
-            {isActive && access?.notifications === "denied" && (
+            {isActive && statuses.Notifications === "denied" && (
                 <Warning action={OPEN_SETTINGS}>
                     Notifications are off, so you will not hear if away mode fails to
                     start.

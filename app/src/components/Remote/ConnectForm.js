@@ -6,21 +6,21 @@ import Button from "@/components/Common/Button";
 import Field from "@/components/Common/Field";
 import Label from "@/components/Common/Label";
 import { ownAddress } from "@/device/setupLink";
-import { codeInLink, readAddress, readCode } from "@/sync/address";
-import { linkError, meansOffline } from "@/sync/errors";
-import { connect } from "@/sync/session";
+import { codeInLink, readAddress, readCode } from "@/sync/client/address";
+import { meansOffline, syncError } from "@/sync/client/errors";
+import { connect } from "@/sync/client/session";
 
 import CodeField from "./CodeField";
 
 const submit = async ({ address, code }) => {
     const origin = address.trim() === ownAddress ? ownAddress : readAddress(address);
     if (!readCode(code))
-        throw linkError("badCode", "Enter a setup code or a pairing code.");
+        throw syncError("badCode", "Enter a setup code or a pairing code.");
     await connect(origin, readCode(code));
 };
 
 const ConnectForm = () => {
-    const lastAddress = useSelector((state) => state.link.address);
+    const lastAddress = useSelector((state) => state.connection.address);
     const [address, setAddress] = useState(lastAddress ?? ownAddress ?? "");
     const [code, setCode] = useState("");
     const { mutate, isPending, error } = useMutation({ mutationFn: submit });

@@ -2,15 +2,15 @@ import { useMutation } from "@tanstack/react-query";
 import { shallowEqual, useSelector } from "react-redux";
 
 import Warning from "@/components/Common/Warning";
-import { syncNow } from "@/sync/round";
-import { signInAgain } from "@/sync/session";
-import { describeTrouble } from "@/sync/wording";
+import { signInAgain } from "@/sync/client/session";
+import { describeTrouble } from "@/sync/client/wording";
+import { syncNow } from "@/sync/syncCycle";
 import { showError } from "@/utils/showError";
 
 /** Why this phone cannot use its server now, with the way out. Nothing when all is well. */
-const LinkWarning = () => {
+const ConnectionWarning = () => {
     const trouble = useSelector(describeTrouble, shallowEqual);
-    const { id, prompt, offline } = useSelector((state) => state.link);
+    const { id, prompt, offline } = useSelector((state) => state.connection);
     const mustSignIn = Boolean(id && prompt);
     const { mutate, isPending } = useMutation({
         mutationFn: () => (mustSignIn ? signInAgain().then(syncNow) : syncNow()),
@@ -33,4 +33,4 @@ const LinkWarning = () => {
     );
 };
 
-export default LinkWarning;
+export default ConnectionWarning;

@@ -1,12 +1,12 @@
 import { useSelector } from "react-redux";
 
+import ConfirmedButton from "@/components/Common/ConfirmedButton";
 import Row from "@/components/Common/Row";
 import Section from "@/components/Common/Section";
-import { disconnect } from "@/sync/session";
-
-import ConfirmedAction from "./ConfirmedAction";
+import { disconnect } from "@/sync/client/session";
 
 const QUESTION = {
+    kind: "danger",
     title: "Disconnect from the server?",
     message:
         "This phone is unpaired, and needs a new code to come back. When the last phone leaves, the server deletes its copies of the events.",
@@ -14,12 +14,13 @@ const QUESTION = {
 };
 
 const DisconnectSection = () => {
-    const address = useSelector((state) => state.link.address);
+    const address = useSelector((state) => state.connection.address);
     return (
         <Section title="Server">
             <Row label={address} hint="To use another address, disconnect first." />
-            <ConfirmedAction
+            <ConfirmedButton
                 label="Disconnect"
+                kind="danger"
                 question={QUESTION}
                 action={disconnect}
                 failure="Disconnected, but the server was not told"

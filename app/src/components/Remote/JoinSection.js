@@ -4,14 +4,14 @@ import { useSelector } from "react-redux";
 
 import Button from "@/components/Common/Button";
 import Section from "@/components/Common/Section";
-import { readCode } from "@/sync/address";
-import { syncNow } from "@/sync/round";
-import { join } from "@/sync/session";
+import { readCode } from "@/sync/client/address";
+import { join } from "@/sync/client/session";
+import { syncNow } from "@/sync/syncCycle";
 
 import CodeField from "./CodeField";
 
 const JoinSection = () => {
-    const address = useSelector((state) => state.link.address);
+    const address = useSelector((state) => state.connection.address);
     const [code, setCode] = useState("");
     const { mutate, isPending, error } = useMutation({
         mutationFn: async () => {

@@ -8,9 +8,9 @@ import LinkRow from "@/components/Common/LinkRow";
 import Placeholder from "@/components/Common/Placeholder";
 import Screen from "@/components/Common/Screen";
 import Section from "@/components/Common/Section";
-import { selectPaired } from "@/state/linkSlice";
+import { selectPaired } from "@/state/connectionSlice";
 
-import LinkWarning from "./LinkWarning";
+import ConnectionWarning from "./ConnectionWarning";
 import OfflineBadge from "./OfflineBadge";
 import SubPhonePanel from "./SubPhonePanel";
 
@@ -18,7 +18,7 @@ import SubPhonePanel from "./SubPhonePanel";
 const MainHome = () => {
     const paired = useSelector(selectPaired);
     // What a lost or stolen sub phone sent stays in reach after it is unpaired.
-    const everPaired = useSelector((state) => state.link.everPaired);
+    const everPaired = useSelector((state) => state.connection.everPaired);
     const sending = useSelector((state) => state.settings.syncToMain);
     const { list, unread } = useSelector((state) => state.notices);
 
@@ -34,7 +34,7 @@ const MainHome = () => {
     );
     return (
         <Screen title="Home" onBack={null} actions={actions}>
-            <LinkWarning />
+            <ConnectionWarning />
             {paired ? (
                 <SubPhonePanel />
             ) : (

@@ -5,11 +5,11 @@ import { useSelector } from "react-redux";
 
 import Label from "@/components/Common/Label";
 import Touchable from "@/components/Common/Touchable";
-import { describeTrouble } from "@/sync/wording";
+import { describeTrouble } from "@/sync/client/wording";
 import { colors, space } from "@/theme";
 
 const selectText = (state) =>
-    describeTrouble(state)?.title ?? (state.link.offline ? "Offline" : null);
+    describeTrouble(state)?.title ?? (state.connection.offline ? "Offline" : null);
 
 /** Says in a word that the server is out of use, and leads to the reason. */
 const OfflineBadge = () => {

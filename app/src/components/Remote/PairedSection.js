@@ -1,11 +1,11 @@
 import { useSelector } from "react-redux";
 
+import ConfirmedButton from "@/components/Common/ConfirmedButton";
 import Label from "@/components/Common/Label";
 import Section from "@/components/Common/Section";
 import { selectRole } from "@/state/profileSlice";
-import { unpair } from "@/sync/session";
+import { unpair } from "@/sync/client/session";
 
-import ConfirmedAction from "./ConfirmedAction";
 import SendingRow from "./SendingRow";
 
 const PairedSection = () => {
@@ -14,9 +14,11 @@ const PairedSection = () => {
         <Section title="Pairing">
             <Label size="heading">{`Paired with the ${other}`}</Label>
             <SendingRow />
-            <ConfirmedAction
+            <ConfirmedButton
                 label="Unpair"
+                kind="danger"
                 question={{
+                    kind: "danger",
                     title: `Unpair the ${other}?`,
                     message:
                         "It is signed out, and needs a new code to come back. Sending and auto switching turn off. Events already sent stay until they expire.",

@@ -6,7 +6,7 @@ import Button from "@/components/Common/Button";
 import Label from "@/components/Common/Label";
 import Section from "@/components/Common/Section";
 import { useQuickPolls } from "@/hooks/useQuickPolls";
-import { requestPairingCode } from "@/sync/session";
+import { requestPairingCode } from "@/sync/client/session";
 import { showError } from "@/utils/showError";
 
 const PairingCodeSection = () => {

@@ -1,12 +1,12 @@
 import { useSelector } from "react-redux";
 
 import Screen from "@/components/Common/Screen";
-import { selectPaired, selectSignedIn } from "@/state/linkSlice";
+import { selectPaired, selectSignedIn } from "@/state/connectionSlice";
 
 import ConnectForm from "./ConnectForm";
+import ConnectionWarning from "./ConnectionWarning";
 import DisconnectSection from "./DisconnectSection";
 import JoinSection from "./JoinSection";
-import LinkWarning from "./LinkWarning";
 import PairedSection from "./PairedSection";
 import PairingCodeSection from "./PairingCodeSection";
 
@@ -16,7 +16,7 @@ const PairingScreen = () => {
 
     return (
         <Screen title="Server and pairing">
-            <LinkWarning />
+            <ConnectionWarning />
             {!signedIn && <ConnectForm />}
             {signedIn && !paired && (
                 <>

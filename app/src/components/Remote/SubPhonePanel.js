@@ -4,12 +4,12 @@ import { useDispatch, useSelector } from "react-redux";
 
 import Button from "@/components/Common/Button";
 import Label from "@/components/Common/Label";
-import { SECOND } from "@/config";
+import { SYNC } from "@/config";
 import { useNow } from "@/hooks/useNow";
 import { useQuickPolls } from "@/hooks/useQuickPolls";
-import { issueCommand } from "@/sync/commands";
-import { SUB_PHONE_QUERY } from "@/sync/poll";
-import { describeCommand, describeSubPhone } from "@/sync/subPhoneStatus";
+import { issueCommand } from "@/sync/main/commands";
+import { SUB_PHONE_QUERY } from "@/sync/main/subPhoneQuery";
+import { describeCommand, describeSubPhone } from "@/sync/main/subPhoneStatus";
 import { space } from "@/theme";
 import { formatMoment } from "@/utils/eventText";
 import { showError } from "@/utils/showError";
@@ -20,16 +20,18 @@ const LABELS = { arm: "Arm", disarm: "Disarm" };
 const SubPhonePanel = () => {
     const dispatch = useDispatch();
     const { data: known } = useQuery(SUB_PHONE_QUERY);
-    const link = useSelector((state) => state.link);
-    const now = useNow(5 * SECOND);
+    const connection = useSelector((state) => state.connection);
+    const now = useNow(SYNC.stateRedrawEveryMs);
     const issue = useMutation({
         mutationFn: (type) => dispatch(issueCommand(type, "remote")),
         onError: showError("The command was not sent")
     });
 
-    const status = describeSubPhone(known, link, now);
-    const progress = describeCommand(link.command, known, now);
-    useQuickPolls(link.command?.status === "pending" || known?.reason === "starting");
+    const status = describeSubPhone(known, connection, now);
+    const progress = describeCommand(connection.command, known, now);
+    useQuickPolls(
+        connection.command?.status === "pending" || known?.reason === "starting"
+    );
     const mainAction = known?.state === "armed" ? "disarm" : "arm";
 
     return (

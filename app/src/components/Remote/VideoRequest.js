@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import Button from "@/components/Common/Button";
 import Label from "@/components/Common/Label";
+import { requestVideo } from "@/events/remoteEvents";
 import { useQuickPolls } from "@/hooks/useQuickPolls";
-import { requestVideo } from "@/sync/remoteEvents";
-import { describeFailure } from "@/sync/wording";
+import { describeFailure } from "@/sync/client/wording";
 import { colors, space } from "@/theme";
 
 /** "Request video", then "Requested…" until the sub phone has sent the clip. */

@@ -1,22 +1,12 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
-
 import Label from "@/components/Common/Label";
 import Warning from "@/components/Common/Warning";
-import { calendarPermission } from "@/device/calendar";
-import { OPEN_SETTINGS, showError } from "@/utils/showError";
+import { CALENDAR_ACCESS } from "@/components/Setup/access";
+import { usePermissions } from "@/hooks/usePermissions";
+import { OPEN_SETTINGS } from "@/utils/showError";
 
 /** Offers the way to allow Calendar and Reminders until both are allowed. */
 const CalendarAccess = () => {
-    // iOS restarts the app when this access changes in its own settings.
-    const { data: status, refetch } = useQuery({
-        queryKey: ["calendarPermission"],
-        queryFn: () => calendarPermission()
-    });
-    const { mutate: ask } = useMutation({
-        mutationFn: () => calendarPermission({ ask: true }),
-        onError: showError("The calendar could not be opened"),
-        onSettled: () => refetch()
-    });
+    const [{ [CALENDAR_ACCESS.name]: status }, ask] = usePermissions([CALENDAR_ACCESS]);
 
     if (!status || status === "granted") return null;
     if (status === "unavailable") {
@@ -29,7 +19,10 @@ const CalendarAccess = () => {
     const action =
         status === "denied"
             ? OPEN_SETTINGS
-            : { label: "Allow Calendar and Reminders", onPress: () => ask() };
+            : {
+                  label: "Allow Calendar and Reminders",
+                  onPress: () => ask(CALENDAR_ACCESS)
+              };
     return (
         <Warning action={action}>
             Events need access to Calendar, and reminders need access to Reminders.

@@ -2,7 +2,7 @@ import { useSelector } from "react-redux";
 
 import LinkRow from "@/components/Common/LinkRow";
 import Section from "@/components/Common/Section";
-import { selectPaired } from "@/state/linkSlice";
+import { selectPaired } from "@/state/connectionSlice";
 import { selectRole } from "@/state/profileSlice";
 
 import RoleRow from "./RoleRow";

@@ -22,15 +22,14 @@ const AccessStep = ({ role, onBack, onDone }) => {
             ({ name, optional }) => !optional && statuses[name] === status
         );
     const unasked = needed("undetermined");
+    const askForAll = async () => {
+        for (const entry of unasked) await ask(entry);
+    };
 
     const buttons = (
         <>
             {unasked.length > 0 && (
-                <Button
-                    kind="primary"
-                    label="Allow access"
-                    onPress={() => ask(unasked)}
-                />
+                <Button kind="primary" label="Allow access" onPress={askForAll} />
             )}
             <Button
                 kind={unasked.length > 0 ? "plain" : "primary"}
@@ -50,7 +49,7 @@ const AccessStep = ({ role, onBack, onDone }) => {
                         <IconRow key={name} icon={icon} label={name} hint={hint}>
                             {answer && <Label size="small" {...answer} />}
                             {optional && statuses[name] === "undetermined" && (
-                                <Button label="Allow" onPress={() => ask([entry])} />
+                                <Button label="Allow" onPress={() => ask(entry)} />
                             )}
                         </IconRow>
                     );

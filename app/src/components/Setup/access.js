@@ -29,33 +29,35 @@ export const SENSOR_ACCESS = [
     }
 ];
 
+/** The optional permission for the dashboard's schedule. */
+export const CALENDAR_ACCESS = {
+    name: "Calendar and reminders",
+    icon: Calendar,
+    hint: "Optional. Puts today's schedule on the dashboard.",
+    optional: true,
+    permission: calendarPermission
+};
+
+/** The two permissions that auto switching needs. */
+export const AUTO_SWITCH_ACCESS = [
+    {
+        name: "Location",
+        icon: MapPin,
+        hint: "With “Always”, away mode can start when you leave and stop when you return. Your route is never recorded.",
+        without: "Without location set to “Always”, away mode cannot switch by itself.",
+        permission: locationPermission
+    },
+    {
+        name: "Notifications",
+        icon: Bell,
+        hint: "Tells you when away mode starts or stops.",
+        without: "Without notifications, you see mode changes only inside the app.",
+        permission: notificationPermission
+    }
+];
+
 /** What setup asks for, by role. */
 export const ACCESS = {
-    sub: [
-        ...SENSOR_ACCESS,
-        {
-            name: "Calendar and reminders",
-            icon: Calendar,
-            hint: "Optional. Puts today's schedule on the dashboard.",
-            optional: true,
-            permission: calendarPermission
-        }
-    ],
-    main: [
-        {
-            name: "Location",
-            icon: MapPin,
-            hint: "With “Always”, away mode can start when you leave and stop when you return. Your route is never recorded.",
-            without:
-                "Without location set to “Always”, away mode cannot switch by itself.",
-            permission: locationPermission
-        },
-        {
-            name: "Notifications",
-            icon: Bell,
-            hint: "Tells you when away mode starts or stops.",
-            without: "Without notifications, you see mode changes only inside the app.",
-            permission: notificationPermission
-        }
-    ]
+    sub: [...SENSOR_ACCESS, CALENDAR_ACCESS],
+    main: AUTO_SWITCH_ACCESS
 };

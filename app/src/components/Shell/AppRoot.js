@@ -12,8 +12,8 @@ import Placeholder from "@/components/Common/Placeholder";
 import SyncHost from "@/components/Remote/SyncHost";
 import { useLaunch } from "@/hooks/useLaunch";
 import { store } from "@/state";
-import { persistOptions, queryClient } from "@/state/queryClient";
 import { FONT, TOUCH, colors } from "@/theme";
+import { persistOptions, queryClient } from "@/utils/queryClient";
 
 import Navigator from "./Navigator";
 

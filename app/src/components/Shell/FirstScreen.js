@@ -1,11 +1,11 @@
 import { Redirect } from "expo-router";
 import { useSelector } from "react-redux";
 
+import { selectPhase } from "@/away/monitoringStatus";
 import Dashboard from "@/components/Dashboard/Dashboard";
 import MainHome from "@/components/Remote/MainHome";
 import Setup from "@/components/Setup/Setup";
 import { selectRole } from "@/state/profileSlice";
-import { selectPhase } from "@/state/watchStatus";
 
 const BY_ROLE = { sub: Dashboard, main: MainHome };
 

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
+import { arm, disarm } from "@/away/arming";
 import Placeholder from "@/components/Common/Placeholder";
 import Screen from "@/components/Common/Screen";
-import { arm, disarm } from "@/state/awayMode";
-import { issueCommand } from "@/sync/commands";
+import { appState } from "@/device/appState";
+import { issueCommand } from "@/sync/main/commands";
 import { goBack } from "@/utils/navigation";
 import { showError } from "@/utils/showError";
 
@@ -34,16 +34,16 @@ const ShortcutRunner = () => {
         let isLeaving = false;
         // iOS hands over the link before the app is active, when the camera cannot yet start.
         const runIfActive = () => {
-            if (AppState.currentState !== "active") return;
+            if (appState.get() !== "active") return;
             stop();
             isLeaving = true;
             goBack();
         };
-        const subscription = AppState.addEventListener("change", runIfActive);
+        const unsubscribe = appState.subscribe(runIfActive);
         // On a cold start, the navigator and away mode are ready only after this effect.
         const timer = setTimeout(runIfActive);
         const stop = () => {
-            subscription.remove();
+            unsubscribe();
             clearTimeout(timer);
         };
         return () => {

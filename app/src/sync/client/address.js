@@ -1,7 +1,4 @@
-const PRIVATE_IPV4 =
-    /^(10\.\d+|127\.\d+|192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$/;
-const PRIVATE_IPV6 = /^\[(::1\]|f[cd][\da-f]{2}:|fe[89ab][\da-f]:)/;
-const LOCAL_NAME = /^[^.:]+$|\.(local|localhost|lan|home|internal|home\.arpa)\.?$/;
+import { isHomeAddress } from "@/utils/homeAddress";
 
 const EXAMPLE = "Type it as the server prints it, such as 192.168.1.20:5000.";
 
@@ -12,12 +9,6 @@ const isUrl = (text) => {
     } catch {
         return false;
     }
-};
-
-/** Whether an address can be reached only from the home network. */
-export const isHomeAddress = (address) => {
-    const { hostname } = new URL(address);
-    return [PRIVATE_IPV4, PRIVATE_IPV6, LOCAL_NAME].some((kind) => kind.test(hostname));
 };
 
 /** The setup code in the server's link, or "". */

@@ -3,9 +3,14 @@ import axios from "axios";
 import { SYNC } from "@/config";
 import { store } from "@/state";
 
+import {
+    changeConnection,
+    currentConnection,
+    dropConnection,
+    setServerTime
+} from "./connection";
 import { credentialsFor, keepToken } from "./credentials";
-import { linkError, meansOffline, readable } from "./errors";
-import { changeLink, currentLink, dropLink, setServerTime } from "./link";
+import { meansOffline, readable, syncError } from "./errors";
 
 const OPTIONS = {
     timeout: SYNC.timeoutMs,
@@ -27,7 +32,7 @@ export const introduction = (role) => ({ role, name: NAMES[role] });
 const checkAnswer = (response) => {
     const { status, data, config } = response;
     if (status === 204 || config.responseType) return response;
-    if (!data?.serverTime) throw linkError("wrongServer");
+    if (!data?.serverTime) throw syncError("wrongServer");
     setServerTime(data.serverTime);
     return response;
 };
@@ -35,7 +40,7 @@ const checkAnswer = (response) => {
 /** Sends this phone's secret to a sign-in route and stores the token. Gives `{ id, role }`. */
 export const requestToken = async (address, path, fields) => {
     const { deviceId, secret } = await credentialsFor(address);
-    const role = store.getState().profile.role ?? currentLink().role;
+    const role = store.getState().profile.role ?? currentConnection().role;
     const body = { deviceId, secret, ...introduction(role), ...fields };
     const { data } = await axios
         .post(path, body, { ...OPTIONS, baseURL: address })
@@ -49,11 +54,11 @@ let renewal = null;
 
 /** Signs in again with the secret alone. Requests that fail together share one attempt. */
 export const renewToken = () => {
-    const { id, address } = currentLink();
+    const { id, address } = currentConnection();
     return (renewal ??= requestToken(address, "/auth/session")
         .catch((error) => {
             const reason = SIGNED_OUT_BY[error.code];
-            if (reason && currentLink().id === id) dropLink(reason);
+            if (reason && currentConnection().id === id) dropConnection(reason);
             throw error;
         })
         .finally(() => (renewal = null)));
@@ -66,46 +71,46 @@ export const renewToken = () => {
 export const api = axios.create(OPTIONS);
 
 api.interceptors.request.use(async (config) => {
-    const { id, address } = currentLink();
-    if (!id) throw linkError("signedOut");
+    const { id, address } = currentConnection();
+    if (!id) throw syncError("signedOut");
     const { token } = await credentialsFor(address);
     config.headers.setAuthorization(`Bearer ${token}`);
-    return Object.assign(config, { baseURL: address, linkId: id, token });
+    return Object.assign(config, { baseURL: address, connectionId: id, token });
 });
 
-// An answer to an earlier link says nothing about the present one.
-const checkLink = ({ linkId }) => {
-    if (linkId !== currentLink().id) throw linkError("signedOut");
+// An answer to an earlier connection says nothing about the present one.
+const checkConnection = ({ connectionId }) => {
+    if (connectionId !== currentConnection().id) throw syncError("signedOut");
 };
 
 const retrySignedIn = async (config) => {
     const { token } = await credentialsFor(config.baseURL);
     if (token === config.token) await renewToken();
-    checkLink(config);
+    checkConnection(config);
     return api.request({ ...config, retried: true });
 };
 
 const onAnswer = (response) => {
-    checkLink(response.config);
+    checkConnection(response.config);
     checkAnswer(response);
-    changeLink({ offline: false, prompt: null });
+    changeConnection({ offline: false, prompt: null });
     return response;
 };
 
 const onRefusal = (failure) => {
     const { config } = failure;
-    if (config) checkLink(config);
+    if (config) checkConnection(config);
     const error = readable(failure);
-    if (error.code !== "unauthorized" || config.retried || currentLink().prompt)
+    if (error.code !== "unauthorized" || config.retried || currentConnection().prompt)
         throw error;
     return retrySignedIn(config);
 };
 
 const noteFailure = (error) => {
-    if (!currentLink().id) throw error;
-    if (meansOffline(error)) changeLink({ offline: true });
+    if (!currentConnection().id) throw error;
+    if (meansOffline(error)) changeConnection({ offline: true });
     if (error.code === "unauthorized") {
-        changeLink({
+        changeConnection({
             offline: false,
             prompt: "The server refused this phone's sign-in."
         });

@@ -5,10 +5,10 @@ import pLimit from "p-limit";
  * Each call resolves after a run that began later than the call.
  */
 export const coalesce = (work) => {
-    const inTurn = pLimit(1);
+    const serially = pLimit(1);
     let waiting = null;
     return () =>
-        (waiting ??= inTurn(() => {
+        (waiting ??= serially(() => {
             waiting = null;
             return work();
         }));

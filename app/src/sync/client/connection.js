@@ -1,32 +1,33 @@
 import { store } from "@/state";
-import { linkChanged, linkReset, selectPaired } from "@/state/linkSlice";
+import {
+    connectionChanged,
+    connectionReset,
+    selectActsAs,
+    selectSending
+} from "@/state/connectionSlice";
 import { settingsChanged } from "@/state/settingsSlice";
 
 let clockOffsetMs = 0;
 
-/** The stored link to the server, as it is now. */
-export const currentLink = () => store.getState().link;
+/** The stored connection to the server, as it is now. */
+export const currentConnection = () => store.getState().connection;
 
-/** Changes some fields of the stored link. */
-export const changeLink = (fields) => store.dispatch(linkChanged(fields));
+/** Changes some fields of the stored connection. */
+export const changeConnection = (fields) => store.dispatch(connectionChanged(fields));
 
-/** Whether this phone has this role, by its own choice and on the server. */
-export const actsAs = (role) =>
-    store.getState().profile.role === role && currentLink().role === role;
+/** Whether this phone now has this role, by its own choice and on the server. */
+export const actsAs = (role) => selectActsAs(store.getState(), role);
 
-/** Whether events may leave this phone. */
-export const isSending = () => {
-    const state = store.getState();
-    return actsAs("sub") && selectPaired(state) && state.settings.syncToMain;
-};
+/** Whether events may leave this phone now. */
+export const isSending = () => selectSending(store.getState());
 
 /** The owner agreed to sending and auto switching for one pairing only. */
 export const withdrawConsent = () =>
     store.dispatch(settingsChanged({ syncToMain: false, autoSwitch: false }));
 
 /** Signs out on this phone. `prompt` tells the owner why, if they didn't ask for it. */
-export const dropLink = (prompt = null) => {
-    store.dispatch(linkReset({ address: currentLink().address, prompt }));
+export const dropConnection = (prompt = null) => {
+    store.dispatch(connectionReset({ address: currentConnection().address, prompt }));
     withdrawConsent();
 };
 

@@ -7,7 +7,7 @@ import { store } from "@/state";
 const FORMAT_VERSION = 1;
 
 const known = new Map();
-const inTurn = pLimit(1);
+const serially = pLimit(1);
 
 // The keychain outlives the app, so the install's id keeps a new install apart.
 const keyOf = (address) => `server.${namedUuid(address, store.getState().profile.id)}`;
@@ -30,10 +30,10 @@ const load = async (address) => {
  * no server ever sees another's. A new secret is stored before it is first sent.
  */
 export const credentialsFor = async (address) => {
-    await inTurn(load, address);
+    await serially(load, address);
     return known.get(address);
 };
 
 /** Stores the token that the server at `address` gave. */
 export const keepToken = (address, token) =>
-    inTurn(() => keep(address, { ...known.get(address), token }));
+    serially(() => keep(address, { ...known.get(address), token }));

@@ -16,25 +16,25 @@ const SHOWN_BY_BADGE = [
 ];
 
 /** An error with a `code`, and a `message` for the owner. */
-export const linkError = (code, message = MESSAGES[code]) =>
+export const syncError = (code, message = MESSAGES[code]) =>
     Object.assign(new Error(message), { code });
 
 /** Whether an error means that the server is out of reach or out of order. */
 export const meansOffline = ({ code }) => OFFLINE.includes(code);
 
-/** Turns a failure of axios into a `linkError`, with the server's own code if it sent one. */
+/** Turns a failure of axios into a `syncError`, with the server's own code if it sent one. */
 export const readable = (error) => {
     if (!error.isAxiosError) return error;
-    if (error.code === "ERR_CANCELED") return linkError("stopped");
+    if (error.code === "ERR_CANCELED") return syncError("stopped");
     const { status, data } = error.response ?? {};
-    if (!status) return linkError(error.code === "ETIMEDOUT" ? "timeout" : "unreachable");
-    if (data?.error?.code) return linkError(data.error.code, data.error.message);
+    if (!status) return syncError(error.code === "ETIMEDOUT" ? "timeout" : "unreachable");
+    if (data?.error?.code) return syncError(data.error.code, data.error.message);
 
     // A proxy's own page, or the answer to a download, which comes as bytes.
-    if (status >= 500) return linkError("internal");
+    if (status >= 500) return syncError("internal");
     if (status === 401)
-        return linkError("unauthorized", "The server refused this phone.");
-    return linkError("refused", `The server refused the request (error ${status}).`);
+        return syncError("unauthorized", "The server refused this phone.");
+    return syncError("refused", `The server refused the request (error ${status}).`);
 };
 
 /** A `catch` handler for background work. It leaves out what the offline badge shows. */

@@ -13,7 +13,7 @@ const isDue = ({ dueAt }, now) => dueAt <= now || dueAt > now + SYNC.longestRetr
  * Durable jobs, one for each event. While `isOpen()`, `drain` runs `work(job, signal)` on the
  * due ones, newest event first. A job that throws waits 1, 2, 4 … 60 minutes.
  */
-export const createQueue = ({ name, isOpen, work }) => {
+export const createJobQueue = ({ name, isOpen, work }) => {
     const stored = openCollection(name, ({ id }) => id);
     let loading = null;
     let running = null;

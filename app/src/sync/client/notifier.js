@@ -1,7 +1,7 @@
-import { AppState } from "react-native";
 import { toast } from "sonner-native";
 import { v4 as uuid } from "uuid";
 
+import { appState } from "@/device/appState";
 import { raiseNotification } from "@/device/notifications";
 import { store } from "@/state";
 import { noticeAdded } from "@/state/noticesSlice";
@@ -19,7 +19,7 @@ export const notifier = {
             noticeAdded({ id, title, body, at: at ?? new Date().toISOString() })
         );
         if (quiet) return;
-        if (AppState.currentState === "active") toast(title, { description: body });
+        if (appState.get() === "active") toast(title, { description: body });
         else await raiseNotification({ title, body }).catch(showError(title));
     }
 };

@@ -1,17 +1,20 @@
-import { DEFAULT_HOME_SETTINGS } from "home-camera-server/contract";
+import { CODE_LENGTH, DEFAULT_HOME_SETTINGS } from "home-camera-server/contract";
 
 import { saveState, store } from "@/state";
-import { SHARED_SETTINGS, isSameSetting, linkReset } from "@/state/linkSlice";
+import { SHARED_SETTINGS, connectionReset, isSameSetting } from "@/state/connectionSlice";
 import { showError } from "@/utils/showError";
 
 import { api, renewToken, requestToken } from "./api";
+import {
+    changeConnection,
+    currentConnection,
+    dropConnection,
+    withdrawConsent
+} from "./connection";
 import { credentialsFor } from "./credentials";
 import { meansOffline } from "./errors";
-import { changeLink, currentLink, dropLink, withdrawConsent } from "./link";
 
-const PAIRING_CODE_LENGTH = 8;
-
-// Each phone's own word on what it does is always sent, so none is switched on by a server.
+// Each role always sends its own consent setting, so that a server cannot switch it on.
 const CONSENT = { sub: "syncToMain", main: "autoSwitch" };
 
 // Defaults stay unsent, so that they never overwrite the other phone's choices.
@@ -27,10 +30,10 @@ const chosenSettings = (role) => {
 
 const enter = async (address, path, fields) => {
     const { id, role } = await requestToken(address, path, fields);
-    if (id === currentLink().id && address === currentLink().address) return;
+    if (id === currentConnection().id && address === currentConnection().address) return;
     withdrawConsent();
     store.dispatch(
-        linkReset({ id, address, role, unsentSettings: chosenSettings(role) })
+        connectionReset({ id, address, role, unsentSettings: chosenSettings(role) })
     );
     await saveState();
 };
@@ -40,13 +43,13 @@ export const join = (address, code) => enter(address, "/pairing/join", { code })
 
 /** Signs in with the server's setup code, or with a pairing code, which also pairs. */
 export const connect = (address, code) =>
-    code.length === PAIRING_CODE_LENGTH
+    code.length === CODE_LENGTH.pairing
         ? join(address, code)
         : enter(address, "/auth/session", { setupCode: code });
 
 /** Uses the link that opened the app, once a role is chosen and the server answers. */
 export const acceptInvitation = async () => {
-    const { invitation, id, address } = currentLink();
+    const { invitation, id, address } = currentConnection();
     if (!invitation || !store.getState().profile.role) return;
     try {
         if (!id || address === invitation.address) {
@@ -56,13 +59,13 @@ export const acceptInvitation = async () => {
         if (meansOffline(error)) return;
         showError("The server's link did not work")(error);
     }
-    changeLink({ invitation: null });
+    changeConnection({ invitation: null });
 };
 
 /** The owner's answer to the prompt after a refused sign-in. */
 export const signInAgain = async () => {
     await renewToken();
-    changeLink({ prompt: null });
+    changeConnection({ prompt: null });
 };
 
 /** Resolves to `{ code, lifetimeMs }`, for the other phone to enter. */
@@ -73,19 +76,19 @@ export const requestPairingCode = async () => {
 
 /** Notes the id of the other phone, or null. */
 export const setPartner = (partnerId) => {
-    const { partnerId: previous, everPaired } = currentLink();
-    changeLink({ partnerId, everPaired: everPaired || partnerId !== null });
+    const { partnerId: previous, everPaired } = currentConnection();
+    changeConnection({ partnerId, everPaired: everPaired || partnerId !== null });
     if (previous && previous !== partnerId) withdrawConsent();
 };
 
 /** Removes the other phone, which may be lost or stolen. This one stays signed in. */
 export const unpair = async () => {
-    await api.delete(`/devices/${currentLink().partnerId}`);
+    await api.delete(`/devices/${currentConnection().partnerId}`);
     setPartner(null);
 };
 
 /** Takes this phone off the server, and signs it out even if the server cannot be told. */
 export const disconnect = async (prompt) => {
-    const { deviceId } = await credentialsFor(currentLink().address);
-    await api.delete(`/devices/${deviceId}`).finally(() => dropLink(prompt));
+    const { deviceId } = await credentialsFor(currentConnection().address);
+    await api.delete(`/devices/${deviceId}`).finally(() => dropConnection(prompt));
 };

@@ -1,10 +1,10 @@
 import { store } from "@/state";
-import { SHARED_SETTINGS, isSameSetting, settingsSent } from "@/state/linkSlice";
+import { SHARED_SETTINGS, isSameSetting, settingsSent } from "@/state/connectionSlice";
 import { settingsChanged } from "@/state/settingsSlice";
 import { showError } from "@/utils/showError";
 
 import { api } from "./api";
-import { currentLink } from "./link";
+import { currentConnection } from "./connection";
 
 const send = async (fields) => {
     try {
@@ -21,17 +21,17 @@ const send = async (fields) => {
 
 /** Sends the shared settings that were changed on this phone, and no others. */
 export const pushSettings = async () => {
-    const { unsentSettings } = currentLink();
+    const { unsentSettings } = currentConnection();
     if (Object.keys(unsentSettings).length > 0) await send(unsentSettings);
 };
 
 /** Takes the server's value of each shared setting that has no unsent change here. */
 export const takeSettings = (onServer) => {
-    const { settings, link } = store.getState();
+    const { settings, connection } = store.getState();
     const changed = SHARED_SETTINGS.filter(
         (name) =>
             name in onServer &&
-            !(name in link.unsentSettings) &&
+            !(name in connection.unsentSettings) &&
             !isSameSetting(settings[name], onServer[name])
     );
     if (changed.length === 0) return;

@@ -1,12 +1,9 @@
-import { MINUTE } from "@/config";
+import { SYNC } from "@/config";
 import { formWithFile } from "@/device/network";
 
 import { api } from "./api";
-import { linkError } from "./errors";
-import { changeLink } from "./link";
-
-// Progress counts bytes handed to the system, which may need long to send its last ones.
-const STALL_MS = MINUTE;
+import { changeConnection } from "./connection";
+import { syncError } from "./errors";
 
 /** A request that may take any time, for as long as bytes keep moving. */
 const transfer = async (config, signal) => {
@@ -16,7 +13,7 @@ const transfer = async (config, signal) => {
     let ended = false;
     const onProgress = () => {
         clearTimeout(timer);
-        if (!ended) timer = setTimeout(stop, STALL_MS);
+        if (!ended) timer = setTimeout(stop, SYNC.transferStallMs);
     };
     if (signal?.aborted) stop();
     signal?.addEventListener("abort", stop);
@@ -32,7 +29,7 @@ const transfer = async (config, signal) => {
         return data;
     } catch (error) {
         throw controller.signal.aborted && !signal?.aborted
-            ? linkError("timeout")
+            ? syncError("timeout")
             : error;
     } finally {
         ended = true;
@@ -46,10 +43,10 @@ export const upload = async (url, { name, type }, signal) => {
     const data = await formWithFile(name, type);
     try {
         const answer = await transfer({ method: "put", url, data }, signal);
-        changeLink({ quotaFull: false });
+        changeConnection({ quotaFull: false });
         return answer;
     } catch (error) {
-        if (error.code === "quotaFull") changeLink({ quotaFull: true });
+        if (error.code === "quotaFull") changeConnection({ quotaFull: true });
         throw error;
     }
 };

@@ -69,15 +69,15 @@ export const describeDetections = (events) => ({
 });
 
 /** The `{ title, body }` for what keeps this phone from using its server, or null. */
-export const describeTrouble = ({ link, profile, settings }) => {
-    if (link.prompt) {
+export const describeTrouble = ({ connection, profile, settings }) => {
+    if (connection.prompt) {
         const loss =
             profile.role === "sub"
                 ? "Events stay on this phone only."
                 : "This phone cannot reach the sub phone.";
-        return { title: "Sign in again", body: `${link.prompt} ${loss}` };
+        return { title: "Sign in again", body: `${connection.prompt} ${loss}` };
     }
-    if (!link.quotaFull || !settings.syncToMain) return null;
+    if (!connection.quotaFull || !settings.syncToMain) return null;
     return {
         title: "Local only",
         body: "The server's storage is full, so events stay on this phone until there is room."

@@ -1,13 +1,16 @@
 import { SYNC } from "@/config";
-
-import { changeLink, currentLink, onServerClock } from "./link";
-import { notifier } from "./notifier";
+import {
+    changeConnection,
+    currentConnection,
+    onServerClock
+} from "@/sync/client/connection";
+import { notifier } from "@/sync/client/notifier";
 import {
     describeDetections,
     describeFailure,
     describeMode,
     describePending
-} from "./wording";
+} from "@/sync/client/wording";
 
 // More toasts would cover the Arm and Disarm buttons. The list has every notice.
 const MOST_AT_ONCE = 2;
@@ -29,9 +32,10 @@ const failureNotices = (commands, serverTime) =>
             at: command.failure === "expired" ? command.expiresAt : serverTime
         }));
 
-// Stored events arrive newest first when sending is turned on, and only the first are news.
+// Stored events arrive newest first when sending is turned on, and only those newer than
+// the last announced one get a notice.
 const detectionNotices = (events) => {
-    const { announcedUntil } = currentLink();
+    const { announcedUntil } = currentConnection();
     const fresh = events.filter(
         ({ isNew, detectedAt }) => isNew && detectedAt > announcedUntil
     );
@@ -49,7 +53,7 @@ export const announce = async ({ changes, more, serverTime }) => {
     const notices = [
         ...changes.modes.map((mode) => ({
             ...describeMode(mode),
-            id: `${currentLink().id} mode ${mode.id}`,
+            id: `${currentConnection().id} mode ${mode.id}`,
             at: mode.changedAt
         })),
         ...failureNotices(changes.commands, serverTime),
@@ -61,11 +65,11 @@ export const announce = async ({ changes, more, serverTime }) => {
         await notifier.notify(title, body, { id, at, quiet });
     }
     for (const { at } of detections) {
-        changeLink({ announcedUntil: at < serverTime ? at : serverTime });
+        changeConnection({ announcedUntil: at < serverTime ? at : serverTime });
     }
 
-    // A sub phone that is there takes a command at its next poll.
-    const { command } = currentLink();
+    // A sub phone that is online takes a command at its next poll.
+    const { command } = currentConnection();
     if (command?.status !== "pending" || more) return;
     const waitedMs = onServerClock() - Date.parse(command.issuedAt);
     if (waitedMs > 2 * SYNC.pollEveryMs) await announcePending(command);

@@ -1,11 +1,11 @@
 import { v4 as uuid } from "uuid";
 
-import { commandSeen, selectPaired } from "@/state/linkSlice";
+import { commandSeen, selectPaired } from "@/state/connectionSlice";
 import { presenceSettled } from "@/state/presenceSlice";
+import { api } from "@/sync/client/api";
+import { syncError } from "@/sync/client/errors";
 
 import { announcePending } from "./announce";
-import { api } from "./api";
-import { linkError } from "./errors";
 
 /**
  * A thunk that posts `{ id, type, changedBy }`, and resolves to the `command` and whether
@@ -13,11 +13,11 @@ import { linkError } from "./errors";
  */
 export const postCommand = (body) => async (dispatch, getState) => {
     if (!selectPaired(getState())) {
-        throw linkError("noSubPhone", "Pair this phone with a sub phone first.");
+        throw syncError("noSubPhone", "Pair this phone with a sub phone first.");
     }
     const { data } = await api.post("/commands", body);
     dispatch(commandSeen(data.command));
-    // This is now the owner's last word, whatever the geofence failed to send.
+    // This command replaces any older one that the geofence failed to send.
     dispatch(presenceSettled());
     const { state, appForeground } = data.state;
     return { command: data.command, isListening: appForeground && state !== "offline" };

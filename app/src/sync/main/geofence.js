@@ -1,33 +1,35 @@
 import pLimit from "p-limit";
 
+import { LOCATION, SECOND } from "@/config";
 import { geofence, locationPermission } from "@/device/location";
 import { raiseNotification } from "@/device/notifications";
 import { restoreState, saveState, store } from "@/state";
-import { selectPaired } from "@/state/linkSlice";
+import { selectActsAs, selectPaired } from "@/state/connectionSlice";
 import { presenceForgotten, presenceSeen } from "@/state/presenceSlice";
 import { settingsChanged } from "@/state/settingsSlice";
+import { notifier } from "@/sync/client/notifier";
 
 import { postCommand } from "./commands";
-import { actsAs } from "./link";
-import { notifier } from "./notifier";
-
-// iOS gives a woken app about 10 s, which a request that times out outlasts.
-const GIVE_UP_SEC = 20;
 
 const CROSSINGS = {
     exit: { type: "arm", title: "You left home", verb: "start" },
     enter: { type: "disarm", title: "You are back home", verb: "stop" }
 };
 
-const inTurn = pLimit(1);
+const serially = pLimit(1);
 
 /** The home's `{ latitude, longitude, radiusM }` while auto switching is on, or else null. */
-export const activeHome = () => {
-    const state = store.getState();
+export const selectActiveHome = (state) => {
     const { autoSwitch, latitude, longitude, radiusM } = state.settings;
-    const isOn = autoSwitch && latitude !== null && actsAs("main") && selectPaired(state);
+    const isOn =
+        autoSwitch &&
+        latitude !== null &&
+        selectActsAs(state, "main") &&
+        selectPaired(state);
     return isOn ? { latitude, longitude, radiusM } : null;
 };
+
+const activeHome = () => selectActiveHome(store.getState());
 
 // Leaving counts at the edge and returning at a smaller circle, so jitter crosses only one.
 const circlesAround = ({ latitude, longitude, radiusM }) =>
@@ -36,7 +38,7 @@ const circlesAround = ({ latitude, longitude, radiusM }) =>
         { identifier: "core", radius: Math.max(radiusM - 100, radiusM * 0.6) }
     ].map((circle) => ({ ...circle, latitude, longitude }));
 
-// Null between the circles, where the owner is whatever they last were.
+// Between the circles the owner keeps their last state, so a report from there gives null.
 const kindOf = ({ identifier, inside }, last) => {
     if (identifier === "core") return inside ? "enter" : null;
     if (!inside) return "exit";
@@ -54,7 +56,9 @@ const sendCrossing = async ({ id, kind }, isRetry) => {
         title: `Away mode did not ${verb}`,
         body: "The server could not be reached. Open Home Camera to try again."
     };
-    const callOff = isRetry ? null : await raiseNotification(failure, GIVE_UP_SEC);
+    const callOff = isRetry
+        ? null
+        : await raiseNotification(failure, LOCATION.failureNoticeDelayMs / SECOND);
     try {
         const command = { id, type, changedBy: "geofence" };
         const { isListening } = await store.dispatch(postCommand(command));
@@ -86,7 +90,7 @@ const handleReport = async (report) => {
 };
 
 /** Acts on one report of the system's geofence. It needs no screen. */
-export const onGeofenceReport = (report) => inTurn(handleReport, report);
+export const onGeofenceReport = (report) => serially(handleReport, report);
 
 const forgetPresence = async () => {
     await geofence.stop();
@@ -110,7 +114,7 @@ const register = async () => {
  * Starts or stops the fence to match the settings and the permission. iOS answers each start
  * with where the phone is now, and that report retries an unsent command if it is still true.
  */
-export const keepGeofence = () => inTurn(register);
+export const keepGeofence = () => serially(register);
 
 /** For a new home or radius, whose first report is no crossing. */
-export const resetGeofence = () => inTurn(() => forgetPresence().then(register));
+export const resetGeofence = () => serially(() => forgetPresence().then(register));

@@ -1,21 +1,18 @@
+import { describeDetecting } from "@/away/sensorWording";
 import { DAY, SYNC } from "@/config";
-
-import { PAUSE_REASONS, describeFailure, describePending } from "./wording";
-
-const TRUSTED_FOR_MS = 3 * SYNC.pollEveryMs;
+import { PAUSE_REASONS, describeFailure, describePending } from "@/sync/client/wording";
 
 const NAMES = { idle: "Idle", armed: "Armed", paused: "Paused", offline: "Offline" };
 const GOALS = { arm: "armed", disarm: "idle" };
 
-const describeSensors = ({ motion, sound }) => {
-    if (motion !== "on") return "Monitoring sound only.";
-    return sound === "on" ? "Monitoring motion and sound." : "Monitoring motion only.";
-};
-
 const describeState = ({ state, reason, sensors }) => {
     const title = reason === "starting" ? "Starting…" : NAMES[state];
     if (state === "armed") {
-        return { title, body: describeSensors(sensors), tone: "monitoring" };
+        return {
+            title,
+            body: `Monitoring ${describeDetecting(sensors)}.`,
+            tone: "monitoring"
+        };
     }
     if (state === "idle") return { title, body: "Away mode is off.", tone: "text" };
     const body = PAUSE_REASONS[reason] ?? "It may have lost power or its connection.";
@@ -25,7 +22,7 @@ const describeState = ({ state, reason, sensors }) => {
 /** The `{ title, body, tone }` for the sub phone. An old answer is never shown as the state. */
 export const describeSubPhone = (known, { offline, prompt }, now) => {
     const isCut = offline || Boolean(prompt);
-    if (known && !isCut && Math.abs(now - known.receivedAt) < TRUSTED_FOR_MS) {
+    if (known && !isCut && Math.abs(now - known.receivedAt) < SYNC.stateFreshMs) {
         return describeState(known);
     }
     return {

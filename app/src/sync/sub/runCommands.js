@@ -1,17 +1,22 @@
+import { COMMAND_DETAIL_MAX_LENGTH } from "home-camera-server/contract";
+
+import { arm, disarm } from "@/away/arming";
+import { archive } from "@/events/archive";
 import { saveState, store } from "@/state";
-import { archive } from "@/state/archive";
-import { arm, disarm } from "@/state/awayMode";
+import { api } from "@/sync/client/api";
+import {
+    changeConnection,
+    currentConnection,
+    isSending,
+    onServerClock
+} from "@/sync/client/connection";
 
-import { api } from "./api";
-import { changeLink, currentLink, isSending, onServerClock } from "./link";
-import { stateReport } from "./report";
+import { stateReport } from "./stateReport";
 import { queueClip } from "./uploads";
-
-const DETAIL_MAX_LENGTH = 200;
 
 const refusal = (reason) => ({
     status: "failed",
-    detail: reason.slice(0, DETAIL_MAX_LENGTH)
+    detail: reason.slice(0, COMMAND_DETAIL_MAX_LENGTH)
 });
 
 const wasArmedHereSince = (time) => {
@@ -36,14 +41,16 @@ const changeMode = async ({ type, changedBy, issuedAt }) => {
     }
 };
 
-// The outcome is stored, so a command whose finish was lost is not run a second time.
+// The outcome is stored, so a command is not run again if the server missed its result.
 const changeModeOnce = async (command) => {
-    if (currentLink().obeyed?.id !== command.id) {
-        changeLink({ obeyed: { id: command.id, outcome: await changeMode(command) } });
+    if (currentConnection().obeyed?.id !== command.id) {
+        changeConnection({
+            obeyed: { id: command.id, outcome: await changeMode(command) }
+        });
         await saveState();
     }
     await stateReport.send();
-    return currentLink().obeyed.outcome;
+    return currentConnection().obeyed.outcome;
 };
 
 // Null leaves the command pending: the clip's upload finishes it.
@@ -57,7 +64,7 @@ const offerClip = async ({ id, eventId }) => {
 };
 
 /** Fetches the sub phone's pending commands, and runs them. */
-export const obeyCommands = async () => {
+export const runCommands = async () => {
     const askedAt = Date.now();
     const { data } = await api.get("/commands", { params: { status: "pending" } });
     for (const command of data.commands) {

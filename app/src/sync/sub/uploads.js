@@ -1,23 +1,21 @@
+import { SYNC } from "@/config";
+import { archive } from "@/events/archive";
 import { store } from "@/state";
-import { archive } from "@/state/archive";
+import { api } from "@/sync/client/api";
+import { coalesce } from "@/sync/client/coalesce";
+import { currentConnection, isSending } from "@/sync/client/connection";
+import { showSyncError } from "@/sync/client/errors";
+import { createJobQueue } from "@/sync/client/jobQueue";
+import { takeSettings } from "@/sync/client/settings";
+import { upload } from "@/sync/client/transfer";
 
-import { api } from "./api";
-import { coalesce } from "./coalesce";
-import { deleteHere, deleteOnServer } from "./deletes";
-import { showSyncError } from "./errors";
-import { currentLink, isSending } from "./link";
-import { createQueue } from "./queue";
-import { takeSettings } from "./settings";
-import { upload } from "./transfer";
+import { deleteHere } from "./eventRemoval";
 
-const BACKLOG_BATCH = 30;
-// While armed, the backlog works a fifth of the time and leaves the rest to detection.
-const ARMED_REST_FACTOR = 4;
-const LONGEST_REST_MS = 30_000;
+const { batchSize, armedRestFactor, longestRestMs } = SYNC.backlog;
 
 // All that can change in an event. Its `sentAs` holds the version that the server has.
 const versionOf = ({ trigger, clipStatus, photos }) =>
-    [currentLink().id, trigger, clipStatus, photos.length].join(" ");
+    [currentConnection().id, trigger, clipStatus, photos.length].join(" ");
 
 const isUnsent = (event) => event.sentAs !== versionOf(event);
 
@@ -75,10 +73,11 @@ const sendClip = async (event, signal) => {
 };
 
 const sendingQueue = (name, send) =>
-    createQueue({
+    createJobQueue({
         name,
         // The server refuses events until it has heard that sending is on.
-        isOpen: () => isSending() && !("syncToMain" in currentLink().unsentSettings),
+        isOpen: () =>
+            isSending() && !("syncToMain" in currentConnection().unsentSettings),
         work: async ({ id }, signal) => {
             const event = await archive.get(id);
             try {
@@ -113,19 +112,17 @@ const sendBacklog = coalesce(async () => {
     const pass = backlog;
     const jobs = await photos.jobs();
     const goesOn = () => pass === backlog && pass.cursor !== null && isSending();
-    while (goesOn() && jobs.size < BACKLOG_BATCH) {
+    while (goesOn() && jobs.size < batchSize) {
         const startedAt = performance.now();
-        const page = await archive.page({ cursor: pass.cursor, limit: BACKLOG_BATCH });
+        const page = await archive.page({ cursor: pass.cursor, limit: batchSize });
         for (const event of page.events) {
             if (isUnsent(event)) await queuePhotos(event);
         }
         pass.cursor = page.next;
         await photos.drain();
         if (store.getState().monitor.state === "armed") {
-            const restMs = (performance.now() - startedAt) * ARMED_REST_FACTOR;
-            await new Promise((end) =>
-                setTimeout(end, Math.min(restMs, LONGEST_REST_MS))
-            );
+            const restMs = (performance.now() - startedAt) * armedRestFactor;
+            await new Promise((end) => setTimeout(end, Math.min(restMs, longestRestMs)));
         }
     }
 });
@@ -148,10 +145,7 @@ export const stopUploads = () => {
 
 const onArchiveChange = async ({ type, event }) => {
     if (type === "removed" || type === "expired") {
-        await Promise.all([
-            type === "removed" && event.offered && deleteOnServer(event),
-            ...queues.map((queue) => queue.drop(event.id))
-        ]);
+        await Promise.all(queues.map((queue) => queue.drop(event.id)));
     } else if (isSending() && isUnsent(event)) {
         await queuePhotos(event);
         await photos.drain();

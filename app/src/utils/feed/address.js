@@ -1,6 +1,6 @@
 import { FEED_URL_MAX_LENGTH } from "home-camera-server/contract";
 
-import { isHomeAddress } from "@/sync/address";
+import { isHomeAddress } from "@/utils/homeAddress";
 
 const SCHEME = /^[a-z][a-z+.-]*:(?!\d)\/*/i;
 const HOST =

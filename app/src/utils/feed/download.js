@@ -3,7 +3,7 @@ import axios from "axios";
 import { DASHBOARD, SECOND } from "@/config";
 import { whyUnreachable } from "@/device/reachability";
 
-const TIMEOUT_SEC = 30;
+const TIMEOUT_SEC = DASHBOARD.feedTimeoutMs / SECOND;
 const TOO_LARGE = `The feed is over ${DASHBOARD.feedMaxBytes / 1e6} MB.`;
 const FEED_TYPES =
     "application/rss+xml, application/atom+xml, application/xml, */*;q=0.1";
@@ -26,7 +26,7 @@ export const downloadHeadlines = async (url, signal) => {
         .get(url, {
             responseType: "arraybuffer",
             headers: { Accept: FEED_TYPES },
-            timeout: TIMEOUT_SEC * SECOND,
+            timeout: DASHBOARD.feedTimeoutMs,
             signal: stop.signal,
             // axios enforces maxContentLength only in Node.
             onDownloadProgress: ({ loaded, total = 0 }) => {

@@ -15,8 +15,9 @@ const start = async () => {
     const { create } = require("react-test-renderer");
     const { CameraPreview } = require("@/device/camera");
     const { restoreState, store } = require("@/state");
-    const { archive } = require("@/state/archive");
-    const { arm, disarm, startAwayMode } = require("@/state/awayMode");
+    const { archive } = require("@/events/archive");
+    const { arm, disarm } = require("@/away/arming");
+    const { startAwayMode } = require("@/away/awayMode");
 
     await restoreState();
     await outsideAct(() => create(<CameraPreview />, { unstable_isConcurrent: true }));

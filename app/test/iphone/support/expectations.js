@@ -1,9 +1,5 @@
-import {
-    inspectClip,
-    inspectPhoto,
-    readPhoneFile
-} from "../../support/phone/evidence.js";
 import { phone } from "../../support/phone/index.js";
+import { inspectClip, inspectPhoto, readPhoneFile } from "../../support/phone/inspect.js";
 import { FRAME_MS } from "../../support/phone/movie.js";
 import { strayFiles, t0Of } from "./app.js";
 

@@ -52,28 +52,29 @@ export const pass = async (ms) => {
 export const wakeInBackground = async () => {
     await phone.relaunch();
     phone.setAppState("background");
-    require("@/sync/geofenceTask");
+    require("@/sync/main/geofenceTask");
     rig.app = { ...require("@/state") };
 };
 
 /** Kills the app and opens it again. `before(app)` runs before the sync starts. */
 export const launch = async (before) => {
     await phone.relaunch();
-    require("@/sync/geofenceTask");
+    require("@/sync/main/geofenceTask");
     const app = Object.assign(
         {},
         ...[
-            ...["index", "archive", "awayMode", "queryClient"].map(
-                (name) => `state/${name}`
-            ),
+            ...["state", "events/archive", "away/arming", "away/awayMode"],
             ...["monitor", "profile", "sensors", "settings"].map(
                 (n) => `state/${n}Slice`
             ),
-            ...["address", "api", "commands", "index", "poll"].map(
-                (name) => `sync/${name}`
-            ),
-            ...["remoteEvents", "round", "session"].map((name) => `sync/${name}`),
-            "capture/archive"
+            ...["address", "api", "session"].map((name) => `sync/client/${name}`),
+            ...[
+                "sync",
+                "sync/syncCycle",
+                "sync/main/commands",
+                "sync/main/subPhoneQuery"
+            ],
+            ...["events/remoteEvents", "utils/queryClient", "capture/archive"]
         ].map((path) => require(`@/${path}`))
     );
     rig.app = app;
