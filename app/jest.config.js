@@ -1,5 +1,7 @@
 import { readdirSync } from "node:fs";
 
+import expoPreset from "jest-expo/jest-preset.js";
+
 // test/doubles/NAME.js stands in for the npm package NAME in every test.
 const doubles = readdirSync(new URL("test/doubles", import.meta.url))
     .filter((file) => file.endsWith(".js"))
@@ -10,10 +12,8 @@ const untranspiled = [
     "@?expo",
     "@exodus",
     "@reduxjs",
-
     "home-camera-server",
     "immer",
-
     "lucide-react-native",
     "mediabunny",
     "p-limit",
@@ -25,13 +25,7 @@ const untranspiled = [
     "yocto-queue"
 ];
 
-export default {
-    preset: "jest-expo",
-    resolver: "react-native-worklets/jest/resolver",
-    testMatch: ["<rootDir>/test/**/*.test.js"],
-    maxWorkers: "100%",
-    testTimeout: 120_000,
-    setupFiles: ["react-native-gesture-handler/jestSetup"],
+const common = {
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
     moduleNameMapper: {
         ...Object.fromEntries(doubles),
@@ -46,5 +40,52 @@ export default {
         `/node_modules/(?!${untranspiled.join("|")})`,
         "/node_modules/react-native-reanimated/plugin/",
         "/node_modules/@react-native/babel-preset/"
+    ],
+    // Looking up a global through Jest's sandbox is slow, and these are in every inner loop.
+    sandboxInjectedGlobals: [
+        "Array",
+        "Float32Array",
+        "Int32Array",
+        "Math",
+        "Object",
+        "Promise",
+        "Uint16Array",
+        "Uint8Array"
+    ]
+};
+
+const ESBUILD = "<rootDir>/test/support/transform.js";
+const ENGINE_TESTS = "<rootDir>/test/(detection|capture)/";
+
+// Babel is needed only for React Native, for worklets and for hoisting `jest.mock`.
+const WITHOUT_BABEL = [
+    "app/src/(detection|capture)",
+    "app/test/(doubles|iphone|support/phone)",
+    "node_modules/(mediabunny|p-limit|p-timeout)"
+];
+
+export default {
+    maxWorkers: "100%",
+    testTimeout: 120_000,
+    projects: [
+        {
+            ...common,
+            displayName: "engine",
+            testMatch: [`${ENGINE_TESTS}*.test.js`],
+            transform: { "\\.m?js$": ESBUILD }
+        },
+        {
+            ...common,
+            displayName: "iPhone",
+            preset: "jest-expo",
+            resolver: "react-native-worklets/jest/resolver",
+            testMatch: ["<rootDir>/test/**/*.test.js"],
+            testPathIgnorePatterns: [ENGINE_TESTS],
+            setupFiles: ["react-native-gesture-handler/jestSetup"],
+            transform: {
+                [`/(${WITHOUT_BABEL.join("|")})/.*\\.m?js$`]: ESBUILD,
+                ...expoPreset.transform
+            }
+        }
     ]
 };

@@ -63,79 +63,77 @@ const withOneEvent = async (openPhone, options) => {
     return page;
 };
 
-test("Acceptance 3: a wave makes one event with three photos and a silent clip", async ({
-    openPhone
-}) => {
-    const page = await inRoom(openPhone, { waves: [[11, 14]] });
+test("one armed run passes acceptance checks 3 to 6", async ({ openPhone }) => {
+    const page = await inRoom(openPhone, {
+        waves: [
+            [9, 11],
+            [22, 25]
+        ],
+        claps: [43]
+    });
     await arm(page);
-    await clipIsKept(page);
-    await expect(banner(page)).toContainText("1 event today");
-    await disarm(page);
 
-    await button(page, "Events").click();
-    await expect(rows(page)).toHaveCount(1);
-    await page.getByRole("button", { name: /^Motion, / }).click();
-    await expect(page.locator("img[alt^='Photo']")).toHaveCount(3);
-    const video = page.locator("video[src]");
-    await expect.poll(() => video.evaluate((v) => v.currentTime)).toBeGreaterThan(0.5);
+    await test.step("Acceptance 3: a wave makes one event with three photos and a silent clip", async () => {
+        await clipIsKept(page);
+        await expect(banner(page)).toContainText("1 event today");
+        expect(await storedEvents(page)).toMatchObject([
+            { trigger: "motion", photos: [{}, {}, {}] }
+        ]);
+    });
 
-    const download = page.waitForEvent("download");
-    await button(page, "Save clip").click();
-    const clip = probe(path("clip.mp4"), readFileSync(await (await download).path()));
-    expect(clip.streams.map((stream) => stream.codec_name)).toEqual(["h264"]);
-    expect(Math.abs(clip.format.duration - 10)).toBeLessThanOrEqual(1.5);
-});
+    await test.step("Acceptance 4: motion twice within 30 s makes exactly one event", async () => {
+        // The second wave is seen, and passes.
+        await expect(page.getByText("Over the line")).toBeVisible(EVENT_WAIT);
+        await expect(banner(page)).toContainText(/0:00:3\d/, EVENT_WAIT);
+        await button(page, "Events").click();
+        await expect(rows(page)).toHaveCount(1);
+        expect(await storedEvents(page)).toHaveLength(1);
+    });
 
-test("Acceptance 4: motion twice within 30 s makes exactly one event", async ({
-    openPhone
-}) => {
-    const waves = [
-        [9, 11],
-        [22, 25]
-    ];
-    const page = await inRoom(openPhone, { waves });
-    await arm(page);
-    await clipIsKept(page);
+    await test.step("Acceptance 5: a clap makes a sound event, and no stored file holds audio", async () => {
+        await clipIsKept(page, 1);
+        await expect(rows(page).first()).toHaveAccessibleName(/^Sound, /);
+        const streams = [];
+        for (const name of await storedNames(page)) {
+            streams.push(streamsOf(await storedFile(page, name)).join());
+        }
+        expect(streams.sort()).toEqual([
+            ...Array(2).fill("h264"),
+            ...Array(6).fill("mjpeg")
+        ]);
+        await button(page, "Back").click();
+    });
 
-    // The second wave is seen, and passes.
-    await expect(page.getByText("Over the line")).toBeVisible(EVENT_WAIT);
-    await expect(banner(page)).toContainText(/0:00:3\d/, EVENT_WAIT);
-    await button(page, "Events").click();
-    await expect(rows(page)).toHaveCount(1);
-    expect(await storedEvents(page)).toHaveLength(1);
-});
+    await test.step("Acceptance 6: after another app, away mode is paused and offers Resume", async () => {
+        await setHidden(page, true);
+        await setHidden(page, false);
+        await expect(banner(page)).toContainText(
+            /Paused – not watching.*Since \d\d:\d\d/
+        );
 
-test("Acceptance 5: a clap makes a sound event, and no stored file holds audio", async ({
-    openPhone
-}) => {
-    const page = await inRoom(openPhone, { claps: [10] });
-    await arm(page);
-    await clipIsKept(page);
-    await disarm(page);
+        await button(page, "Resume").click();
+        await expect(banner(page)).toContainText(BOTH);
 
-    await button(page, "Events").click();
-    await expect(rows(page)).toHaveAccessibleName(/^Sound, /);
-    const streams = [];
-    for (const name of await storedNames(page)) {
-        streams.push(streamsOf(await storedFile(page, name)));
-    }
-    expect(streams.sort()).toEqual([["h264"], ["mjpeg"], ["mjpeg"], ["mjpeg"]]);
-});
+        await page.reload();
+        await expect(button(page, "Resume")).toBeVisible();
+        await disarm(page);
+    });
 
-test("Acceptance 6: after another app, away mode is paused and offers Resume", async ({
-    openPhone
-}) => {
-    const page = await inRoom(openPhone, { seconds: 10 });
-    await arm(page);
-    await setHidden(page, true);
-    await setHidden(page, false);
-    await expect(banner(page)).toContainText(/Paused – not watching.*Since \d\d:\d\d/);
+    await test.step("Acceptance 3: its photos show, and its clip plays for 10 s", async () => {
+        await button(page, "Events").click();
+        await page.getByRole("button", { name: /^Motion, / }).click();
+        await expect(page.locator("img[alt^='Photo']")).toHaveCount(3);
+        const video = page.locator("video[src]");
+        await expect
+            .poll(() => video.evaluate((v) => v.currentTime))
+            .toBeGreaterThan(0.5);
 
-    await button(page, "Resume").click();
-    await expect(banner(page)).toContainText(BOTH);
-
-    await page.reload();
-    await expect(button(page, "Resume")).toBeVisible();
+        const download = page.waitForEvent("download");
+        await button(page, "Save clip").click();
+        const clip = probe(path("clip.mp4"), readFileSync(await (await download).path()));
+        expect(clip.streams.map((stream) => stream.codec_name)).toEqual(["h264"]);
+        expect(Math.abs(clip.format.duration - 10)).toBeLessThanOrEqual(1.5);
+    });
 });
 
 test("Acceptance 10: an event from 7 days and 1 minute ago is gone at launch", async ({

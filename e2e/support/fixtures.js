@@ -6,7 +6,7 @@ import { findChromium } from "../../scripts/lib/setup.js";
 export const UPRIGHT = { width: 375, height: 667 };
 export const SIDEWAYS = { width: 667, height: 375 };
 
-const launch = ({ video, audio }) =>
+const launch = ({ video, audio } = {}) =>
     chromium.launch({
         executablePath: findChromium(),
         args: [
@@ -21,13 +21,24 @@ const launch = ({ video, audio }) =>
 
 /**
  * `server` is the real server with an empty data folder, and the `serverEnv` option.
- * `openPhone({ video, audio, role, settings, link, prepare, ...contextOptions })` opens the app
- * in a browser of its own, with files as camera and microphone. `role` and `settings` skip
+ * `openPhone({ video, audio, role, settings, link, prepare, ...contextOptions })` opens the app.
+ * Files as camera and microphone take a browser of their own; other phones share one. `role` and `settings` skip
  * setup, and `prepare(page)` runs before the first load. A page error, or a request to another
  * host, fails the test.
  */
 export const test = base.extend({
     serverEnv: [{}, { option: true }],
+
+    sharedBrowser: [
+        // Playwright needs the pattern even where it is empty.
+        // eslint-disable-next-line no-empty-pattern
+        async ({}, use) => {
+            const browser = await launch();
+            await use(browser);
+            await browser.close();
+        },
+        { scope: "worker" }
+    ],
 
     server: async ({ serverEnv }, use) => {
         const server = await spawnServer({ env: serverEnv });
@@ -35,20 +46,20 @@ export const test = base.extend({
         await server.stop();
     },
 
-    openPhone: async ({ server }, use) => {
-        const browsers = [];
+    openPhone: async ({ server, sharedBrowser }, use) => {
+        const toClose = [];
         const faults = [];
         await use(
             async ({ video, audio, role, settings, link, prepare, ...options } = {}) => {
-                const browser = await launch({ video, audio });
-                browsers.push(browser);
-                const context = await browser.newContext({
+                const ownBrowser = (video || audio) && (await launch({ video, audio }));
+                const context = await (ownBrowser || sharedBrowser).newContext({
                     viewport: UPRIGHT,
                     hasTouch: true,
                     locale: "en-GB",
                     permissions: ["camera", "microphone"],
                     ...options
                 });
+                toClose.push(ownBrowser || context);
                 context.on("request", (request) => {
                     const { protocol, hostname } = new URL(request.url());
                     if (protocol.startsWith("http") && hostname !== "127.0.0.1") {
@@ -74,7 +85,7 @@ export const test = base.extend({
                 return page;
             }
         );
-        await Promise.all(browsers.map((browser) => browser.close()));
+        await Promise.all(toClose.map((each) => each.close()));
         expect(faults).toEqual([]);
     }
 });

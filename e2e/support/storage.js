@@ -27,10 +27,11 @@ const read = async (page, store, method, key) =>
         { store, method, key }
     );
 
-/** Every stored event, expired or not. */
+/** Every stored event, expired or not, oldest first. */
 export const storedEvents = async (page) =>
     (await read(page, "records", "getAll"))
         .filter(({ collection }) => collection === "events")
+        .sort((a, b) => a.sortKey.localeCompare(b.sortKey))
         .map(({ value }) => value);
 
 /** The name of every stored file. */
@@ -90,8 +91,8 @@ export const seedEvents = async (page, agesMs) =>
         { agesMs, lifetimeMs: WEEK_MS }
     );
 
-/** Waits until the page's first stored event has its clip. */
-export const clipIsKept = (page) =>
+/** Waits until the page's first stored event, or the one at `index`, has its clip. */
+export const clipIsKept = (page, index = 0) =>
     expect
-        .poll(async () => (await storedEvents(page))[0]?.clipStatus, EVENT_WAIT)
+        .poll(async () => (await storedEvents(page))[index]?.clipStatus, EVENT_WAIT)
         .toBe("kept");

@@ -1,4 +1,6 @@
-import { spawnSync } from "node:child_process";
+import { spawn, spawnSync } from "node:child_process";
+import { once } from "node:events";
+import { constants, setPriority } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
@@ -17,6 +19,25 @@ export const run = (command, args, { cwd = ROOT, env } = {}) => {
     if (status === 0) return;
     console.error(error?.message ?? `"${command} ${args.join(" ")}" failed.`);
     process.exit(status ?? 1);
+};
+
+/**
+ * Runs a command out of view, and resolves to `{ passed, output }`. One that `yields` takes only
+ * the processor time that the others leave.
+ */
+export const runAside = async (command, args, { cwd = ROOT, yields = false } = {}) => {
+    const child = spawn(command, args, {
+        cwd,
+        stdio: ["ignore", "pipe", "pipe"],
+        env: { ...process.env, ...OFFLINE }
+    });
+    if (yields) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+    const chunks = [];
+    for (const stream of [child.stdout, child.stderr]) {
+        stream.on("data", (chunk) => chunks.push(chunk));
+    }
+    const [status] = await once(child, "close");
+    return { passed: status === 0, output: Buffer.concat(chunks).toString() };
 };
 
 /** The full path of the first of these programs that is on PATH. */

@@ -39,10 +39,9 @@ const ROWS = {
 
 const runPlan = async (plan) => {
     const jest = createRequire(import.meta.url).resolve("jest/bin/jest");
-    const config = "test/iphone/soak/jest.config.js";
     const child = spawn(
         process.execPath,
-        ["--max-semi-space-size=64", jest, "--runInBand", "--config", config],
+        ["--max-semi-space-size=64", jest, "--runInBand", "test/iphone/soak.test.js"],
         {
             cwd: APP,
             stdio: "inherit",
