@@ -53,6 +53,8 @@ export default defineConfig([
         "app/dist",
         "app/ios",
         "app/.expo",
+        "app/model/dist",
+        "app/public",
         "app/.ios-check-*",
         "server/web",
         "test-results"
@@ -70,7 +72,12 @@ export default defineConfig([
         }
     },
     {
-        files: ["*.js", "{scripts,server,e2e}/**", "app/{scripts,test}/**"],
+        files: [
+            "*.js",
+            "{scripts,server,e2e}/**",
+            "app/{model,scripts,test}/**",
+            "app/*.cjs"
+        ],
         languageOptions: { globals: globals.node },
         rules: {
             "expo/no-dynamic-env-var": "off",

@@ -15,13 +15,14 @@ export const installPackages = () =>
 
 /** Builds the web app into server/web unless it is up to date. */
 export const buildWeb = () => {
-    const sources = ["app", "assets", "public", "src", "app.json", "index.js"];
+    const sources = ["app", "assets", "model", "public", "src", "app.json", "index.js"];
     const inputs = [
         ...sources.map((name) => `app/${name}`),
         "server/lib/contract.js",
         "package-lock.json"
     ];
-    whenStale({ stamp: "server/web/.built", inputs }, () => {
+    const outputs = ["app/model/dist", "app/public/model-worker.js"];
+    whenStale({ stamp: "server/web/.built", inputs, outputs }, () => {
         console.log("Building the web app.");
         const args = ["export", "--platform", "web", "--output-dir", "dist"];
         run("npx", ["expo", ...args], { cwd: APP });
