@@ -6,11 +6,15 @@ export const ROLES = ["main", "sub"];
 export const SENSITIVITIES = ["low", "med", "high"];
 export const CARDS = ["weather", "calendar", "tasks", "headlines"];
 export const TRIGGERS = ["motion", "sound", "both"];
+export const LABELS = ["person", "pet"];
 export const CHANGED_BY = ["manual", "geofence", "siri", "remote"];
 
 export const RADIUS_M = { min: 100, max: 1000 };
 export const ROTATE_SEC = { min: 5, max: 60 };
 export const FEED_URL_MAX_LENGTH = 2000;
+
+/** An event's three photos have the indexes 0 to 2, and its later photos any of these. */
+export const LATER_PHOTOS = { most: 3, indexes: { min: 3, max: 999 } };
 
 export const COMMAND_DETAIL_MAX_LENGTH = 200;
 

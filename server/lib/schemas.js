@@ -6,6 +6,8 @@ import {
     CHANGED_BY,
     COMMAND_DETAIL_MAX_LENGTH,
     FEED_URL_MAX_LENGTH,
+    LABELS,
+    LATER_PHOTOS,
     RADIUS_M,
     ROLES,
     ROTATE_SEC,
@@ -30,7 +32,10 @@ const credentials = z.object({
 });
 
 export const idParams = z.object({ id });
-export const photoParams = z.object({ id, index: z.enum(["0", "1", "2"]) });
+export const photoParams = z.object({
+    id,
+    index: z.string().regex(/^(0|[1-9]\d{0,2})$/, "Expected a photo's index")
+});
 
 export const sessionBody = credentials.extend({ setupCode: code.nullish() });
 export const joinBody = credentials.extend({ code });
@@ -103,6 +108,14 @@ export const eventBody = z.object({
         .object({ id, durationSec: z.number(), preRollSec: z.number() })
         .nullable()
         .default(null),
+    label: z.enum(LABELS).nullable().default(null),
+    checked: z.boolean().default(false),
+    cover: within({ min: 0, max: LATER_PHOTOS.indexes.max }).nullable().default(null),
+    laterPhotos: z
+        .array(z.object({ index: within(LATER_PHOTOS.indexes), offsetMs: z.int() }))
+        .max(LATER_PHOTOS.most)
+        .default([]),
+    revision: z.int().min(0).default(0),
     sentAt: time.optional()
 });
 

@@ -179,6 +179,10 @@ test("data in format 1 opens", async (t) => {
         ["2030-03-01T12:00:00.000Z", "both", 10, "pending"]
     );
     assert.deepEqual(await main.get(event.photos[0].url), photo);
+    assert.deepEqual(
+        [event.label, event.checked, event.cover, event.laterPhotos],
+        [null, false, null, []]
+    );
 });
 
 test("data from a newer release is refused, not changed", async (t) => {

@@ -240,3 +240,54 @@ test("a full quota has its own error, and a delete makes room", async (t) => {
     await main.delete(`/events/${first.id}`);
     assert.equal((await upload(second)).event.photos.length, 1);
 });
+
+describe("later photos, the label and the cover", () => {
+    const later = (...indexes) =>
+        indexes.map((index) => ({ index, offsetMs: index * 2000 }));
+
+    test("are passed on, and a displaced photo goes with its file", async (t) => {
+        const { server, main, sub } = await servePair(t);
+        const event = storedEvent(server.now(), {
+            laterPhotos: later(3, 4),
+            cover: 4,
+            revision: 1
+        });
+        await sub.post("/events", event);
+        const photo = jpeg();
+        for (const index of [0, 3, 4])
+            await sub.put(`/events/${event.id}/photos/${index}`, photo);
+
+        const review = { label: "person", checked: true, cover: 7, revision: 2 };
+        await sub.post("/events", { ...event, ...review, laterPhotos: later(4, 7) });
+        await sub.put(`/events/${event.id}/photos/7`, photo);
+        // The first post again, held up on its way.
+        await sub.post("/events", event);
+
+        const [{ label, checked, cover, revision, photos, laterPhotos }] = (
+            await main.get("/events")
+        ).events;
+        assert.deepEqual({ label, checked, cover, revision }, review);
+        assert.deepEqual(
+            photos.map(({ index }) => index),
+            [0]
+        );
+        assert.deepEqual(
+            laterPhotos.map(({ index, offsetMs }) => ({ index, offsetMs })),
+            later(4, 7)
+        );
+        assert.deepEqual(await main.get(laterPhotos[1].url), photo);
+        assert.equal(mediaFiles(server).length, 3);
+    });
+
+    test("a photo that the event does not list is refused, and so is a fourth", async (t) => {
+        const { sub } = await servePair(t);
+        const { id } = await sub.detect({ laterPhotos: later(3) });
+        await refused(sub.put(`/events/${id}/photos/4`, jpeg()), 400, "invalid", /index/);
+        await refused(
+            sub.detect({ laterPhotos: later(3, 4, 5, 6) }),
+            400,
+            "invalid",
+            /laterPhotos/
+        );
+    });
+});

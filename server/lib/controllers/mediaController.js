@@ -65,6 +65,9 @@ export const mediaController = (context) => {
         if (slot === "clip" && !videoRequest) {
             throw new ApiError("notRequested", "A clip is sent only on request.");
         }
+        if (!events.takes(accountId, eventId, slot)) {
+            throw new ApiError("invalid", "index: The event lists no such later photo");
+        }
         if (media.usedBytes(accountId) + bytes > config.quotaBytes) {
             throw new ApiError(
                 "quotaFull",

@@ -1,10 +1,19 @@
-import { RETENTION_MS } from "../contract.js";
+import { LATER_PHOTOS, RETENTION_MS } from "../contract.js";
 import { ApiError } from "../errors.js";
 import { clockSkew, toIso } from "../time.js";
 
 const LIVE = "SELECT * FROM events WHERE accountId = ? AND expiresAt > ?";
 
 const larger = (a, b) => (a === null || b === null ? (a ?? b) : Math.max(a, b));
+
+/** What the sub phone has made of the pictures. It raises `revision` at each change. */
+const reviewOf = ({ label, checked, cover, laterPhotos, revision }) => ({
+    label,
+    checked,
+    cover,
+    laterPhotos,
+    revision
+});
 
 /** What a repeated post may change. Posts can arrive in any order, so none undoes another. */
 const merge = (stored, posted) => ({
@@ -15,7 +24,8 @@ const merge = (stored, posted) => ({
         posted.soundDbAboveBaseline
     ),
     clipStatus: posted.clipStatus === "pending" ? stored.clipStatus : posted.clipStatus,
-    clip: posted.clip ?? stored.clip
+    clip: posted.clip ?? stored.clip,
+    ...reviewOf(posted.revision > stored.revision ? posted : stored)
 });
 
 const toPhoto = ({ id, eventId, slot }) => ({
@@ -25,6 +35,19 @@ const toPhoto = ({ id, eventId, slot }) => ({
     cloudAssetId: id,
     url: `/events/${eventId}/photos/${slot}`
 });
+
+const isLater = ({ index }) => index >= LATER_PHOTOS.indexes.min;
+
+const hasSlot = (row, slot) =>
+    !isLater({ index: Number(slot) }) ||
+    JSON.parse(row.laterPhotos).some(({ index }) => index === Number(slot));
+
+const toLaterPhotos = (row, photos) =>
+    JSON.parse(row.laterPhotos).flatMap(({ index, offsetMs }) =>
+        photos
+            .filter((photo) => photo.index === index)
+            .map((photo) => ({ ...photo, offsetMs }))
+    );
 
 const toClip = (row, file) =>
     row.clip || file
@@ -50,7 +73,9 @@ export const eventModel = ({ db, now }, { changes, commands, media }) => {
             detectedAt: toIso(row.detectedAt),
             expiresAt: toIso(row.expiresAt),
             syncState: clipFile ? "videoSynced" : withoutClip,
-            photos,
+            checked: Boolean(row.checked),
+            photos: photos.filter((photo) => !isLater(photo)),
+            laterPhotos: toLaterPhotos(row, photos),
             clipStatus: clipFile ? "kept" : row.clipStatus,
             clip: toClip(row, clipFile),
             videoRequest: commands.videoRequest(accountId, row.id)
@@ -75,7 +100,8 @@ export const eventModel = ({ db, now }, { changes, commands, media }) => {
         db.run(
             `INSERT INTO events VALUES (
                 :accountId, :id, :subDeviceId, :detectedAt, :expiresAt, :trigger,
-                :motionScore, :soundDbAboveBaseline, :clipStatus, :clip)`,
+                :motionScore, :soundDbAboveBaseline, :clipStatus, :clip,
+                :label, :checked, :cover, :laterPhotos, :revision)`,
             { ...posted, accountId, subDeviceId, detectedAt, expiresAt }
         );
         changes.log(accountId, "newEvent", posted.id);
@@ -88,16 +114,29 @@ export const eventModel = ({ db, now }, { changes, commands, media }) => {
         db.run(
             `UPDATE events SET
                 "trigger" = :trigger, motionScore = :motionScore, clip = :clip,
-                soundDbAboveBaseline = :soundDbAboveBaseline, clipStatus = :clipStatus
+                soundDbAboveBaseline = :soundDbAboveBaseline, clipStatus = :clipStatus,
+                label = :label, checked = :checked, cover = :cover,
+                laterPhotos = :laterPhotos, revision = :revision
              WHERE accountId = :accountId AND id = :id`,
             { ...row, ...merged }
         );
+        for (const { id, slot } of media.ofEvent(row.accountId, row.id)) {
+            if (!hasSlot(merged, slot)) media.remove(id);
+        }
         changes.log(row.accountId, "event", row.id);
     };
 
     return {
-        save: (sub, { clip, ...fields }) => {
-            const posted = { ...fields, clip: clip && JSON.stringify(clip) };
+        /** Whether an event has a place for this file: a later photo needs to be listed. */
+        takes: (accountId, id, slot) => hasSlot(stored(accountId, id), slot),
+
+        save: (sub, { clip, checked, laterPhotos, ...fields }) => {
+            const posted = {
+                ...fields,
+                clip: clip && JSON.stringify(clip),
+                checked: Number(checked),
+                laterPhotos: JSON.stringify(laterPhotos)
+            };
             const row = stored(sub.accountId, posted.id);
             if (row) update(row, posted);
             else insert(sub, posted);

@@ -21,6 +21,8 @@ export const mediaModel = ({ db, files }) => ({
             row
         ),
 
+    remove: (id) => db.run("DELETE FROM media WHERE id = ?", id),
+
     usedBytes: (accountId) =>
         db.get("SELECT total(bytes) AS used FROM media WHERE accountId = ?", accountId)
             .used,

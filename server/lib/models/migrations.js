@@ -96,5 +96,13 @@ export const MIGRATIONS = [
     );
     CREATE INDEX changesInOrder ON changes (accountId, seq);
     CREATE INDEX changesByExpiry ON changes (expiresAt);
+    `,
+    `
+    ALTER TABLE events ADD label TEXT;
+    ALTER TABLE events ADD checked INTEGER NOT NULL DEFAULT 0;
+    ALTER TABLE events ADD cover INTEGER;
+    -- [{ index, offsetMs }]. Their files are in media, with the index as the slot.
+    ALTER TABLE events ADD laterPhotos TEXT NOT NULL DEFAULT '[]';
+    ALTER TABLE events ADD revision INTEGER NOT NULL DEFAULT 0;
     `
 ];

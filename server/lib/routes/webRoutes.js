@@ -2,10 +2,17 @@ import express from "express";
 
 const HASHED_NAME = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
 
-const cacheIfHashed = (response, path) => {
-    if (HASHED_NAME.test(path)) {
+// Safari 15 runs WebAssembly only under 'unsafe-eval', so the model's worker alone is given
+// that. In return it may load nothing and reach nowhere.
+const MODEL_WORKER = {
+    "Content-Security-Policy": "default-src 'none'; script-src 'unsafe-eval'",
+    "Cache-Control": "no-cache"
+};
+
+const setHeaders = (response, path) => {
+    if (HASHED_NAME.test(path))
         response.set("Cache-Control", "public, max-age=31536000, immutable");
-    }
+    if (path.endsWith("model-worker.js")) response.set(MODEL_WORKER);
 };
 
 /**
@@ -18,7 +25,7 @@ export const webRoutes = (webDir) =>
         .use((request, response, next) =>
             next(request.get("Authorization") ? "router" : undefined)
         )
-        .use(express.static(webDir, { redirect: false, setHeaders: cacheIfHashed }))
+        .use(express.static(webDir, { redirect: false, setHeaders }))
         .get("/{*page}", (request, response, next) => {
             if (!request.get("Accept")?.includes("text/html")) return next();
             response.sendFile("index.html", { root: webDir }, (error) => {
