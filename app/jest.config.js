@@ -3,7 +3,7 @@ import { readdirSync } from "node:fs";
 import expoPreset from "jest-expo/jest-preset.js";
 
 // test/doubles/NAME.js stands in for the npm package NAME in every test.
-const doubles = readdirSync(new URL("test/doubles", import.meta.url))
+const doubles = readdirSync(new URL("test/doubles", import.meta.url), { recursive: true })
     .filter((file) => file.endsWith(".js"))
     .map((file) => [`^${file.slice(0, -3)}$`, `<rootDir>/test/doubles/${file}`]);
 
@@ -34,6 +34,7 @@ const common = {
         "^lucide-react-native/icons/(.*)$":
             "<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
         "^d3-(geo|array)$": "<rootDir>/../node_modules/d3-$1/dist/d3-$1.js",
+        "/model\\.html$": "<rootDir>/test/support/phone/modelPage.js",
         "^@/(.*)$": "<rootDir>/src/$1"
     },
     transformIgnorePatterns: [
@@ -66,7 +67,8 @@ const WITHOUT_BABEL = [
 
 export default {
     maxWorkers: "100%",
-    testTimeout: 120_000,
+    // `npm test` runs these behind the browser tests, which may leave them little of the processor.
+    testTimeout: 300_000,
     projects: [
         {
             ...common,

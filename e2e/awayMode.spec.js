@@ -97,9 +97,11 @@ test("one armed run passes acceptance checks 3 to 6", async ({ openPhone }) => {
         for (const name of await storedNames(page)) {
             streams.push(streamsOf(await storedFile(page, name)).join());
         }
+        const [{ laterPhotos }] = await storedEvents(page);
+        expect(laterPhotos.length, "The second wave is pictured").toBeGreaterThan(0);
         expect(streams.sort()).toEqual([
             ...Array(2).fill("h264"),
-            ...Array(6).fill("mjpeg")
+            ...Array(6 + laterPhotos.length).fill("mjpeg")
         ]);
         await button(page, "Back").click();
     });

@@ -117,5 +117,6 @@ test("Test this phone reports a real capture in text to copy, and keeps nothing"
     expect(report).toMatch(/Analysis: \d\.\d frames a second of 5/);
     expect(report).toMatch(/Microphone: mean -\d\d dBFS/);
     expect(report).toMatch(/Clip: plays; 10\.0 s/);
+    expect(report).toMatch(/Model: \d+ ms a picture, \d+ MB/);
     expect(await storedNames(page)).toEqual([]);
 });

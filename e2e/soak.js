@@ -91,7 +91,9 @@ test("the browser build stays armed for 20 minutes with flat memory", async ({
     });
 
     expect(events).toHaveLength(runs.length);
-    expect(await storedNames(page)).toHaveLength(runs.length * 4);
+    expect(await storedNames(page)).toHaveLength(
+        events.reduce((sum, { laterPhotos }) => sum + 4 + laterPhotos.length, 0)
+    );
     expect(Math.max(...photoErrors.map(Math.abs))).toBeLessThanOrEqual(100);
     expect(late.heap).toBeLessThanOrEqual(early.heap * 1.1);
     expect(late.process).toBeLessThanOrEqual(early.process * 1.2);

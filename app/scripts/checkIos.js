@@ -27,7 +27,7 @@ before(() => {
     expo(scratch, "prebuild", "--platform", "ios", "--no-install");
 });
 
-test("the app bundles for iOS", () => {
+test("the app bundles for iOS, with the model inside it", () => {
     // Expo ships no Hermes compiler for Linux on Arm.
     const hasCompiler = !(process.platform === "linux" && process.arch === "arm64");
     const dist = join(scratch, "dist");
@@ -41,6 +41,15 @@ test("the app bundles for iOS", () => {
         ...(hasCompiler ? [] : ["--no-bytecode"])
     );
     const bundles = readdirSync(join(dist, "_expo/static/js/ios"));
+    const { assets } = JSON.parse(readFileSync(join(dist, "metadata.json"))).fileMetadata
+        .ios;
+    const page = assets.find(({ ext }) => ext === "html");
+    assert.ok(
+        readFileSync(join(dist, page.path)).equals(
+            readFileSync(join(APP, "model/dist/model.html"))
+        ),
+        "It carries the model's page."
+    );
     assert.match(bundles.join(), hasCompiler ? /\.hbc$/ : /\.js$/);
 });
 

@@ -45,7 +45,7 @@ const readArguments = () => {
 };
 
 /** Copies an event's media into a new folder of its own, so that nothing is overwritten. */
-const exportMedia = async ({ photos, clip }, from, wanted) => {
+const exportMedia = async ({ photos, laterPhotos, cover, clip }, from, wanted) => {
     let to = wanted;
     for (let copy = 2; existsSync(to); copy++) to = `${wanted}-${copy}`;
     const place = async ({ localUri }, name) => {
@@ -53,10 +53,20 @@ const exportMedia = async ({ photos, clip }, from, wanted) => {
         await copyFile(join(from, localUri), join(to, name));
         return join(to, name);
     };
+    const paths = new Map();
+    for (const photo of photos)
+        paths.set(photo.index, await place(photo, `photo-${photo.index}.jpg`));
+    for (const photo of laterPhotos) {
+        paths.set(
+            photo.index,
+            await place(photo, `later-${photo.offsetMs / SECOND}s.jpg`)
+        );
+    }
+    const pathsOf = (some) => some.map(({ index }) => paths.get(index));
     return {
-        photos: await Promise.all(
-            photos.map((photo) => place(photo, `photo-${photo.index}.jpg`))
-        ),
+        photos: pathsOf(photos),
+        laterPhotos: pathsOf(laterPhotos),
+        cover: paths.get(cover) ?? pathsOf(photos)[0] ?? null,
         clip: clip && (await place(clip, "clip.mp4"))
     };
 };
@@ -66,10 +76,9 @@ const report = async (file, { settings, out }) => {
     try {
         for (const event of await replayFile(file, {
             settings,
-            folder,
-            withMedia: Boolean(out)
+            folder
         })) {
-            const { trigger, motionScore, soundDbAboveBaseline } = event;
+            const { trigger, label, motionScore, soundDbAboveBaseline } = event;
             const atSec = Date.parse(event.detectedAt) / SECOND;
             const media =
                 out &&
@@ -83,6 +92,7 @@ const report = async (file, { settings, out }) => {
                     file,
                     atSec,
                     trigger,
+                    label,
                     motionScore,
                     soundDbAboveBaseline,
                     ...media

@@ -6,8 +6,11 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-/** Analysed frames: 64×48 gray, or 48×64 when the phone stands upright. */
-export const FRAME = { long: 64, short: 48, intervalMs: 200, cellSize: 8 };
+/**
+ * Analysed frames: 64×48 gray, or 48×64 when the phone stands upright. The owner ignores areas by
+ * the cell, and the place of a movement is noted by the smaller block.
+ */
+export const FRAME = { long: 64, short: 48, intervalMs: 200, cellSize: 8, blockSize: 4 };
 
 /** Motion detection. Steps are gray levels of 255; shares are fractions of the frame. */
 export const MOTION = {
@@ -23,12 +26,12 @@ export const MOTION = {
     /** After a longer gap the camera has restarted, and older frames are forgotten. */
     restartGapMs: 3000,
 
-    /** The subtle rule, for slow, far and dim people. It does not run at low. */
+    /** The subtle rule, for slow, far and dim people. At low, its triggers are tentative. */
     subtle: {
         /** The share of pixels that makes one move. */
-        share: { high: 0.0015, med: 0.003 },
+        share: { high: 0.0015, med: 0.003, low: 0.003 },
         /** The step is this part of the brightness, but no less than the next two allow. */
-        contrast: { high: 0.09, med: 0.12 },
+        contrast: { high: 0.09, med: 0.12, low: 0.12 },
         leastStep: 4,
         timesNoise: 4.5,
         /** Beside an edge the step grows by this part of it, for a stand that trembles. */
@@ -42,6 +45,24 @@ export const MOTION = {
         fadePart: 0.25,
         /** A change goes one way when less than this part of it goes the other. */
         otherWayPart: 0.15
+    },
+
+    /** A block that keeps moving is restless: there, the subtle rule's triggers are tentative. */
+    restless: {
+        /** It is learnt after moving in this many slots of time, over at least this long, */
+        slotMs: 4 * SECOND,
+        slots: 4,
+        learnMs: 28 * SECOND,
+        /** and forgotten after this long without a move. */
+        forgetMs: 2 * MINUTE
+    },
+
+    /** A moved pixel is novel if its gray lies outside the range that it has shown lately. */
+    novelty: {
+        margin: 4,
+        /** A frame widens the ranges only after this long, so that a whole mover stays novel. */
+        lagMs: 1200,
+        narrowPerSec: 2
     },
 
     /** Noise is read in every cell, and the readings are ranked from 0, the calmest, to 1. */
@@ -83,6 +104,8 @@ export const MOTION = {
         /** Detail differs from its surroundings by this step, plus this part of its gray. */
         detailStep: 3,
         detailPart: 0.04,
+        /** Under this mean gray, photos need the screen's light and the model may miss people. */
+        dimBelow: 20,
         /** A new verdict must last this long. */
         holdMs: 2000
     }
@@ -145,6 +168,8 @@ export const CAPTURE = {
     longestGapMs: 600,
     // How long after the post-roll an event waits for a camera that has stopped.
     footageWaitMs: 5 * SECOND,
+    // The same for its frames, which an iPhone reads seconds after they were recorded.
+    analysisWaitMs: 12 * SECOND,
     // The waits before trying again to finish an event that could not be stored whole.
     retryDelaysMs: [5 * SECOND, 30 * SECOND],
     // Segments that may wait for analysis. Each one waiting thins the frames further.
@@ -152,6 +177,58 @@ export const CAPTURE = {
     // How long reading one picture from a segment may take.
     frameTimeoutMs: 2 * SECOND,
     photoTimeoutMs: 5 * SECOND
+};
+
+/** Choosing the moments of a movement that are worth a picture. Sizes are in analysed pixels. */
+export const MOMENTS = {
+    // At most one moment is chosen from each window.
+    windowMs: SECOND,
+    // A moment's weight is its novel pixels, plus this part of all that moved.
+    usualPart: 0.15,
+    leastNovel: 6,
+    // In the same place, the next moment must weigh this many times the last. The factor falls
+    // to nothing by `routineMs`, when even familiar movement gets a picture.
+    gainNeeded: 2,
+    routineMs: 6 * SECOND,
+    // What moved this long before or after a picture counts as moving in it.
+    spanMs: 600,
+    historyMs: 45 * SECOND
+};
+
+/** Later photos, and what the model looks at. */
+export const REVIEW = {
+    // Pictures that may wait for the model. The least promising are dropped.
+    mostWaiting: 4,
+    // Model runs for one event. The first are allowed at once, and the rest over the cooldown.
+    mostRuns: 15,
+    firstRuns: 5,
+    // A slow phone gets as many runs as fit in this time, but never under `firstRuns`.
+    runTimeMs: 12 * SECOND,
+    // Outside an event, the model looks at movement at most this often.
+    probeEveryMs: 2 * SECOND,
+    // It does so this long after a tentative trigger, and for any moment of this weight.
+    tentativeSpanMs: 2 * SECOND,
+    leastWeightAlone: 30
+};
+
+export const MODEL = {
+    // The least score, from 0 to 1, at which a figure is believed.
+    leastScore: { person: 0.33, pet: 0.35 },
+    // This part of a figure's box must have moved.
+    leastMovedPart: 0.1,
+    loadTimeoutMs: 30 * SECOND,
+    runTimeoutMs: 10 * SECOND,
+    slowRunMs: 2 * SECOND,
+    // The waits before starting a failed model again. The last is repeated.
+    restartDelaysMs: [2 * SECOND, 10 * SECOND, MINUTE]
+};
+
+/** The white screen that lights a dark room until the clip ends. */
+export const SCREEN_LIGHT = {
+    // For a trigger that is found so late that its clip is nearly over.
+    shortestMs: 2500,
+    // The camera's exposure takes this long to follow the light going on or off.
+    settleMs: SECOND
 };
 
 export const WATCHDOG = {

@@ -13,7 +13,9 @@ export const IGNORING_TIME_CODE = {
 
 /**
  * Returns a `prepare` for `openPhone` that puts a drawn room behind getUserMedia. The page gets
- * `room.wave()` and `room.clap()`, and `room.openedAt`, when the camera was last opened.
+ * `room.wave()`, `room.clap()`, `room.visit(base64Jpeg)`, which carries a photo across the room,
+ * and `room.openedAt`, when the camera was last opened. While `room.isDark`, only the app's white
+ * screen lights it.
  */
 export const timedRoom = (width, height) => (page) =>
     page.addInitScript(
@@ -28,6 +30,7 @@ export const timedRoom = (width, height) => (page) =>
                 pen.fillRect(...rectangle);
             };
             let waveUntil = 0;
+            let visitor = null;
             setInterval(() => {
                 const now = Date.now();
                 for (let i = 0; i < 10; i++)
@@ -40,6 +43,15 @@ export const timedRoom = (width, height) => (page) =>
                         width / 4,
                         height
                     );
+                const walked = (now - visitor?.fromMs) / 3000;
+                if (walked < 1)
+                    pen.drawImage(
+                        visitor.image,
+                        walked * width * 0.5,
+                        height * 0.15,
+                        height * 0.85,
+                        height * 0.85
+                    );
                 const code = Math.floor(now / STEP_MS) % 2 ** BITS;
                 for (let bit = 0; bit < BITS; bit++) {
                     box(
@@ -50,6 +62,11 @@ export const timedRoom = (width, height) => (page) =>
                         height / ROWS
                     );
                 }
+                if (
+                    window.room.isDark &&
+                    !document.querySelector("[data-testid=screen-light]")
+                )
+                    box("#000000f5", 0, 0, width, height);
             }, 1000 / 30);
 
             let audio;
@@ -68,6 +85,13 @@ export const timedRoom = (width, height) => (page) =>
 
             window.room = {
                 wave: () => (waveUntil = Date.now() + 1500),
+                visit: async (base64Jpeg) => {
+                    const image = Object.assign(new Image(), {
+                        src: `data:image/jpeg;base64,${base64Jpeg}`
+                    });
+                    await image.decode();
+                    visitor = { image, fromMs: Date.now() };
+                },
                 clap: () =>
                     volume.gain
                         .setValueAtTime(0.9, audio.currentTime)

@@ -4,6 +4,7 @@ import { createArchive } from "../../src/capture/archive.js";
 import { createEngine } from "../../src/capture/engine.js";
 import { createEventRecorder } from "../../src/capture/eventRecorder.js";
 import { framesOf, probe, soundOf } from "./decode.js";
+import { createLocalModel } from "./localModel.js";
 import { scratchPhone, segmentsOf } from "./scratch.js";
 
 /** Hands the items of several `{ items, take }` streams to their takers in order of `atMs`. */
@@ -26,9 +27,9 @@ const interleave = async (streams) => {
 
 /**
  * Runs a fresh engine over a recording, and resolves to its events in order. Their times count
- * from 1970 as the file's start. If `withMedia` is set their photos and clips are in `folder`.
+ * from 1970 as the file's start. Their photos and clips are in `folder`.
  */
-export const replayFile = async (file, { settings, folder, withMedia }) => {
+export const replayFile = async (file, { settings, folder }) => {
     const { hasVideo, hasAudio } = await probe(file);
     if (!hasVideo && !hasAudio) throw new Error("It has neither picture nor sound.");
 
@@ -36,10 +37,12 @@ export const replayFile = async (file, { settings, folder, withMedia }) => {
     const archive = createArchive({ ...phone, now: () => 0 });
     const events = new Map();
     archive.subscribe(({ event }) => events.set(event.id, event));
+    const model = createLocalModel();
     let firstFailure;
     const recorder = createEventRecorder({
         ...phone,
         archive,
+        model,
         newId: randomUUID,
         subDeviceId: null,
         wallTimeOf: Math.round,
@@ -47,15 +50,19 @@ export const replayFile = async (file, { settings, folder, withMedia }) => {
     });
     const engine = createEngine({ settings, recorder });
 
-    const takeSegment = (segment) => engine.addSegment(segment).then(engine.stored);
+    // Waiting for the model at each segment makes the result the same on any computer.
+    const takeSegment = (segment) =>
+        engine.addSegment(segment).then(engine.stored).then(recorder.reviewed);
     await interleave([
-        ...(hasVideo && withMedia
-            ? [{ items: segmentsOf(file, folder), take: takeSegment }]
-            : []),
+        ...(hasVideo ? [{ items: segmentsOf(file, folder), take: takeSegment }] : []),
         ...(hasVideo ? [{ items: framesOf(file), take: engine.addFrame }] : []),
         ...(hasAudio ? [{ items: soundOf(file), take: engine.addSound }] : [])
     ]);
-    await engine.stop();
+    await engine.stop({ waitsForModel: true });
+    await recorder.reviewed();
+    const { fault } = model.measures();
+    model.stop();
+    if (fault) throw new Error(`The model failed: ${fault}`);
     if (firstFailure) throw new Error(firstFailure);
     return [...events.values()];
 };

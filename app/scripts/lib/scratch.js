@@ -1,4 +1,5 @@
 import { execFile } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { mkdir, readFile, readdir, rm, writeFile } from "node:fs/promises";
 import { dirname, join, resolve } from "node:path";
 import { promisify } from "node:util";
@@ -26,15 +27,19 @@ export const scratchPhone = (folder) => ({
             await mkdir(dirname(join(folder, name)), { recursive: true });
             await writeFile(join(folder, name), bytes);
         },
+        read: (name) => readFile(join(folder, name)),
         remove: (name) => rm(join(folder, name), { recursive: true, force: true }),
         freeBytes: async () => Infinity
     },
-    // The padding gives a moment inside the last frame something to land on.
-    still: (name, timeMs) =>
-        ffmpeg(join(folder, name), [
+    still: async (bytes, timeMs) => {
+        const path = join(folder, `still-${randomUUID()}.mov`);
+        await writeFile(path, bytes);
+        // The padding gives a moment inside the last frame something to land on.
+        return ffmpeg(path, [
             ...["-vf", "tpad=stop=1:stop_mode=clone", "-ss", `${timeMs}ms`],
             ...["-frames:v", "1", "-q:v", "3", "-f", "mjpeg", "-"]
-        ])
+        ]).finally(() => rm(path));
+    }
 });
 
 /** Records a video again as a phone would, and yields each segment at the time it ends. */

@@ -3,6 +3,7 @@ import { v4 as uuid } from "uuid";
 import { createEventRecorder } from "@/capture/eventRecorder";
 import { AWAY, RETENTION } from "@/config";
 import { appState, isInBackground } from "@/device/appState";
+import { brightness } from "@/device/brightness";
 import { camera } from "@/device/camera";
 import { openCollection } from "@/device/database";
 import { files } from "@/device/files";
@@ -13,10 +14,16 @@ import { watched } from "@/state/monitorSlice";
 import { showError } from "@/utils/showError";
 
 import { maySense, pause } from "./arming";
+import { model } from "./model";
 import { selectArmedStatus } from "./monitoringStatus";
 import { createSensorRunner, sensorsUpdater } from "./sensorRunner";
 
 const selectIsArmed = ({ monitor }) => monitor.state === "armed";
+
+const followLight = (isOn) =>
+    (isOn ? brightness.raise() : brightness.restore()).catch(
+        showError("The screen's brightness did not change")
+    );
 
 // The job that has the sensors while the phone is not armed, or null.
 const trial = createSignal(null);
@@ -49,6 +56,7 @@ export const startAwayMode = (store) => {
         openCollection,
         files,
         still: camera.still,
+        model,
         newId: uuid,
         subDeviceId: store.getState().profile.id,
         wallTimeOf: (atMs) => Math.round(Date.now() - (performance.now() - atMs)),
@@ -81,6 +89,7 @@ export const startAwayMode = (store) => {
 
     const onArmedChange = (isArmed) => {
         if (isArmed) {
+            model.start();
             recorder.clearFailure();
             checkStorage().catch(showError("Free space could not be checked"));
         }
@@ -99,6 +108,8 @@ export const startAwayMode = (store) => {
         appState.subscribe(onAppState),
         onStateChange(selectIsArmed, onArmedChange),
         onStateChange(({ settings }) => settings, runner.configure),
+        onStateChange(({ sensors }) => sensors.isLighting, followLight),
+        model.subscribe((status) => show({ model: status })),
         trial.subscribe(chooseJob)
     ];
     const timers = [
@@ -106,6 +117,7 @@ export const startAwayMode = (store) => {
         setInterval(saveWatchedUntil, AWAY.saveWatchedUntilEveryMs)
     ];
 
+    followLight(false);
     camera.sweep();
     tidyUp();
     chooseJob();
@@ -114,5 +126,7 @@ export const startAwayMode = (store) => {
         unsubscribes.forEach((unsubscribe) => unsubscribe());
         timers.forEach(clearInterval);
         runner.run(null);
+        recorder.stop();
+        model.stop();
     };
 };

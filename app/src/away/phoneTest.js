@@ -5,33 +5,46 @@ import { joinClip } from "@/capture/clip";
 import { createPhoneReport } from "@/capture/phoneReport";
 import { CAPTURE, PHONE_TEST, SECOND } from "@/config";
 import { camera } from "@/device/camera";
-import { files } from "@/device/files";
 
 import { maySense } from "./arming";
 import { startTrial } from "./awayMode";
+import { model } from "./model";
 
-// Under "work", so that the next launch removes it if this one is killed.
-const FOLDER = "work/phone-test";
-const CLIP = `${FOLDER}/clip.mp4`;
-
-/** Joins the footage, and has the phone's own decoder read the start, middle and end. */
+/**
+ * Joins the footage, and has the phone's own decoder read the start, middle and end. Resolves to
+ * the report's `text`, and the last `photo` if there is one.
+ */
 const tryClip = async (footage) => {
     const startedAtMs = performance.now();
     const clip = await joinClip(footage);
-    if (!clip) return "none, because nothing was recorded";
+    if (!clip) return { text: "none, because nothing was recorded" };
     const joinMs = Math.round(performance.now() - startedAtMs);
     try {
-        await files.write(CLIP, clip.bytes);
+        let photo;
         for (const part of [0, 0.5, 0.98]) {
-            const photo = camera.still(CLIP, part * clip.durationSec * SECOND);
-            await pTimeout(photo, { milliseconds: CAPTURE.photoTimeoutMs });
+            const reading = camera.still(clip.bytes, part * clip.durationSec * SECOND);
+            photo = await pTimeout(reading, { milliseconds: CAPTURE.photoTimeoutMs });
         }
         const size = `${Math.round(clip.bytes.length / 1000)} kB`;
-        return `plays; ${clip.durationSec.toFixed(1)} s, ${size}, joined in ${joinMs} ms`;
+        return {
+            text: `plays; ${clip.durationSec.toFixed(1)} s, ${size}, joined in ${joinMs} ms`,
+            photo
+        };
     } catch (error) {
-        return `does not play: ${error.message}`;
-    } finally {
-        await files.remove(FOLDER);
+        return { text: `does not play: ${error.message}` };
+    }
+};
+
+/** Has the model look at a photo, and says what that cost. */
+const tryModel = async (photo) => {
+    if (!photo) return "not tried, because there is no photo";
+    try {
+        await model.find(photo);
+        const { loadMs, runMs, memoryBytes } = model.measures();
+        const memory = `${Math.round(memoryBytes / 1e6)} MB`;
+        return `${Math.round(runMs)} ms a picture, ${memory}, loaded in ${Math.round(loadMs)} ms`;
+    } catch (error) {
+        return `does not run: ${error.message}`;
     }
 };
 
@@ -56,7 +69,12 @@ export const testPhone = async (signal) => {
         const clip = await tryClip(report.footage());
         const system =
             Platform.OS === "web" ? navigator.userAgent : `iOS ${Platform.Version}`;
-        return [...lines, `Clip: ${clip}`, `System: ${system}`].join("\n");
+        return [
+            ...lines,
+            `Clip: ${clip.text}`,
+            `Model: ${await tryModel(clip.photo)}`,
+            `System: ${system}`
+        ].join("\n");
     } finally {
         stop();
     }

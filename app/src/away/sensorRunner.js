@@ -53,6 +53,7 @@ export const createSensorRunner = (store) => {
                     show({ view: reading.view, upright: reading.upright });
                     observer?.onMotion?.(reading, frame);
                 }),
+                onLight: ifCurrent((isLighting) => show({ isLighting })),
                 onSound: ifCurrent((reading, buffer) => {
                     meters.sound.set(reading);
                     observer?.onSound?.(reading, buffer);
@@ -76,7 +77,8 @@ export const createSensorRunner = (store) => {
                 sound: status,
                 motionFault: null,
                 soundFault: null,
-                view: "clear"
+                view: "clear",
+                isLighting: false
             });
 
             // Stopping begins at once, since an app in the background has only seconds.

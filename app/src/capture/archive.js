@@ -10,7 +10,7 @@ const hourOf = (time) => time.slice(0, "2027-01-06T08".length);
 /** An event's place in time. Paging resumes from it. */
 export const sortKeyOf = ({ detectedAt, id }) => `${detectedAt} ${id}`;
 
-/** The file name of an event's photo (0 to 2). */
+/** The file name of an event's photo or later photo. */
 export const photoName = ({ id, detectedAt }, index) =>
     `${MEDIA}/${hourOf(detectedAt)}/${id}-${index}.jpg`;
 
@@ -18,8 +18,12 @@ export const photoName = ({ id, detectedAt }, index) =>
 export const clipName = ({ id, detectedAt }) =>
     `${MEDIA}/${hourOf(detectedAt)}/${id}.mp4`;
 
-const fileNamesOf = ({ photos, clip }) =>
-    [...photos, ...(clip ? [clip] : [])].map(({ localUri }) => localUri);
+/** The names of all of an event's files, the shots that wait for the model included. */
+export const fileNamesOf = ({ photos, laterPhotos = [], review, clip }) => {
+    const shots = review?.shots.map(({ photo }) => photo) ?? [];
+    const assets = [...photos, ...laterPhotos, ...shots, clip].filter(Boolean);
+    return [...new Set(assets.map(({ localUri }) => localUri))];
+};
 
 /**
  * The stored DetectionEvents and their media. Changes run one at a time, so a deleted event
@@ -101,7 +105,8 @@ export const createArchive = ({ openCollection, files, now }) => {
 
         /**
          * Merges in the fields that `change(event)` returns, after writing `file`
-         * (`{ name, bytes }`) if one is given. Resolves to null if the event is gone.
+         * (`{ name, bytes }`) if one is given, and removes the files that the event no longer
+         * names. Resolves to null if the event is gone.
          */
         update: (id, change, file) =>
             serially(async () => {
@@ -111,7 +116,17 @@ export const createArchive = ({ openCollection, files, now }) => {
                     searched.delete(hourOf(event.detectedAt));
                     await files.write(file.name, file.bytes);
                 }
-                return save("updated", { ...event, ...change(event) });
+                const updated = await save("updated", { ...event, ...change(event) });
+                const kept = fileNamesOf(updated);
+                for (const name of [
+                    ...fileNamesOf(event),
+                    ...(file ? [file.name] : [])
+                ]) {
+                    if (kept.includes(name)) continue;
+                    searched.delete(hourOf(event.detectedAt));
+                    await files.remove(name);
+                }
+                return updated;
             }),
 
         remove: (id) =>

@@ -3,7 +3,8 @@ import { CAPTURE } from "../config.js";
 /**
  * Sorts triggers into events. `open(trigger)` starts one, and returns something with
  * `merge(trigger)`. Motion is found seconds after sound, so a trigger may be older than the
- * newest event: it then joins the event whose cooldown it fell in, or else the next one.
+ * newest event: it then joins the event whose cooldown it fell in, or else the next one. Returns
+ * `fire(trigger)`, which gives the trigger's event.
  */
 export const createCooldown = (open) => {
     let recent = [];
@@ -12,5 +13,6 @@ export const createCooldown = (open) => {
         const owner = recent.find(({ t0 }) => trigger.atMs < t0 + CAPTURE.cooldownMs);
         if (owner) owner.event.merge(trigger);
         else recent = [...recent.slice(-1), { t0: trigger.atMs, event: open(trigger) }];
+        return (owner ?? recent.at(-1)).event;
     };
 };

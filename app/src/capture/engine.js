@@ -6,6 +6,8 @@ import { createSoundDetector } from "../detection/sound.js";
 import { createCooldown } from "./cooldown.js";
 import { durationOf } from "./footage.js";
 import { createSegmentAnalysis } from "./segmentAnalysis.js";
+import { createSegmentRing } from "./segmentRing.js";
+import { createShotTaker } from "./shotTaker.js";
 
 const motionOptions = ({ motionSens, ignoredCells }) => ({
     sensitivity: motionSens,
@@ -15,11 +17,12 @@ const soundOptions = ({ soundSens }) => ({ sensitivity: soundSens });
 
 /**
  * Segments, frames and sound in; events out. Every time is on one monotonic clock, and is the
- * sample's own, however late it arrives. Without a `recorder` it only measures. The `observer`
- * may have `onSegment(segment)`, `onMotion(reading, frame)`, `onSound(reading, buffer)` and
+ * sample's own, however late it arrives. Without a `recorder` it only measures, and without a
+ * `light` from screenLight.js it never lights the room. The `observer` may have
+ * `onSegment(segment)`, `onMotion(reading, frame)`, `onSound(reading, buffer)` and
  * `onError(error)`, which hears of footage that could not be read.
  */
-export const createEngine = ({ settings, recorder, observer = {} }) => {
+export const createEngine = ({ settings, recorder, light, observer = {} }) => {
     const motion = createMotionDetector(motionOptions(settings));
     const sound = createSoundDetector(soundOptions(settings));
     const onError = (error) => observer.onError?.(error);
@@ -27,7 +30,9 @@ export const createEngine = ({ settings, recorder, observer = {} }) => {
     // Events still collecting their post-roll, and the storing of those that have it.
     const collecting = new Set();
     let storing = Promise.resolve();
-    let ring = [];
+    const ring = createSegmentRing();
+    let { lightInDark } = settings;
+    let isDim = false;
 
     const finish = (writer) => {
         collecting.delete(writer);
@@ -48,14 +53,28 @@ export const createEngine = ({ settings, recorder, observer = {} }) => {
     const fire = createCooldown((trigger) => {
         const writer = recorder.begin(trigger);
         collecting.add(writer);
-        supply(writer, ring);
+        supply(writer, ring.segments());
+        shots.follow(writer);
+        if (isDim && lightInDark) light?.shineFor(writer.t0);
         return writer;
     });
 
-    const addFrame = (frame) => {
+    const shots = recorder && createShotTaker({ ring, recorder, fire, onError });
+
+    const record = (frame, reading) => {
+        const { fired, tentative, motionScore } = reading;
+        // Without the model's word, a tentative trigger could be a person.
+        if (fired || (tentative && (isDim || recorder.model.isDown()))) {
+            fire({ kind: "motion", atMs: frame.atMs, motionScore });
+        }
+        shots.addFrame(frame, reading);
+    };
+
+    const addFrame = (taken) => {
+        const frame = light?.mark(taken) ?? taken;
         const reading = motion.push(frame);
-        const { fired, motionScore } = reading;
-        if (fired && recorder) fire({ kind: "motion", atMs: frame.atMs, motionScore });
+        ({ isDim } = reading);
+        if (recorder) record(frame, reading);
         observer.onMotion?.(reading, frame);
     };
 
@@ -73,8 +92,9 @@ export const createEngine = ({ settings, recorder, observer = {} }) => {
         };
         if (frames) analysis.add({ atMs: segment.atMs, durationMs, frames });
         // Counted back from the segment being analysed, so that late motion has its pre-roll.
-        ring = [...ring, segment].slice(-CAPTURE.ringSegments - analysis.backlog());
+        const count = CAPTURE.ringSegments + analysis.backlog();
         collecting.forEach((writer) => supply(writer, [segment]));
+        ring.add(segment, { count, keepFromMs: shots?.keepFromMs() ?? Infinity });
         observer.onSegment?.(segment);
     };
 
@@ -97,20 +117,32 @@ export const createEngine = ({ settings, recorder, observer = {} }) => {
         },
 
         /** Stops waiting for footage that should have come by `nowMs`. */
-        tick: (nowMs) => finishThoseBy(nowMs - CAPTURE.footageWaitMs),
+        tick: (nowMs) => {
+            finishThoseBy(nowMs - CAPTURE.footageWaitMs);
+            shots?.giveUpBefore(nowMs - CAPTURE.analysisWaitMs);
+            ring.giveUpBefore(nowMs - CAPTURE.footageWaitMs);
+        },
 
         configure: (next) => {
+            ({ lightInDark } = next);
             motion.configure(motionOptions(next));
             sound.configure(soundOptions(next));
         },
 
-        /** Resolves when the events that have their post-roll are stored. */
-        stored: () => storing,
+        /** Resolves when the events that have their post-roll, and all shots, are stored. */
+        stored: async () => {
+            await shots?.idle();
+            await storing;
+        },
 
-        /** Finishes the open events, then analyses the waiting segments, which may show someone. */
-        stop: async () => {
+        /**
+         * Finishes the open events, then analyses the waiting segments, which may show someone.
+         * A phone has no time for `waitsForModel`, and keeps undecided movement as an event.
+         */
+        stop: async ({ waitsForModel = false } = {}) => {
             await serially(() => finishThoseBy(Infinity));
             await analysis.drained();
+            await shots?.stop({ waitsForModel });
             finishThoseBy(Infinity);
             await storing;
         }

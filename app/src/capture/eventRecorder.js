@@ -1,6 +1,10 @@
-import { RETENTION, STORAGE } from "../config.js";
+import pTimeout from "p-timeout";
+
+import { CAPTURE, RETENTION, STORAGE } from "../config.js";
+import { createEventReviewer } from "./eventReviewer.js";
 import { createEventWriter } from "./eventWriter.js";
 import { createPendingSegments } from "./pendingSegments.js";
+import { UNREVIEWED } from "./review.js";
 
 const spaceFor = (freeBytes) => {
     if (freeBytes < STORAGE.fullBytes) return "full";
@@ -9,14 +13,15 @@ const spaceFor = (freeBytes) => {
 
 /**
  * Turns triggers into stored events, and finishes those that a kill left. `wallTimeOf(atMs)`
- * dates a moment of the monotonic clock, and `still(name, timeMs)` reads a JPEG out of a stored
- * recording. `onHealth` gets `{ space }` or `{ failure }`.
+ * dates a moment of the monotonic clock, and `still(bytes, timeMs)` reads a JPEG out of a
+ * recording. `model` is a runner from modelRunner.js. `onHealth` gets `{ space }` or `{ failure }`.
  */
 export const createEventRecorder = ({
     archive,
     openCollection,
     files,
     still,
+    model,
     newId,
     subDeviceId,
     wallTimeOf,
@@ -44,12 +49,27 @@ export const createEventRecorder = ({
         return space;
     };
 
+    const reviewer = createEventReviewer({
+        archive,
+        openCollection,
+        files,
+        model,
+        onFailure
+    });
+
+    const readStill = ({ bytes, timeMs }) =>
+        pTimeout(still(bytes, timeMs), {
+            milliseconds: CAPTURE.photoTimeoutMs,
+            message: "A photo could not be read from the recording."
+        });
+
     const startWriter = (start) => {
         writingIds.add(start.event.id);
         return createEventWriter(start, {
             archive,
             pendingSegments,
-            still,
+            reviewer,
+            readStill,
             newId,
             hasRoomForClips: async () => (await checkSpace()) !== "full",
             onFailure,
@@ -70,7 +90,11 @@ export const createEventRecorder = ({
     };
 
     return {
+        model,
+        readStill,
         checkSpace,
+        reviewed: reviewer.idle,
+        stop: reviewer.stop,
 
         /** Stops showing the last failure. */
         clearFailure: () => {
@@ -93,24 +117,32 @@ export const createEventRecorder = ({
                 syncState: "local",
                 photos: [],
                 clip: null,
-                clipStatus: "pending"
+                clipStatus: "pending",
+                ...UNREVIEWED
             };
             const writer = startWriter({ event });
-            const fromT0 = ({ atMs, ...rest }) => ({
+            reviewer.begin(event);
+            const fromT0 = ({ atMs, motionScore, ...rest }) => ({
                 ...rest,
                 offsetMs: Math.round(atMs - t0)
             });
             return {
                 ...writer,
                 t0,
-                add: (segments) => writer.add(segments.map(fromT0))
+                add: (segments) => writer.add(segments.map(fromT0)),
+                addShot: (moment, jpeg) => writer.addShot({ ...fromT0(moment), jpeg }),
+                describePhoto: (index, moment) =>
+                    writer.addShot({ ...fromT0(moment), index }),
+                setElapsed: (elapsedMs) => reviewer.setElapsed(event.id, elapsedMs),
+                endShots: () => reviewer.setElapsed(event.id, Infinity)
             };
         },
 
-        /** Finishes every event that was left unfinished. */
+        /** Finishes every event that was left unfinished or unchecked. */
         recover: async () => {
             for (const id of await pendingSegments.ids())
                 await recoverOne(id).catch(onFailure);
+            await reviewer.recover();
         }
     };
 };

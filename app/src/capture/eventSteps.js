@@ -2,13 +2,12 @@
  * The steps that store an event. Each takes the `draft` and the `ports` of eventWriter.js, and
  * marks in the draft what it has stored, so that running it again does only what is missing.
  */
-import pTimeout from "p-timeout";
-
 import { CAPTURE } from "../config.js";
 import { clipName, photoName } from "./archive.js";
 import { joinClip } from "./clip.js";
 import { readFootage } from "./footage.js";
 import { nearestMoments } from "./nearestMoments.js";
+import { withShot } from "./review.js";
 
 const isDamaged = async ({ bytes }) => !(await readFootage(bytes).catch(() => null));
 
@@ -56,15 +55,9 @@ export const duePhotoIndexes = ({ stage, storedSegments, photoIndexes }) => {
 };
 
 const storePhotoAt = async (draft, ports, index, { segment, timeMs }) => {
-    const { archive, pendingSegments, still } = ports;
+    const { archive, readStill } = ports;
     const { event } = draft;
-    const bytes = await pTimeout(
-        still(pendingSegments.nameOf(event.id, segment), timeMs),
-        {
-            milliseconds: CAPTURE.photoTimeoutMs,
-            message: "A photo could not be read from the recording."
-        }
-    );
+    const bytes = await readStill({ bytes: segment.bytes, timeMs });
     const name = photoName(event, index);
     const photo = { ...newAsset(draft, ports, name), index };
     const withPhoto = ({ photos }) => ({
@@ -90,6 +83,23 @@ export const storePhoto = async (draft, ports, index) => {
             if (!settlesForNext || moment === moments.at(-1)) throw error;
         }
     }
+};
+
+/**
+ * Adds a shot to the event's review: one of the three photos by its `index`, or else a new
+ * picture with its `jpeg`.
+ */
+export const storeShot = async (draft, ports, { jpeg, ...shot }) => {
+    const { archive, reviewer } = ports;
+    await storeRecord(draft, ports);
+    const event = await archive.get(draft.event.id);
+    if (!event?.review) return;
+    if (event.review.shots.length === 0) await reviewer.remember(event);
+    const { offsetMs, index = event.review.nextIndex } = shot;
+    const name = photoName(event, index);
+    const photo = jpeg && { ...newAsset(draft, ports, name), index, offsetMs };
+    const addShot = (latest) => withShot(latest, { ...shot, index, photo });
+    await archive.update(event.id, addShot, jpeg && { name, bytes: jpeg });
 };
 
 const makeClip = async (draft, ports) => {

@@ -8,7 +8,8 @@ import {
     storeClip,
     storePhoto,
     storeRecord,
-    storeSegment
+    storeSegment,
+    storeShot
 } from "./eventSteps.js";
 
 /** What is known of an event, and which of it is on disk. */
@@ -79,6 +80,14 @@ export const createEventWriter = (start, ports) => {
         });
 
     return {
+        /** Stores a shot (see eventSteps.js). Resolves after the first try. */
+        addShot: (shot) =>
+            serially(async () => {
+                const store = () => attempt(storeShot, draft, ports, shot);
+                if (!(await store()))
+                    setTimeout(() => withRetries(store), CAPTURE.retryDelaysMs[0]);
+            }),
+
         /** Takes more segments (`{ offsetMs, durationMs, bytes }`) and keeps those it needs. */
         add: (segments) => {
             draft.segments = [...draft.segments, ...segments.filter(isInClip)];

@@ -17,8 +17,6 @@ export const createPendingSegments = ({ openCollection, files }) => {
     };
 
     return {
-        nameOf,
-
         open: ({ id, detectedAt }) => unfinished.put({ id, detectedAt }),
 
         write: (id, segment) => files.write(nameOf(id, segment), segment.bytes),

@@ -2,11 +2,12 @@ import { WATCHDOG } from "../config.js";
 import { createAudioClock } from "./audioClock.js";
 import { createEngine } from "./engine.js";
 import { createFreezeCheck } from "./freezeCheck.js";
+import { createScreenLight } from "./screenLight.js";
 import { createWatchdog } from "./watchdog.js";
 
 /**
  * Runs the camera and the microphone into an engine, each under a watchdog, until `stop()`.
- * The `observer` is the engine's, with `onStatus(sensor, status, reason)` besides.
+ * The `observer` is the engine's, with `onStatus(sensor, status, reason)` and `onLight(isOn)`.
  */
 export const startSensorSession = ({
     camera,
@@ -18,9 +19,12 @@ export const startSensorSession = ({
 }) => {
     const isFrozen = createFreezeCheck();
 
+    const light = createScreenLight({ now, onLight: observer.onLight });
+
     const engine = createEngine({
         settings,
         recorder,
+        light,
         observer: {
             onError: observer.onError,
             onSegment: (segment) => {
@@ -92,6 +96,7 @@ export const startSensorSession = ({
 
         /** Resolves when what was captured is stored and the temporary files are gone. */
         stop: async () => {
+            light.stop();
             clearInterval(ticker);
             clearTimeout(microphoneTimer);
             microphoneTimer = null;

@@ -1,27 +1,31 @@
 import { FRAME } from "../config.js";
 
-const { cellSize } = FRAME;
+const { cellSize, blockSize } = FRAME;
 
 /**
  * The part of a frame that is watched. `cells` lists its cells, each with the index of its
- * first pixel, and `watched` is 1 for each of their pixels. `cellOf` covers the whole frame.
+ * first pixel, and `watched` is 1 for each of their pixels. `cellOf` and `blockOf` give
+ * the cell and the block of any pixel.
  */
 export const createArea = ({ width, height }, ignoredCells) => {
     const upright = height > width;
     const ignored = new Set(upright ? ignoredCells.upright : ignoredCells.sideways);
     const size = width * height;
     const columns = width / cellSize;
-    const cellOf = new Uint8Array(size).map(
-        (_, i) =>
-            Math.floor(i / width / cellSize) * columns +
-            Math.floor((i % width) / cellSize)
-    );
+    const squareOf = (side) =>
+        new Uint8Array(size).map(
+            (_, i) =>
+                Math.floor(i / width / side) * (width / side) +
+                Math.floor((i % width) / side)
+        );
+    const cellOf = squareOf(cellSize);
+    const blockOf = squareOf(blockSize);
     const watched = cellOf.map((cell) => (ignored.has(cell) ? 0 : 1));
     const cells = Array.from({ length: size / cellSize ** 2 }, (_, index) => ({
         index,
         origin: (Math.floor(index / columns) * width + (index % columns)) * cellSize
     })).filter(({ index }) => !ignored.has(index));
-    return { width, height, size, upright, cells, cellOf, watched };
+    return { width, height, size, upright, cells, cellOf, blockOf, watched };
 };
 
 /** The watched pixels that differ by more than their cell's entry in `steps`. */

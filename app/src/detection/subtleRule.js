@@ -3,7 +3,13 @@ import { changedPixels, withoutSpecks } from "./area.js";
 import { setLightAside } from "./lightField.js";
 import { createStepGauge } from "./steps.js";
 
-const NOTHING = { fired: false, level: 0, moved: [] };
+const NOTHING = {
+    fired: false,
+    firedAnywhere: false,
+    isMove: false,
+    level: 0,
+    moved: []
+};
 
 /** Drops the pixels that a slight tremble of the picture would change as much. */
 const withoutTremble = (pixels, before, after, { width, cellOf }, steps) => {
@@ -39,25 +45,43 @@ const withoutRepeats = (pixels, earlier, before, after) => {
     });
 };
 
+/** Returns `isInRow(atMs, isSparse)`, which notes a move and says whether it completes a row. */
+const createRowCounter = () => {
+    let lastAtMs = -Infinity;
+    let inRow = 0;
+    return (atMs, isSparse) => {
+        inRow = atMs - lastAtMs <= MOTION.subtle.nextMoveMs ? inRow + 1 : 1;
+        lastAtMs = atMs;
+        return inRow >= (isSparse ? MOTION.sparseInRow : MOTION.changesInRow);
+    };
+};
+
+const countOutside = (pixels, { blockOf }, marks) => {
+    let count = 0;
+    for (let n = pixels.length - 1; n >= 0; n--)
+        if (marks[blockOf[pixels[n]]] === 0) count++;
+    return count;
+};
+
 /**
  * The subtle rule: something makes three moves in a row. Each frame is compared with the one
  * that ended the last move, so a slow change adds up, but a lamp counts only once. Returns
- * the function that judges each frame.
+ * the function that judges each frame. Its `fired` and `level` leave out the blocks marked as
+ * `restless`; `firedAnywhere`, `isMove` and `moved` include them.
  */
 export const createSubtleRule = (first) => {
     const stepsFor = createStepGauge();
     let sinceChange = [first];
     let lastChange = null;
-    let lastMoveAtMs = -Infinity;
-    let inRow = 0;
+    const isInRow = createRowCounter();
+    const isInRowAnywhere = createRowCounter();
 
-    return (frame, area, { sensitivity, isSparse }) => {
+    return (frame, area, { sensitivity, isSparse, restless }) => {
         const { share, contrast, leastBlob, moveMs, nextMoveMs } = MOTION.subtle;
         const { atMs, pixels: after } = frame;
         sinceChange.push(frame);
         while (sinceChange.length > 2 && atMs - sinceChange[0].atMs > moveMs)
             sinceChange.shift();
-        if (!share[sensitivity]) return NOTHING;
 
         const before = sinceChange[0].pixels;
         const steps = stepsFor(before, after, area, contrast[sensitivity]);
@@ -74,17 +98,20 @@ export const createSubtleRule = (first) => {
         }
         moved = withoutSpecks(moved, area, leastBlob);
 
-        const level = moved.length / area.size / share[sensitivity];
-        const isMove = level > 1;
-        if (isMove) {
-            inRow = atMs - lastMoveAtMs <= nextMoveMs ? inRow + 1 : 1;
-            lastMoveAtMs = atMs;
-        }
-        if (isMove || shift > MOTION.light.newLightPart) {
+        const line = area.size * share[sensitivity];
+        const level =
+            (restless ? countOutside(moved, area, restless) : moved.length) / line;
+        if (level > 1 || shift > MOTION.light.newLightPart) {
             lastChange = { atMs, from: before };
             sinceChange = [frame];
         }
-        const needed = isSparse ? MOTION.sparseInRow : MOTION.changesInRow;
-        return { fired: isMove && inRow >= needed, level, moved };
+        const isMove = moved.length > line;
+        return {
+            fired: level > 1 && isInRow(atMs, isSparse),
+            firedAnywhere: isMove && isInRowAnywhere(atMs, isSparse),
+            isMove,
+            level,
+            moved
+        };
     };
 };

@@ -1,15 +1,17 @@
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { getThumbnailAsync } from "expo-video-thumbnails";
 import decodeJpeg from "jpeg-js/lib/decoder";
+import { v4 as uuid } from "uuid";
 
 import { VIDEO } from "@/config";
 
-import { files } from "./files";
 import { frameSizeFor, toGray } from "./gray";
 
-/** The folders in Caches that the two libraries write into. */
-export const STILL_FOLDERS = ["VideoThumbnails", "ImageManipulator"];
+const COPIES = "Recordings";
+
+/** The folders in Caches that this module and its two libraries write into. */
+export const STILL_FOLDERS = [COPIES, "VideoThumbnails", "ImageManipulator"];
 
 /** Deletes a temporary file, unless iOS or a sweep has. */
 export const discard = (uri) => {
@@ -52,6 +54,10 @@ const shrink = async (thumbnail) => {
 export const frameAt = async (uri, timeMs) =>
     toGray(decodeJpeg(await withThumbnail(uri, timeMs, shrink), { useTArray: true }));
 
-/** The same moment of a stored recording, as the bytes of a full-size, upright JPEG. */
-export const stillAt = async (name, timeMs) =>
-    withThumbnail((await files.open(name)).uri, timeMs, bytesOf);
+/** The same moment of a recording in memory, as the bytes of a full-size, upright JPEG. */
+export const stillAt = (bytes, timeMs) =>
+    withFile(new File(Paths.cache, COPIES, `${uuid()}.mov`), (copy) => {
+        copy.parentDirectory.create({ idempotent: true });
+        copy.write(bytes);
+        return withThumbnail(copy.uri, timeMs, bytesOf);
+    });

@@ -1,6 +1,6 @@
-import { CAPTURE, SECOND, VIDEO } from "@/config";
+import pTimeout from "p-timeout";
 
-import { files } from "./files";
+import { CAPTURE, SECOND, VIDEO } from "@/config";
 
 /** A video element that iOS lets play without a tap. */
 export const createVideo = () =>
@@ -25,28 +25,36 @@ const drawWhenThere = async (context, video) => {
     throw new Error("The browser drew no picture from the recording.");
 };
 
+const photograph = async (video, canvas, timeMs) => {
+    video.load();
+    await once(video, "loadedmetadata");
+    // Never 0, which is where it already is: Safari decodes a frame only for a real seek.
+    video.currentTime = Math.max(timeMs, 1) / SECOND;
+    await once(video, "seeked");
+    Object.assign(canvas, { width: video.videoWidth, height: video.videoHeight });
+    await drawWhenThere(canvas.getContext("2d"), video);
+    const jpeg = await new Promise((resolve) =>
+        canvas.toBlob(resolve, "image/jpeg", VIDEO.photoQuality)
+    );
+    return new Uint8Array(await jpeg.arrayBuffer());
+};
+
 /** The browser's twin of `stillAt` in stills.js. */
-export const stillAt = async (name, timeMs) => {
-    const { uri, release } = await files.open(name);
-    const video = Object.assign(createVideo(), { preload: "auto", src: uri });
+export const stillAt = async (bytes, timeMs) => {
+    const src = URL.createObjectURL(new Blob([bytes], { type: "video/mp4" }));
+    const video = Object.assign(createVideo(), { preload: "auto", src });
     const canvas = document.createElement("canvas");
     try {
-        video.load();
-        await once(video, "loadedmetadata");
-        // Never 0, which is where it already is: Safari decodes a frame only for a real seek.
-        video.currentTime = Math.max(timeMs, 1) / SECOND;
-        await once(video, "seeked");
-        Object.assign(canvas, { width: video.videoWidth, height: video.videoHeight });
-        await drawWhenThere(canvas.getContext("2d"), video);
-        const jpeg = await new Promise((resolve) =>
-            canvas.toBlob(resolve, "image/jpeg", VIDEO.photoQuality)
-        );
-        return new Uint8Array(await jpeg.arrayBuffer());
+        // Its own time limit, so that a video that never answers is freed too.
+        return await pTimeout(photograph(video, canvas, timeMs), {
+            milliseconds: CAPTURE.photoTimeoutMs,
+            message: "The browser did not read the recording in time."
+        });
     } finally {
         // Safari frees decoders and canvases late, and limits how many there may be.
         canvas.width = 0;
         video.removeAttribute("src");
         video.load();
-        release();
+        URL.revokeObjectURL(src);
     }
 };

@@ -8,3 +8,12 @@ import { meters } from "@/away/meters";
  */
 export const useMeter = (sensor) =>
     useSyncExternalStore(meters[sensor].subscribe, meters[sensor].get);
+
+const NO_BLOCKS = [];
+
+/** The blocks that were learnt to keep moving. They change at most every few seconds. */
+export const useRestlessBlocks = () =>
+    useSyncExternalStore(
+        meters.motion.subscribe,
+        () => meters.motion.get()?.restlessBlocks ?? NO_BLOCKS
+    );

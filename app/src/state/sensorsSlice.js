@@ -14,6 +14,10 @@ export const sensorsSlice = createSlice({
         view: "clear",
         // Whether the camera's frames are taller than wide; null before the first.
         upright: null,
+        // Whether the screen is white, to light a dark room.
+        isLighting: false,
+        // The model that tells people from pets: "off", "loading", "ready", "slow" or "down".
+        model: "off",
         // "ok", "low", or "full" when clips are no longer kept.
         space: "ok",
         // Whether the system may evict stored events, as a browser can.

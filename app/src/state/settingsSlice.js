@@ -1,12 +1,13 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { DEFAULT_HOME_SETTINGS } from "home-camera-server/contract";
 
-/** HomeSettings, and the two settings that belong to where this phone stands. */
+/** HomeSettings, and the settings that belong to where this phone stands. */
 export const settingsSlice = createSlice({
     name: "settings",
     initialState: {
         ...DEFAULT_HOME_SETTINGS,
         leaveDelaySec: 0,
+        lightInDark: true,
         ignoredCells: { sideways: [], upright: [] }
     },
     reducers: {

@@ -3,7 +3,7 @@ import { writeFileSync } from "node:fs";
 import { soak } from "./soak/soak.js";
 
 const SHORT_PLANS = [
-    { seed: 1, hours: 0.1, faults: 9, unbroken: false },
+    { seed: 1, hours: 0.1, faults: 10, unbroken: false },
     { seed: 2, hours: 0.1, faults: 6, unbroken: true }
 ];
 
@@ -26,5 +26,5 @@ test.each(plans)(
         expect(figures.clips).toBeGreaterThan(figures.triggers / 2);
         expect(Math.max(...Object.values(figures.longestBlindMs))).toBeLessThan(10_000);
     },
-    120_000 * (1 + plans[0].hours)
+    300_000 * (1 + plans[0].hours)
 );

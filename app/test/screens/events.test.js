@@ -141,6 +141,7 @@ test("an open event shows its clip as it arrives, and explains a short pre-roll"
     await app.press(/^Motion, /);
     expect(screen.getByText("The clip is being recorded…")).toBeOnTheScreen();
 
+    await require("@/device/files").files.write(clip.localUri, new Uint8Array(1));
     await change({ clip: { ...clip, preRollSec: 1.8 }, clipStatus: "kept" });
     expect(screen.getByLabelText("Clip").props.player.playing).toBe(true);
     expect(screen.getByText(/camera had only just started/)).toBeOnTheScreen();

@@ -53,6 +53,43 @@ describe("photos", () => {
         expect(stored.photos.every(({ cloudAssetId }) => cloudAssetId)).toBe(true);
     });
 
+    test("the label and later photos follow, and a displaced one leaves the server", async () => {
+        await pairSending();
+        const event = await detect();
+        const review = (index, fields) => {
+            const name = rig.app.photoName(event, index);
+            const laterPhotos = [{ index, offsetMs: index * 4000, localUri: name }];
+            const change = () => ({
+                ...fields,
+                laterPhotos,
+                cover: index,
+                revision: index
+            });
+            return rig.app.archive.update(event.id, change, {
+                name,
+                bytes: jpeg(2000, index)
+            });
+        };
+        await review(3, { label: "pet" });
+        await quiet();
+        // The second is displaced before it can be sent.
+        await review(4, { label: "pet" });
+        await review(5, { label: "person", checked: true });
+        await quiet();
+
+        const [sent] = await rig.other.events();
+        expect(sent).toMatchObject({
+            label: "person",
+            checked: true,
+            cover: 5,
+            laterPhotos: [{ index: 5, offsetMs: 20_000 }]
+        });
+        expect(await rig.other.call(`GET ${sent.laterPhotos[0].url}`)).toEqual(
+            jpeg(2000, 5)
+        );
+        expect(toasts).toEqual([]);
+    });
+
     test('a trigger that later becomes "both" follows', async () => {
         await pairSending();
         const { id } = await detect();

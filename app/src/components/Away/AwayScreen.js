@@ -13,7 +13,9 @@ import { space } from "@/theme";
 import AwayPicture from "./AwayPicture";
 import DisarmButton from "./DisarmButton";
 import Meters from "./Meters";
+import ModelWarning from "./ModelWarning";
 import PowerWarning from "./PowerWarning";
+import RestlessNote from "./RestlessNote";
 import ScreenAwakeWarning from "./ScreenAwakeWarning";
 import SensorWarnings from "./SensorWarnings";
 import Stage from "./Stage";
@@ -49,6 +51,8 @@ const AwayScreen = () => {
             <PowerWarning />
             <StorageWarnings />
             {sensing && <SensorWarnings />}
+            <ModelWarning />
+            {sensing && <RestlessNote />}
             <ScreenAwakeWarning />
             <ConnectionWarning />
             {evictable && (

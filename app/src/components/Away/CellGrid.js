@@ -7,6 +7,7 @@ import { useSetting } from "@/hooks/useSetting";
 import { colors } from "@/theme";
 
 import MovedCells from "./MovedCells";
+import RestlessAreas from "./RestlessAreas";
 import { CELLS, placeOf } from "./cells";
 
 /** Marks the ignored cells on the preview. While "editing", a tap on any cell toggles it. */
@@ -47,6 +48,7 @@ const CellGrid = ({ mode }) => {
     return (
         <View style={StyleSheet.absoluteFill}>
             {mode !== "dimmed" && <MovedCells orientation={orientation} />}
+            <RestlessAreas orientation={orientation} />
             {(editing ? CELLS : ignored).map(draw)}
         </View>
     );

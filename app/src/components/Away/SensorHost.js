@@ -4,6 +4,7 @@ import { useSelector, useStore } from "react-redux";
 
 import { startAwayMode } from "@/away/awayMode";
 import { selectPhase } from "@/away/monitoringStatus";
+import { ModelHost, modelThread } from "@/device/modelThread";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
 import { useSetting } from "@/hooks/useSetting";
 import { selectRole } from "@/state/profileSlice";
@@ -16,11 +17,15 @@ const SensorHost = ({ children }) => {
     const store = useStore();
     const isSub = useSelector(selectRole) === "sub";
     const phase = useSelector(selectPhase);
+    const isLighting = useSelector((state) => state.sensors.isLighting);
     const pathname = usePathname();
     const [keepAwake] = useSetting("keepAwake");
     const [slot, setSlot] = useState(null);
 
     useEffect(() => startAwayMode(store), [store]);
+    useEffect(() => {
+        if (isSub) modelThread.prepare();
+    }, [isSub]);
     useScreenAwake(isSub && (keepAwake || phase !== "idle"));
 
     const openAwayScreen = useEffectEvent(() => {
@@ -36,7 +41,8 @@ const SensorHost = ({ children }) => {
     return (
         <SlotContext value={setSlot}>
             {children}
-            {isSub && <FloatingPreview slot={slot} />}
+            {isSub && <FloatingPreview slot={isLighting ? null : slot} />}
+            <ModelHost />
         </SlotContext>
     );
 };

@@ -23,6 +23,7 @@ import { goBack } from "@/utils/navigation";
 
 import Meters from "./Meters";
 import PreviewSlot from "./PreviewSlot";
+import RestlessNote from "./RestlessNote";
 import SensorWarnings from "./SensorWarnings";
 import Stage from "./Stage";
 
@@ -88,6 +89,7 @@ const TrialScreen = () => {
         <Stage header={header} picture={picture}>
             <Meters />
             <SensorWarnings />
+            <RestlessNote />
             <Button
                 icon={EyeOff}
                 label={ignoredCount ? `Ignore areas (${ignoredCount})` : "Ignore areas"}
@@ -97,7 +99,8 @@ const TrialScreen = () => {
             <SensitivityChoices />
             <Label size="small" tone="muted">
                 Walk past, or clap. What moves lights up, and a level that stays over its
-                line makes an event. On an iPhone, motion shows about two seconds late.
+                line makes an event. So does a person, even under the line. On an iPhone,
+                motion shows about two seconds late.
             </Label>
         </Stage>
     );

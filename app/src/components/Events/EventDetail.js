@@ -4,14 +4,21 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import Label from "@/components/Common/Label";
 import { useSideways } from "@/hooks/useSideways";
 import { space } from "@/theme";
+import { laterPhotosOf } from "@/utils/eventPhotos";
 import { formatDay, formatExpiry } from "@/utils/eventText";
 import { formatTime } from "@/utils/time";
 
 import ClipArea from "./ClipArea";
+import MediaBox from "./MediaBox";
 import PhotoArea from "./PhotoArea";
 
 // Of the window's height, so that the buttons under a tall picture stay in view.
 const TALLEST = 0.5;
+
+const NO_PHOTOS = {
+    pending: "The photos are being stored…",
+    noCamera: "No photos: the camera was not running."
+};
 
 const EventDetail = ({ event, now }) => {
     const sideways = useSideways();
@@ -20,6 +27,21 @@ const EventDetail = ({ event, now }) => {
     const [aspectRatio, setAspectRatio] = useState(16 / 9);
     const shape = { width: "100%", aspectRatio, maxHeight: height * TALLEST };
     const area = [styles.area, sideways && styles.half];
+    const laterPhotos = laterPhotosOf(event);
+
+    // A later photo can be displaced while it is on show, so a new set starts afresh.
+    const later = laterPhotos.length > 0 && (
+        <View key={laterPhotos.map(({ index }) => index).join()} style={area}>
+            <PhotoArea
+                event={event}
+                photos={laterPhotos}
+                name="Later photo"
+                shape={shape}
+                onAspect={setAspectRatio}
+            />
+        </View>
+    );
+    const isCoverLater = laterPhotos.some(({ index }) => index === event.cover);
 
     return (
         <View style={styles.detail}>
@@ -32,9 +54,26 @@ const EventDetail = ({ event, now }) => {
                 </Label>
             </View>
             <View style={[styles.areas, sideways && styles.row]}>
+                {isCoverLater && later}
                 <View style={area}>
-                    <PhotoArea event={event} shape={shape} onAspect={setAspectRatio} />
+                    {event.photos.length > 0 ? (
+                        <PhotoArea
+                            event={event}
+                            photos={event.photos}
+                            name="Photo"
+                            shape={shape}
+                            onAspect={setAspectRatio}
+                        />
+                    ) : (
+                        <MediaBox
+                            message={
+                                NO_PHOTOS[event.clipStatus] ??
+                                "This event has no photos here."
+                            }
+                        />
+                    )}
                 </View>
+                {!isCoverLater && later}
                 <View style={area}>
                     <ClipArea event={event} shape={shape} />
                 </View>
@@ -53,9 +92,14 @@ const styles = StyleSheet.create({
         columnGap: space.md
     },
     areas: { gap: space.lg },
-    row: { flexDirection: "row" },
+    row: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "space-between",
+        columnGap: 0
+    },
     area: { gap: space.sm },
-    half: { flex: 1 }
+    half: { width: "48.5%" }
 });
 
 export default EventDetail;

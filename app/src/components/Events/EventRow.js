@@ -9,11 +9,12 @@ import Label from "@/components/Common/Label";
 import Touchable from "@/components/Common/Touchable";
 import { useMedia } from "@/hooks/useMedia";
 import { RADIUS, colors, space } from "@/theme";
+import { coverOf } from "@/utils/eventPhotos";
 import { TRIGGERS, formatExpiry } from "@/utils/eventText";
 import { formatTime } from "@/utils/time";
 
 const EventRow = ({ event, now }) => {
-    const [photo] = event.photos;
+    const photo = coverOf(event);
     const { uri, error } = useMedia(event, photo);
     const trigger = TRIGGERS[event.trigger];
     const time = formatTime(event.detectedAt);

@@ -2,17 +2,15 @@ import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
 
+import Label from "@/components/Common/Label";
 import Touchable from "@/components/Common/Touchable";
 import { colors, space } from "@/theme";
+import { takenAt } from "@/utils/eventPhotos";
+import { formatSecond } from "@/utils/time";
 
 import MediaBox from "./MediaBox";
 import Photo from "./Photo";
 import SaveButton from "./SaveButton";
-
-const NO_PHOTOS = {
-    pending: "The photos are being stored…",
-    noCamera: "No photos: the camera was not running."
-};
 
 // An upward drag scrolls the page instead.
 const sidewaysOnly = (gesture) => {
@@ -20,19 +18,21 @@ const sidewaysOnly = (gesture) => {
     gesture.config.touchAction = "pan-y";
 };
 
-/** The event's photos, to swipe through, and the button that saves the one in view. */
-const PhotoArea = ({ event, shape, onAspect }) => {
+/**
+ * Some of an event's `photos`, to swipe through, and the button that saves the one in view. It
+ * opens on the cover. `name` is what each is called.
+ */
+const PhotoArea = ({ event, photos, name, shape, onAspect }) => {
     const carousel = useRef(null);
     const [size, setSize] = useState(null);
-    const [shown, setShown] = useState(0);
-    const { photos } = event;
-    const labelOf = (index) => `Photo ${index + 1} of ${photos.length}`;
-
-    if (photos.length === 0) {
-        const message = NO_PHOTOS[event.clipStatus] ?? "This event has no photos here.";
-        // Its own key: in a browser, a reused view never reports its layout to the carousel.
-        return <MediaBox key="empty" message={message} />;
-    }
+    const [first] = useState(
+        Math.max(
+            0,
+            photos.findIndex(({ index }) => index === event.cover)
+        )
+    );
+    const [shown, setShown] = useState(first);
+    const labelOf = (index) => `${name} ${index + 1} of ${photos.length}`;
 
     const show = (index) => {
         setShown(index);
@@ -50,6 +50,7 @@ const PhotoArea = ({ event, shape, onAspect }) => {
                     <Carousel
                         ref={carousel}
                         data={photos}
+                        defaultIndex={first}
                         loop={false}
                         onConfigurePanGesture={sidewaysOnly}
                         onSnapToItem={setShown}
@@ -65,13 +66,17 @@ const PhotoArea = ({ event, shape, onAspect }) => {
                     />
                 )}
             </MediaBox>
+            <Label
+                size="small"
+                tone="muted"
+            >{`${name} taken at ${formatSecond(takenAt(event, photos[shown]))}`}</Label>
             <View style={styles.controls}>
                 <View role="tablist" style={styles.dots}>
                     {photos.map(({ id }, index) => (
                         <Touchable
                             key={id}
                             role="tab"
-                            label={`Show photo ${index + 1}`}
+                            label={`Show ${name.toLowerCase()} ${index + 1}`}
                             aria-selected={index === shown}
                             onPress={() => show(index)}
                             style={styles.target}

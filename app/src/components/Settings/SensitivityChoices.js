@@ -7,9 +7,9 @@ const LEVELS = [
     { value: "high", label: "High" }
 ];
 const MOTION_HINTS = {
-    low: "Misses most people: only large, quick movement counts. For homes with pets.",
-    med: "People, also when slow or far away.",
-    high: "The slightest movement, a curtain's too."
+    low: "People, and anything large and quick. For homes with pets.",
+    med: "Anything that moves, also when slow or far away.",
+    high: "The slightest movement."
 };
 const SOUND_HINTS = {
     low: "Only very loud sounds. For noisy homes.",

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { Toaster } from "sonner-native";
 
+import ScreenLight from "@/components/Away/ScreenLight";
 import SensorHost from "@/components/Away/SensorHost";
 import StatusBanner from "@/components/Away/StatusBanner";
 import Placeholder from "@/components/Common/Placeholder";
@@ -45,6 +46,7 @@ const AppRoot = () => {
                         {/* Its own provider, so that screens below the banner get no top inset. */}
                         <SafeAreaProvider>
                             <Navigator />
+                            <ScreenLight />
                         </SafeAreaProvider>
                     </SensorHost>
                     <SyncHost />

@@ -8,14 +8,17 @@ import { showSyncError } from "@/sync/client/errors";
 import { createJobQueue } from "@/sync/client/jobQueue";
 import { takeSettings } from "@/sync/client/settings";
 import { upload } from "@/sync/client/transfer";
+import { allPhotosOf, laterPhotosOf } from "@/utils/eventPhotos";
 
 import { deleteHere } from "./eventRemoval";
 
 const { batchSize, armedRestFactor, longestRestMs } = SYNC.backlog;
 
 // All that can change in an event. Its `sentAs` holds the version that the server has.
-const versionOf = ({ trigger, clipStatus, photos }) =>
-    [currentConnection().id, trigger, clipStatus, photos.length].join(" ");
+const versionOf = ({ trigger, clipStatus, photos, revision }) =>
+    [currentConnection().id, trigger, clipStatus, photos.length, revision]
+        .join(" ")
+        .trim();
 
 const isUnsent = (event) => event.sentAs !== versionOf(event);
 
@@ -23,10 +26,16 @@ const postEvent = async (event, signal) => {
     // Marked first, so that a delete follows the event even if this answer is lost.
     if (!event.offered) await archive.update(event.id, () => ({ offered: true }));
     const { id, detectedAt, trigger, motionScore, soundDbAboveBaseline, clip } = event;
+    const { label, checked, cover, revision } = event;
     const body = {
         ...{ id, detectedAt, trigger, motionScore, soundDbAboveBaseline },
         expiresAt: event.expiresAt,
         clipStatus: event.clipStatus,
+        ...{ label, checked, cover, revision },
+        laterPhotos: laterPhotosOf(event).map(({ index, offsetMs }) => ({
+            index,
+            offsetMs
+        })),
         clip: clip && {
             id: clip.id,
             durationSec: clip.durationSec,
@@ -37,31 +46,46 @@ const postEvent = async (event, signal) => {
     return (await api.post("/events", body, { signal })).data.event;
 };
 
-const noteAssets = (onServer, fields) =>
-    archive.update(onServer.id, ({ photos, clip }) => ({
+const findPhoto = (event, { index }) =>
+    allPhotosOf(event).find((photo) => photo.index === index);
+
+const noteAssets = (onServer, fields) => {
+    const withCloudId = (asset, sent) => ({
+        ...asset,
+        cloudAssetId: sent?.cloudAssetId ?? asset.cloudAssetId
+    });
+    const noted = (photo) => withCloudId(photo, findPhoto(onServer, photo));
+    return archive.update(onServer.id, (event) => ({
         ...fields,
         syncState: onServer.syncState,
-        photos: photos.map((photo) => ({
-            ...photo,
-            cloudAssetId:
-                onServer.photos.find(({ index }) => index === photo.index)
-                    ?.cloudAssetId ?? photo.cloudAssetId
-        })),
-        clip: clip && {
-            ...clip,
-            cloudAssetId: onServer.clip?.cloudAssetId ?? clip.cloudAssetId
-        }
+        photos: event.photos.map(noted),
+        laterPhotos: laterPhotosOf(event).map(noted),
+        clip: event.clip && withCloudId(event.clip, onServer.clip)
     }));
+};
+
+const isStillKept = async (id, photo) => {
+    const event = await archive.get(id);
+    return Boolean(event && findPhoto(event, photo));
+};
 
 const sendPhotos = async (event, signal) => {
     if (!isUnsent(event)) return;
     const sentAs = versionOf(event);
     let onServer = await postEvent(event, signal);
-    for (const { index, localUri } of event.photos) {
-        if (onServer.photos.some((photo) => photo.index === index)) continue;
-        const file = { name: localUri, type: "image/jpeg" };
-        const url = `/events/${event.id}/photos/${index}`;
-        onServer = (await upload(url, file, signal)).event;
+    // The cover goes first, in case the phone is about to be taken.
+    const isCover = ({ index }) => index === event.cover;
+    for (const photo of allPhotosOf(event).sort((a, b) => isCover(b) - isCover(a))) {
+        if (findPhoto(onServer, photo)) continue;
+        const file = { name: photo.localUri, type: "image/jpeg" };
+        try {
+            onServer = (
+                await upload(`/events/${event.id}/photos/${photo.index}`, file, signal)
+            ).event;
+        } catch (error) {
+            // A better later photo may have displaced this one, and has queued the event again.
+            if (await isStillKept(event.id, photo)) throw error;
+        }
     }
     await noteAssets(onServer, { sentAs });
 };

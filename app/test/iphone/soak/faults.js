@@ -5,7 +5,7 @@ const BOTH = ["motion", "sound"];
 const ORIENTATIONS = ["portrait", "landscapeLeft"];
 
 /** More than the steps of the longest save. */
-export const SAVE_STEPS = 42;
+export const SAVE_STEPS = 60;
 
 /** Sets something, and puts it back after `ms`. */
 const lasting = async (run, ms, set, unset) => {
@@ -112,6 +112,14 @@ export const FAULTS = {
     "audio session taken": { blinds: ["sound"], strike: phone.microphone.takeSession },
     "microphone gives zeros": { blinds: ["sound"], strike: phone.microphone.mute },
     "media services reset": { blinds: BOTH, strike: phone.resetMediaServices },
+    "model hangs": { strike: phone.model.hang },
+    "model dies": { strike: phone.model.terminate },
+    "model cannot load": {
+        strike: (run) => {
+            phone.model.terminate();
+            return setting(run, 12_000, phone.settings, "modelBroken", true);
+        }
+    },
     "clock set": {
         strike: (run) =>
             phone.setWallClock(Date.now() + run.between(-3_600_000, 3_600_000))

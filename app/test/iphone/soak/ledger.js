@@ -110,7 +110,10 @@ export const createLedger = () => {
                 const names = present.has(id) ? filesOf(present.get(id)) : null;
                 const isThere = (name) =>
                     names.includes(name) && existsSync(containerPath(name));
-                if (!names || !filesOf(event).every(isThere)) found.lostEvents.push(id);
+                // A kill may come between a change of the later photos and the word of it.
+                const fixed = filesOf({ photos: event.photos, clip: event.clip });
+                if (!names || ![...fixed, ...names].every(isThere))
+                    found.lostEvents.push(id);
             }
             found.strayFiles = strayFiles(events);
 

@@ -1,6 +1,8 @@
 import { setFlagsFromString } from "node:v8";
 import { runInNewContext } from "node:vm";
 
+import { MODEL } from "@/config";
+
 import { digest, memo } from "../../support/phone/ffmpeg.js";
 import { phone, room } from "../../support/phone/index.js";
 import { installApp, relaunchApp, toasts } from "../support/app.js";
@@ -111,7 +113,7 @@ const playScene = async (run, fault, tally) => {
     if (found.length > (fault?.endsWatch ? 2 : 1)) return `${found.length} events`;
 
     const [{ id, t0 }] = found;
-    const { trigger, photos, clip, clipStatus } = ledger.eventOf(id);
+    const { trigger, photos, clip, clipStatus, label, review } = ledger.eventOf(id);
     if (able.length === 2 && trigger !== "both") return `only ${trigger} was noted`;
     if (fault) {
         if (fault.costs === "footage") return false;
@@ -121,6 +123,8 @@ const playScene = async (run, fault, tally) => {
     const [earliestMs, latestMs] = sensors.includes("sound") ? [-50, 50] : [0, 1200];
     if (t0 - atMs < earliestMs || t0 - atMs > latestMs)
         return `dated ${t0 - atMs} ms off`;
+    if (sensors.includes("motion") && label !== "person" && !review)
+        return `the label is ${label}`;
     const isWhole =
         photos.length === 3 &&
         clip?.preRollSec >= 4 &&
@@ -131,12 +135,14 @@ const playScene = async (run, fault, tally) => {
 /** Disarms, lets all work end, and holds what is on the phone against the ledger. */
 const finishRun = async (run) => {
     await run.app.disarm();
-    await run.wait(QUIET_MS);
+    await run.wait(QUIET_MS + MODEL.restartDelaysMs.at(-1));
     const events = await run.ledger.audit(run.app);
     const unfinished = events.filter(({ clipStatus }) => clipStatus === "pending").length;
+    const unreviewed = events.filter(({ review }) => review?.shots.length > 0).length;
     const held = phone.held();
     return [
         unfinished > 0 && `${unfinished} events are unfinished`,
+        unreviewed > 0 && `${unreviewed} events still wait for the model`,
         Object.values(held).some(Boolean) &&
             `Still held when idle: ${JSON.stringify(held)}`,
         ...toasts

@@ -1,3 +1,5 @@
+import { fileNamesOf } from "@/capture/archive";
+
 import { outsideAct } from "../../support/phone/clock.js";
 import { phone } from "../../support/phone/index.js";
 
@@ -11,16 +13,28 @@ jest.doMock("sonner-native", () => ({
     toast: { error: (title, { description }) => toasts.push(`${title}: ${description}`) }
 }));
 
+// As on a phone, React renders by itself whenever the app changes something.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
 const start = async () => {
     const { create } = require("react-test-renderer");
     const { CameraPreview } = require("@/device/camera");
+    const { ModelHost } = require("@/device/modelThread");
     const { restoreState, store } = require("@/state");
     const { archive } = require("@/events/archive");
     const { arm, disarm } = require("@/away/arming");
     const { startAwayMode } = require("@/away/awayMode");
 
     await restoreState();
-    await outsideAct(() => create(<CameraPreview />, { unstable_isConcurrent: true }));
+    await outsideAct(() =>
+        create(
+            <>
+                <CameraPreview />
+                <ModelHost />
+            </>,
+            { unstable_isConcurrent: true }
+        )
+    );
 
     const app = {
         store,
@@ -92,8 +106,7 @@ export const atSaveStep = (step, act) => {
 };
 
 /** The files of an event, as `phone.files()` names them. */
-export const filesOf = ({ photos, clip }) =>
-    [...photos, ...(clip ? [clip] : [])].map(({ localUri }) => `Documents/${localUri}`);
+export const filesOf = (event) => fileNamesOf(event).map((name) => `Documents/${name}`);
 
 /** The files that belong to none of these events. */
 export const strayFiles = (events) => {

@@ -85,6 +85,13 @@ export const phone = {
         mute: () => eachStream((stream) => (stream.muted = true))
     },
 
+    model: {
+        /** The web view stops answering, until it is mounted anew. */
+        hang: () => system.process.webViews.forEach((page) => (page.state = "hung")),
+        /** iOS ends the web view's process, as it does when memory is short. */
+        terminate: () => [...system.process.webViews].forEach((page) => page.terminate())
+    },
+
     /** The media server restarts, which hits the camera and the microphone together. */
     resetMediaServices: () => {
         eachCamera((session) => session.reset());

@@ -17,7 +17,10 @@ export const factorySettings = () => ({
         "camera.start": 170,
         "camera.finish": 30,
         "audio.start": 50,
-        "audio.buffer": 10
+        "audio.buffer": 10,
+        "model.page": 300,
+        "model.load": 700,
+        "model.find": 500
     },
     /** How much faster than the phone's clock the microphone's runs, in parts per million. */
     audioDriftPpm: 0,
@@ -27,6 +30,12 @@ export const factorySettings = () => ({
     timeCode: true,
     /** Each is given `(name, detail)` before a native call acts, and may throw. */
     observers: new Set(),
+
+    /** What the model takes a waving hand for: "person", "pet" or null. */
+    visitor: "person",
+    /** While true, the model answers with an error. */
+    modelBroken: false,
+    brightness: 0.4,
 
     appState: "active",
     onCall: false,
@@ -46,7 +55,8 @@ export const newProcess = () => ({
     appStateListeners: new Set(),
     cameraSessions: new Set(),
     audioStreams: new Set(),
-    imageReferences: new Set()
+    imageReferences: new Set(),
+    webViews: new Set()
 });
 
 /**
