@@ -7,6 +7,7 @@ export const SENSITIVITIES = ["low", "med", "high"];
 export const CARDS = ["weather", "calendar", "tasks", "headlines"];
 export const TRIGGERS = ["motion", "sound", "both"];
 export const LABELS = ["person", "pet"];
+export const GAP_REASONS = ["background", "noSensor"];
 export const CHANGED_BY = ["manual", "geofence", "siri", "remote"];
 
 export const RADIUS_M = { min: 100, max: 1000 };
@@ -16,6 +17,7 @@ export const FEED_URL_MAX_LENGTH = 2000;
 /** An event's three photos have the indexes 0 to 2, and its later photos any of these. */
 export const LATER_PHOTOS = { most: 3, indexes: { min: 3, max: 999 } };
 
+export const JOURNAL_BATCH = 50;
 export const COMMAND_DETAIL_MAX_LENGTH = 200;
 
 /** Characters in each code, not counting its dashes. */
@@ -24,6 +26,9 @@ export const CODE_LENGTH = { pairing: 8, setup: 12 };
 export const RETENTION_MS = 7 * 24 * 60 * MINUTE_MS;
 export const OFFLINE_AFTER_MS = 5 * MINUTE_MS;
 export const COMMAND_LIFETIME_MS = 10 * MINUTE_MS;
+
+/** Whether an event shows a person or was not checked for one. The People view lists these. */
+export const mayShowPerson = ({ label, checked }) => label === "person" || !checked;
 
 /** HomeSettings on a new install. */
 export const DEFAULT_HOME_SETTINGS = {

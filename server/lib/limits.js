@@ -12,7 +12,14 @@ export const PAIRING_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const WRONG_CODES = { limit: 10, windowMs: 10 * MINUTE_MS };
 
 export const MAX_BYTES = { json: 16_000, photo: 5 * MB, clip: 25 * MB };
-export const PAGE = { events: 30, mostEvents: 100, commands: 100, changes: 200 };
+export const PAGE = {
+    events: 30,
+    mostEvents: 100,
+    commands: 100,
+    changes: 200,
+    gaps: 200,
+    expiring: 500
+};
 
 // The time-out is under the phones' 10 s, so that they hear the cause.
 export const WEATHER = { freshMs: 10 * MINUTE_MS, timeoutMs: 8000, maxBytes: 2 * MB };

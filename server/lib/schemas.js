@@ -6,6 +6,8 @@ import {
     CHANGED_BY,
     COMMAND_DETAIL_MAX_LENGTH,
     FEED_URL_MAX_LENGTH,
+    GAP_REASONS,
+    JOURNAL_BATCH,
     LABELS,
     LATER_PHOTOS,
     RADIUS_M,
@@ -115,14 +117,34 @@ export const eventBody = z.object({
         .array(z.object({ index: within(LATER_PHOTOS.indexes), offsetMs: z.int() }))
         .max(LATER_PHOTOS.most)
         .default([]),
+    utcOffsetMin: within({ min: -18 * 60, max: 18 * 60 })
+        .nullable()
+        .default(null),
     revision: z.int().min(0).default(0),
     sentAt: time.optional()
 });
 
-export const eventsQuery = z.object({
+export const filterQuery = z.object({ only: z.literal("people").optional() });
+
+export const summaryQuery = z.object({ since: time.default(0) });
+
+export const eventsQuery = filterQuery.extend({
     limit: z.coerce.number().int().min(1).max(PAGE.mostEvents).default(PAGE.events),
     before: z
         .string()
         .regex(/^\d{1,15}_[\da-f-]{36}$/, "Expected `next` from an earlier page")
         .optional()
+});
+
+const gapEntry = z.object({
+    id,
+    type: z.literal("gap"),
+    from: time,
+    until: time,
+    reason: z.enum(GAP_REASONS)
+});
+
+export const journalBody = z.object({
+    entries: z.array(gapEntry).max(JOURNAL_BATCH),
+    sentAt: time.optional()
 });

@@ -1,8 +1,14 @@
 import { ApiError } from "../errors.js";
-import { eventBody, eventsQuery, idParams } from "../schemas.js";
+import {
+    eventBody,
+    eventsQuery,
+    filterQuery,
+    idParams,
+    summaryQuery
+} from "../schemas.js";
 
 /** Storing, listing and deleting events. */
-export const eventController = ({ accounts, events }) => ({
+export const eventController = ({ accounts, events, eventLists }) => ({
     save: ({ device, body }) => {
         const posted = eventBody.parse(body);
         // The main phone may have turned it off since the sub phone last polled.
@@ -13,7 +19,16 @@ export const eventController = ({ accounts, events }) => ({
         return { event: events.find(device.accountId, posted.id) };
     },
 
-    list: ({ device, query }) => events.page(device.accountId, eventsQuery.parse(query)),
+    list: ({ device, query }) =>
+        eventLists.page(device.accountId, eventsQuery.parse(query)),
+
+    summarise: ({ device, query }) =>
+        eventLists.summary(device.accountId, summaryQuery.parse(query).since),
+
+    neighbours: ({ device: { accountId }, params, query }) => {
+        const event = events.require(accountId, idParams.parse(params).id);
+        return eventLists.neighbours(accountId, event, filterQuery.parse(query).only);
+    },
 
     read: ({ device, params }) => ({
         event: events.require(device.accountId, idParams.parse(params).id)

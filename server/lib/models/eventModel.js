@@ -2,7 +2,8 @@ import { LATER_PHOTOS, RETENTION_MS } from "../contract.js";
 import { ApiError } from "../errors.js";
 import { clockSkew, toIso } from "../time.js";
 
-const LIVE = "SELECT * FROM events WHERE accountId = ? AND expiresAt > ?";
+/** The events of an account that have not expired by a time. */
+export const LIVE = "SELECT * FROM events WHERE accountId = ? AND expiresAt > ?";
 
 const larger = (a, b) => (a === null || b === null ? (a ?? b) : Math.max(a, b));
 
@@ -101,7 +102,7 @@ export const eventModel = ({ db, now }, { changes, commands, media }) => {
             `INSERT INTO events VALUES (
                 :accountId, :id, :subDeviceId, :detectedAt, :expiresAt, :trigger,
                 :motionScore, :soundDbAboveBaseline, :clipStatus, :clip,
-                :label, :checked, :cover, :laterPhotos, :revision)`,
+                :label, :checked, :cover, :laterPhotos, :revision, :utcOffsetMin)`,
             { ...posted, accountId, subDeviceId, detectedAt, expiresAt }
         );
         changes.log(accountId, "newEvent", posted.id);
@@ -127,6 +128,8 @@ export const eventModel = ({ db, now }, { changes, commands, media }) => {
     };
 
     return {
+        toEvent,
+
         /** Whether an event has a place for this file: a later photo needs to be listed. */
         takes: (accountId, id, slot) => hasSlot(stored(accountId, id), slot),
 
@@ -153,20 +156,6 @@ export const eventModel = ({ db, now }, { changes, commands, media }) => {
             refuseIfGone(accountId, id, row?.expiresAt ?? Infinity);
             if (!row) throw new ApiError("notFound", "There is no such event.");
             return toEvent(row);
-        },
-
-        page: (accountId, { limit, before = `${Number.MAX_SAFE_INTEGER}_` }) => {
-            const [detectedAt, id] = before.split("_");
-            const rows = db.all(
-                `${LIVE} AND (detectedAt, id) < (?, ?)
-                 ORDER BY detectedAt DESC, id DESC LIMIT ?`,
-                [accountId, now(), Number(detectedAt), id, limit + 1]
-            );
-            const last = rows[limit - 1];
-            return {
-                events: rows.slice(0, limit).map(toEvent),
-                next: rows.length > limit ? `${last.detectedAt}_${last.id}` : null
-            };
         },
 
         remove: (accountId, id) => {

@@ -2,7 +2,9 @@ import { accountModel } from "./accountModel.js";
 import { changeModel } from "./changeModel.js";
 import { commandModel } from "./commandModel.js";
 import { deviceModel } from "./deviceModel.js";
+import { eventListModel } from "./eventListModel.js";
 import { eventModel } from "./eventModel.js";
+import { gapModel } from "./gapModel.js";
 import { mediaModel } from "./mediaModel.js";
 import { monitorModel } from "./monitorModel.js";
 import { weatherModel } from "./weatherModel.js";
@@ -15,6 +17,7 @@ export const createModels = (base) => {
     const media = mediaModel(base);
     const commands = commandModel(base, { changes });
     const events = eventModel(base, { changes, commands, media });
+    const gaps = gapModel(base);
 
     return {
         accounts,
@@ -23,12 +26,14 @@ export const createModels = (base) => {
         media,
         commands,
         events,
+        eventLists: eventListModel(base, { events }),
+        gaps,
         monitor: monitorModel(base, { devices, changes }),
         weather: weatherModel(base),
 
         /** Deletes every row and file that has expired. */
         purge: async () => {
-            const expiring = [events, commands, changes, devices, accounts];
+            const expiring = [events, gaps, commands, changes, devices, accounts];
             base.db.transact(() => expiring.forEach((model) => model.purge()));
             await media.removeDiscarded();
         }

@@ -104,5 +104,19 @@ export const MIGRATIONS = [
     -- [{ index, offsetMs }]. Their files are in media, with the index as the slot.
     ALTER TABLE events ADD laterPhotos TEXT NOT NULL DEFAULT '[]';
     ALTER TABLE events ADD revision INTEGER NOT NULL DEFAULT 0;
+    ALTER TABLE events ADD utcOffsetMin INTEGER;
+    CREATE INDEX eventsWithPeople ON events (accountId, detectedAt, id)
+        WHERE label = 'person' OR checked = 0;
+    CREATE INDEX eventsByLabel ON events (accountId, label, detectedAt);
+
+    -- Stretches in which an armed sub phone was not watching.
+    CREATE TABLE gaps (
+        accountId TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,
+        id TEXT NOT NULL,
+        fromAt INTEGER NOT NULL,
+        untilAt INTEGER NOT NULL,
+        reason TEXT NOT NULL,
+        PRIMARY KEY (accountId, id)
+    );
     `
 ];

@@ -3,6 +3,7 @@ import { Router, json } from "express";
 import { accessController } from "../controllers/accessController.js";
 import { commandController } from "../controllers/commandController.js";
 import { eventController } from "../controllers/eventController.js";
+import { journalController } from "../controllers/journalController.js";
 import { CLIP, PHOTO, mediaController } from "../controllers/mediaController.js";
 import { stateController } from "../controllers/stateController.js";
 import { MAX_BYTES } from "../limits.js";
@@ -15,6 +16,7 @@ export const apiRoutes = (context) => {
     const state = stateController(context);
     const commands = commandController(context);
     const events = eventController(context);
+    const journal = journalController(context);
     const media = mediaController(context);
 
     const either = signedIn(context);
@@ -56,11 +58,15 @@ export const apiRoutes = (context) => {
         .put("/commands/:id", sub, atomic(commands.finish))
         .post("/events", sub, atomic(events.save))
         .get("/events", either, atomic(events.list))
+        .get("/summary", either, atomic(events.summarise))
+        .get("/events/:id/neighbours", either, atomic(events.neighbours))
         .get("/events/:id", either, atomic(events.read))
         .delete("/events/:id", either, atomic(events.remove))
         .put("/events/:id/photos/:index", sub, answer(media.upload(PHOTO)))
         .get("/events/:id/photos/:index", either, media.download(PHOTO))
         .put("/events/:id/clip", sub, answer(media.upload(CLIP)))
         .get("/events/:id/clip", either, media.download(CLIP))
+        .post("/journal", sub, atomic(journal.record))
+        .get("/gaps", either, atomic(journal.listGaps))
         .get("/weather", either, answer(context.weather.current));
 };

@@ -1,0 +1,19 @@
+import { journalBody } from "../schemas.js";
+import { clockSkew } from "../time.js";
+
+/** What the sub phone reports after the fact. */
+export const journalController = ({ gaps, now }) => ({
+    record: ({ device: { accountId }, body }) => {
+        const { entries, sentAt } = journalBody.parse(body);
+        const skew = clockSkew(sentAt, now());
+        for (const entry of entries) {
+            gaps.add(accountId, {
+                ...entry,
+                from: entry.from + skew,
+                until: entry.until + skew
+            });
+        }
+    },
+
+    listGaps: ({ device }) => ({ gaps: gaps.list(device.accountId) })
+});
