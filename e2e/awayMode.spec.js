@@ -92,7 +92,7 @@ test("one armed run passes acceptance checks 3 to 6", async ({ openPhone }) => {
 
     await test.step("Acceptance 5: a clap makes a sound event, and no stored file holds audio", async () => {
         await clipIsKept(page, 1);
-        await expect(rows(page).first()).toHaveAccessibleName(/^Sound, /);
+        await expect(rows(page).first()).toHaveAccessibleName(/^Sound[, ]/);
         const streams = [];
         for (const name of await storedNames(page)) {
             streams.push(streamsOf(await storedFile(page, name)).join());
@@ -123,7 +123,7 @@ test("one armed run passes acceptance checks 3 to 6", async ({ openPhone }) => {
 
     await test.step("Acceptance 3: its photos show, and its clip plays for 10 s", async () => {
         await button(page, "Events").click();
-        await page.getByRole("button", { name: /^Motion, / }).click();
+        await page.getByRole("button", { name: /^Motion[, ]/ }).click();
         await expect(page.locator("img[alt^='Photo']")).toHaveCount(3);
         const video = page.locator("video[src]");
         await expect
@@ -172,7 +172,7 @@ test("Acceptance 11: Save to Photos hands over the photo in view, and a toast sa
     const downloading = page.waitForEvent("download");
     await button(page, "Save to Photos").click();
     const download = await downloading;
-    expect(download.suggestedFilename()).toMatch(/^home-camera-[\d-]+-2\.jpg$/);
+    expect(download.suggestedFilename()).toMatch(/^home-camera-[\d-]+[+-]\d{4}-2\.jpg$/);
     expect(streamsOf(readFileSync(await download.path()))).toEqual(["mjpeg"]);
     await expect(page.getByText("Sent to this browser's downloads")).toBeVisible();
 });

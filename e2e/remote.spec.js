@@ -3,8 +3,8 @@ import { readdirSync } from "node:fs";
 import { expect, test } from "./support/fixtures.js";
 import { makeAudio, makeVideo } from "./support/media.js";
 import { button, rows } from "./support/page.js";
-import { openPairing, pairPhones, syncNow } from "./support/pairing.js";
-import { EVENT_WAIT, clipIsKept, seedEvents, storedNames } from "./support/storage.js";
+import { openPairing, pairPhones, syncNow, syncUntil } from "./support/pairing.js";
+import { clipIsKept, seedEvents, storedNames } from "./support/storage.js";
 
 const MINUTE = 60_000;
 
@@ -23,13 +23,6 @@ const openPair = async (openPhone, { sending, waves, main: mainOptions }) => {
     await pairPhones(sub, main, { sending });
     return { sub, main };
 };
-
-/** Polls on `page`, without the 15 s wait, until `locator` shows. */
-const syncUntil = (page, locator) =>
-    expect(async () => {
-        await syncNow(page);
-        await expect(locator).toBeVisible({ timeout: 1000 });
-    }).toPass(EVENT_WAIT);
 
 const mediaOn = (server) =>
     readdirSync(server.dataDir, { recursive: true, withFileTypes: true }).filter(

@@ -252,11 +252,22 @@ export const PHONE_TEST = { durationMs: 15 * SECOND };
 
 export const RETENTION = { lifetimeMs: RETENTION_MS, purgeEveryMs: HOUR };
 
-export const EVENTS = { pageSize: 30 };
+export const EVENTS = {
+    pageSize: 30,
+    // This many events in a row with no person are folded into one row.
+    shortestRun: 3,
+    // Folded events may never fill the screen, so only this many pages are read unasked.
+    pagesAtOnce: 5,
+    rowsToFill: 20,
+    summaryEveryMs: 10 * MINUTE
+};
 
 export const AWAY = {
     leaveDelaysSec: [0, 30, 60],
     lowBattery: 0.2,
+    // Shorter stretches without watching, as while a sensor restarts, are not listed.
+    shortestGapMs: 5 * SECOND,
+    mostGaps: 200,
     saveWatchedUntilEveryMs: 10 * SECOND
 };
 
@@ -287,6 +298,8 @@ export const SYNC = {
     quickPollEveryMs: 3 * SECOND,
     // The sub phone's state is shown as current for this long after the server gave it.
     stateFreshMs: 45 * SECOND,
+    // Entries that may wait to be told to the server. The oldest are dropped.
+    mostJournalEntries: 300,
     stateRedrawEveryMs: 5 * SECOND,
     // Progress counts bytes handed to the system, which may need long to send its last ones.
     transferStallMs: MINUTE,

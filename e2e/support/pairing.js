@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { button } from "./page.js";
+import { EVENT_WAIT } from "./storage.js";
 
 /** Opens Server and pairing from the first screen. */
 export const openPairing = async (page) => {
@@ -37,3 +38,10 @@ export const pairPhones = async (sub, main, { sending }) => {
     if (sending) await offer.click();
     await Promise.all([leavePairing(sub), leavePairing(main)]);
 };
+
+/** Polls on `page`, without the 15 s wait, until `locator` shows. */
+export const syncUntil = (page, locator) =>
+    expect(async () => {
+        await syncNow(page);
+        await expect(locator).toBeVisible({ timeout: 1000 });
+    }).toPass(EVENT_WAIT);

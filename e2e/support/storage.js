@@ -6,8 +6,16 @@ export const EVENT_WAIT = { timeout: 45_000 };
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
-const openDatabase = (page) =>
-    page.evaluateHandle(
+const openDatabase = async (page) => {
+    // Opening it before the app has would make an empty one.
+    await expect
+        .poll(() =>
+            page.evaluate(async () =>
+                (await indexedDB.databases()).some(({ name }) => name === "home-camera")
+            )
+        )
+        .toBe(true);
+    return page.evaluateHandle(
         () =>
             new Promise((resolve, reject) => {
                 const request = indexedDB.open("home-camera");
@@ -15,6 +23,7 @@ const openDatabase = (page) =>
                 request.onerror = () => reject(request.error);
             })
     );
+};
 
 const read = async (page, store, method, key) =>
     (await openDatabase(page)).evaluate(
@@ -42,26 +51,48 @@ export const storedFile = async (page, name) =>
     Buffer.from(await read(page, "files", "get", name));
 
 /**
- * Stores an event with three small photos for each age in `agesMs`, and returns their ids.
- * The app must have opened its database, and sees them after a reload.
+ * Stores an event with three small drawn photos for each entry, and returns their ids. An entry is
+ * an age in ms, or `{ ageMs, upright, ...fields }`. The app must have opened its database, and
+ * sees them after a reload.
  */
-export const seedEvents = async (page, agesMs) =>
+export const seedEvents = async (page, entries) =>
     (await openDatabase(page)).evaluate(
-        async (db, { agesMs, lifetimeMs }) => {
-            const canvas = new OffscreenCanvas(320, 180);
-            const context = canvas.getContext("2d");
-            context.fillStyle = "slategray";
-            context.fillRect(0, 0, 320, 180);
-            const jpeg = await canvas.convertToBlob({ type: "image/jpeg" });
-            const bytes = new Uint8Array(await jpeg.arrayBuffer());
+        async (db, { entries, lifetimeMs }) => {
+            const drawn = {};
+            const draw = async (label, upright) => {
+                const [width, height] = upright ? [180, 320] : [320, 180];
+                const canvas = new OffscreenCanvas(width, height);
+                const pen = canvas.getContext("2d");
+                const box = (color, x, y, across, down) => {
+                    pen.fillStyle = color;
+                    pen.fillRect(x * width, y * height, across * width, down * height);
+                };
+                box("#9a9484", 0, 0, 1, 1);
+                box("#6b5a48", 0, 0.75, 1, 0.25);
+                box("#c9dbe8", 0.65, 0.15, 0.25, 0.35);
+                if (label === "pet") box("#d98a3d", 0.55, 0.72, 0.18, 0.12);
+                if (label === "person") {
+                    box("#d9b08c", 0.28, 0.04, 0.1, 0.15);
+                    box("#26303d", 0.23, 0.2, 0.2, 0.72);
+                }
+                return new Uint8Array(
+                    await (
+                        await canvas.convertToBlob({ type: "image/jpeg" })
+                    ).arrayBuffer()
+                );
+            };
+            for (const { label, upright } of entries)
+                drawn[[label, upright]] ??= await draw(label, upright);
 
             const transaction = db.transaction(["records", "files"], "readwrite");
-            const ids = agesMs.map((ageMs) => {
+            const ids = entries.map(({ ageMs, upright, ...fields }) => {
                 const id = crypto.randomUUID();
                 const detectedAt = new Date(Date.now() - ageMs).toISOString();
                 const photos = [0, 1, 2].map((index) => {
                     const localUri = `media/${detectedAt.slice(0, 13)}/${id}-${index}.jpg`;
-                    transaction.objectStore("files").put(bytes, localUri);
+                    transaction
+                        .objectStore("files")
+                        .put(drawn[[fields.label, upright]], localUri);
                     return { id: crypto.randomUUID(), eventId: id, index, localUri };
                 });
                 const value = {
@@ -74,12 +105,15 @@ export const seedEvents = async (page, agesMs) =>
                     syncState: "local",
                     photos,
                     clip: null,
-                    clipStatus: "noSpace"
+                    clipStatus: "noSpace",
+                    checked: Boolean(fields.label),
+                    ...fields
                 };
+                const group = { person: "person", pet: "other" }[fields.label] ?? "";
                 const sortKey = `${detectedAt} ${id}`;
                 transaction
                     .objectStore("records")
-                    .put({ collection: "events", id, sortKey, value });
+                    .put({ collection: "events", id, group, sortKey, value });
                 return id;
             });
             await new Promise((resolve, reject) => {
@@ -88,7 +122,12 @@ export const seedEvents = async (page, agesMs) =>
             });
             return ids;
         },
-        { agesMs, lifetimeMs: WEEK_MS }
+        {
+            entries: entries.map((entry) =>
+                entry.ageMs === undefined ? { ageMs: entry } : entry
+            ),
+            lifetimeMs: WEEK_MS
+        }
     );
 
 /** Waits until the page's first stored event, or the one at `index`, has its clip. */

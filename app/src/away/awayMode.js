@@ -9,11 +9,13 @@ import { openCollection } from "@/device/database";
 import { files } from "@/device/files";
 import { createSignal } from "@/device/signal";
 import { archive } from "@/events/archive";
+import { gapsExpired } from "@/state/gapsSlice";
 import { onStateChange } from "@/state/listeners";
 import { watched } from "@/state/monitorSlice";
 import { showError } from "@/utils/showError";
 
 import { maySense, pause } from "./arming";
+import { logGaps } from "./gapLog";
 import { model } from "./model";
 import { selectArmedStatus } from "./monitoringStatus";
 import { createSensorRunner, sensorsUpdater } from "./sensorRunner";
@@ -70,6 +72,9 @@ export const startAwayMode = (store) => {
     };
 
     const tidy = async () => {
+        store.dispatch(
+            gapsExpired(new Date(Date.now() - RETENTION.lifetimeMs).toISOString())
+        );
         await recorder.recover();
         await archive.purge();
         await recorder.checkSpace();
@@ -106,6 +111,7 @@ export const startAwayMode = (store) => {
 
     const unsubscribes = [
         appState.subscribe(onAppState),
+        logGaps(store),
         onStateChange(selectIsArmed, onArmedChange),
         onStateChange(({ settings }) => settings, runner.configure),
         onStateChange(({ sensors }) => sensors.isLighting, followLight),

@@ -1,3 +1,4 @@
+import { mayShowPerson } from "home-camera-server/contract";
 import pLimit from "p-limit";
 
 import { EVENTS } from "../config.js";
@@ -9,6 +10,16 @@ const hourOf = (time) => time.slice(0, "2027-01-06T08".length);
 
 /** An event's place in time. Paging resumes from it. */
 export const sortKeyOf = ({ detectedAt, id }) => `${detectedAt} ${id}`;
+
+// The store keeps an order for each group, so that a few people are found among many pets.
+const GROUPS = { person: "person", unchecked: "", other: "other" };
+const ALL = Object.values(GROUPS);
+const VIEWS = { all: ALL, people: [GROUPS.person, GROUPS.unchecked] };
+
+const groupOf = (event) => {
+    if (event.label === "person") return GROUPS.person;
+    return mayShowPerson(event) ? GROUPS.unchecked : GROUPS.other;
+};
 
 /** The file name of an event's photo or later photo. */
 export const photoName = ({ id, detectedAt }, index) =>
@@ -31,13 +42,31 @@ export const fileNamesOf = ({ photos, laterPhotos = [], review, clip }) => {
  * leaves at worst an orphan for `purge`.
  */
 export const createArchive = ({ openCollection, files, now }) => {
-    const events = openCollection("events", sortKeyOf);
+    const events = openCollection("events", sortKeyOf, groupOf);
     const listeners = new Set();
     const removalHooks = new Set();
     const serially = pLimit(1);
     // Hours that have not changed since they were searched for orphans. A week has 80,000
     // files, which is too many to list every hour beside a running camera.
     const searched = new Set();
+
+    const rangeIn = async (groups, range) => {
+        const found = await Promise.all(
+            groups.map((group) => events.range({ ...range, group }))
+        );
+        // An event that changes its group meanwhile may be found twice.
+        const byKey = new Map(found.flat().map((event) => [sortKeyOf(event), event]));
+        const keys = [...byKey.keys()].sort();
+        if (range.descending) keys.reverse();
+        return keys.slice(0, range.limit).map((key) => byKey.get(key));
+    };
+
+    const countIn = async (groups, range) => {
+        const counts = await Promise.all(
+            groups.map((group) => events.count({ ...range, group }))
+        );
+        return counts.reduce((sum, count) => sum + count);
+    };
 
     const announce = (type, event) =>
         listeners.forEach((listener) => listener({ type, event }));
@@ -58,7 +87,7 @@ export const createArchive = ({ openCollection, files, now }) => {
     const isLive = (event) => Date.parse(event.expiresAt) > now();
 
     const eraseSomeExpired = async () => {
-        const oldest = await events.range({ limit: EVENTS.pageSize });
+        const oldest = await rangeIn(ALL, { limit: EVENTS.pageSize });
         const expired = oldest.filter((event) => !isLive(event));
         for (const event of expired) await erase("expired", event);
         return expired.length === EVENTS.pageSize;
@@ -67,7 +96,7 @@ export const createArchive = ({ openCollection, files, now }) => {
     const removeOrphans = async (hour) => {
         if (searched.has(hour)) return;
         const folder = `${MEDIA}/${hour}`;
-        const owners = await events.range({ from: hour, before: `${hour}~` });
+        const owners = await rangeIn(ALL, { from: hour, before: `${hour}~` });
         const owned = new Set(owners.flatMap(fileNamesOf));
         if (owned.size === 0) return files.remove(folder);
         for (const entry of await files.list(folder)) {
@@ -84,9 +113,12 @@ export const createArchive = ({ openCollection, files, now }) => {
             return event && isLive(event) ? event : null;
         },
 
-        /** `{ events, next }`, newest first. Pass `next` as `cursor` until it is null. */
-        page: async ({ cursor, limit = EVENTS.pageSize } = {}) => {
-            const found = await events.range({
+        /**
+         * `{ events, next }`, newest first. Pass `next` as `cursor` until it is null. The `view` is
+         * "all", or "people" for those that may show a person.
+         */
+        page: async ({ cursor, view = "all", limit = EVENTS.pageSize } = {}) => {
+            const found = await rangeIn(VIEWS[view], {
                 before: cursor ?? undefined,
                 limit,
                 descending: true
@@ -99,7 +131,25 @@ export const createArchive = ({ openCollection, files, now }) => {
         },
 
         /** How many events were detected from one ISO time up to another. */
-        count: (from, before) => events.count({ from, before }),
+        count: (from, before) => countIn(VIEWS.all, { from, before }),
+
+        /** How many of those show a person. */
+        countPeople: (from, before) => countIn([GROUPS.person], { from, before }),
+
+        /** The ids of the view's events just before and just after this one, or null. */
+        neighbours: async (event, view = "all") => {
+            const key = sortKeyOf(event);
+            const [previous] = await rangeIn(VIEWS[view], {
+                before: key,
+                limit: 1,
+                descending: true
+            });
+            const [next] = await rangeIn(VIEWS[view], { from: `${key}!`, limit: 1 });
+            return {
+                previous: previous && isLive(previous) ? previous.id : null,
+                next: next?.id ?? null
+            };
+        },
 
         add: (event) => serially(() => save("added", event)),
 

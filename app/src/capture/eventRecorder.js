@@ -109,6 +109,7 @@ export const createEventRecorder = ({
                 id: newId(),
                 subDeviceId,
                 detectedAt: new Date(detectedAt).toISOString(),
+                utcOffsetMin: 0 - new Date(detectedAt).getTimezoneOffset(),
                 trigger: kind,
                 motionScore: 0,
                 soundDbAboveBaseline: 0,

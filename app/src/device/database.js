@@ -1,22 +1,23 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
-const FORMAT_VERSION = 1;
-
-const SCHEMA = `
-    BEGIN;
-    CREATE TABLE records (
+// Step N takes the database from format N - 1 to N. A released step is never edited.
+const MIGRATIONS = [
+    `CREATE TABLE records (
         collection TEXT NOT NULL,
         id TEXT NOT NULL,
         sortKey TEXT NOT NULL,
         value TEXT NOT NULL,
         PRIMARY KEY (collection, id)
     );
-    CREATE INDEX recordsInOrder ON records (collection, sortKey);
-    PRAGMA user_version = ${FORMAT_VERSION};
-    COMMIT;
-`;
+    CREATE INDEX recordsInOrder ON records (collection, sortKey);`,
 
-const IN_RANGE = "FROM records WHERE collection = ? AND sortKey >= ? AND sortKey < ?";
+    `ALTER TABLE records ADD groupName TEXT NOT NULL DEFAULT '';
+    DROP INDEX recordsInOrder;
+    CREATE INDEX recordsInGroups ON records (collection, groupName, sortKey);`
+];
+
+const IN_RANGE =
+    "FROM records WHERE collection = ? AND groupName = ? AND sortKey >= ? AND sortKey < ?";
 const BY_ID = "FROM records WHERE collection = ? AND id = ?";
 
 let opening;
@@ -24,11 +25,16 @@ let opening;
 const connect = async () => {
     const db = await openDatabaseAsync("records.db");
     const { user_version: version } = await db.getFirstAsync("PRAGMA user_version");
-    if (version > FORMAT_VERSION) {
+    if (version > MIGRATIONS.length) {
         throw new Error("The stored events are from a newer version. Update the app.");
     }
     await db.execAsync("PRAGMA journal_mode = WAL");
-    if (version === 0) await db.execAsync(SCHEMA);
+    if (version < MIGRATIONS.length) {
+        const steps = MIGRATIONS.slice(version).join("");
+        await db.withTransactionAsync(() =>
+            db.execAsync(`${steps} PRAGMA user_version = ${MIGRATIONS.length};`)
+        );
+    }
     return db;
 };
 
@@ -40,9 +46,10 @@ const database = () =>
 
 /**
  * A durable set of JSON records, each found by its `id` and ordered by `sortKeyOf(record)`,
- * an ASCII string. Ranges include `from` and stop short of `before`.
+ * an ASCII string, within its `groupOf(record)`. A range lies in one `group`, includes `from` and
+ * stops short of `before`. Records of format 1 are in the group "".
  */
-export const openCollection = (name, sortKeyOf) => ({
+export const openCollection = (name, sortKeyOf, groupOf = () => "") => ({
     get: async (id) => {
         const db = await database();
         const row = await db.getFirstAsync(`SELECT value ${BY_ID}`, [name, id]);
@@ -50,25 +57,37 @@ export const openCollection = (name, sortKeyOf) => ({
     },
     put: async (record) => {
         const db = await database();
-        const row = [name, record.id, sortKeyOf(record), JSON.stringify(record)];
-        await db.runAsync("INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?)", row);
+        const row = [
+            name,
+            record.id,
+            sortKeyOf(record),
+            JSON.stringify(record),
+            groupOf(record)
+        ];
+        await db.runAsync("INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?, ?)", row);
     },
     remove: async (id) => {
         const db = await database();
         await db.runAsync(`DELETE ${BY_ID}`, [name, id]);
     },
-    range: async ({ from = "", before = "~", limit = -1, descending = false } = {}) => {
+    range: async ({
+        group = "",
+        from = "",
+        before = "~",
+        limit = -1,
+        descending = false
+    } = {}) => {
         const db = await database();
         const order = descending ? "DESC" : "ASC";
         const rows = await db.getAllAsync(
             `SELECT value ${IN_RANGE} ORDER BY sortKey ${order} LIMIT ?`,
-            [name, from, before, limit]
+            [name, group, from, before, limit]
         );
         return rows.map((row) => JSON.parse(row.value));
     },
-    count: async ({ from = "", before = "~" } = {}) => {
+    count: async ({ group = "", from = "", before = "~" } = {}) => {
         const db = await database();
         const query = `SELECT COUNT(*) AS total ${IN_RANGE}`;
-        return (await db.getFirstAsync(query, [name, from, before])).total;
+        return (await db.getFirstAsync(query, [name, group, from, before])).total;
     }
 });

@@ -2,3 +2,5 @@
 export const notificationPermission = async () => "unavailable";
 
 export const raiseNotification = async () => async () => {};
+
+export const onNotificationOpened = () => () => {};

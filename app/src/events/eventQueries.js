@@ -1,7 +1,12 @@
+import { mayShowPerson } from "home-camera-server/contract";
+
 import { sortKeyOf } from "@/capture/archive";
+import { EVENTS } from "@/config";
 import { queryClient } from "@/utils/queryClient";
 
-const PAGES_KEPT = 3;
+import { viewOfListKey } from "./queryKeys";
+
+const PAGES_KEPT = EVENTS.pagesAtOnce;
 
 const newestFirst = (a, b) => (sortKeyOf(a) < sortKeyOf(b) ? 1 : -1);
 
@@ -19,11 +24,15 @@ const withChange = (list, event, kept) => {
     return { ...list, pages };
 };
 
-/** The event with this id in a source's loaded list, if it is there. */
+/** The events of one of a source's views that are loaded, newest first. */
+export const listedEvents = (keys, view) =>
+    queryClient.getQueryData(keys.list(view))?.pages.flatMap(({ events }) => events) ??
+    [];
+
+/** The event with this id in a source's loaded lists, if it is there. */
 export const findListedEvent = (keys, id) =>
-    queryClient
-        .getQueryData(keys.list)
-        ?.pages.flatMap(({ events }) => events)
+    ["all", "people"]
+        .flatMap((view) => listedEvents(keys, view))
         .find((event) => event.id === id);
 
 /** Calls `act(query)` for each query under a key, after any read that would overwrite it. */
@@ -36,18 +45,24 @@ export const afterReads = (queryKey, act) =>
             act(query);
         });
 
-/** Writes a new or changed event into a source's loaded list, or takes out one not `kept`. */
+/** Writes a new or changed event into a source's loaded lists, or takes out one not `kept`. */
 export const patchEventList = (keys, event, kept) =>
-    afterReads(keys.list, ({ queryKey }) =>
+    afterReads(keys.lists, ({ queryKey }) =>
         queryClient.setQueryData(
             queryKey,
-            (list) => list && withChange(list, event, kept)
+            (list) =>
+                list &&
+                withChange(
+                    list,
+                    event,
+                    kept && (viewOfListKey(queryKey) === "all" || mayShowPerson(event))
+                )
         )
     );
 
 /** Forgets all but a list's first pages, so that a long scroll is not read again on opening. */
 export const trimEventList = (keys) =>
-    afterReads(keys.list, ({ queryKey }) =>
+    afterReads(keys.lists, ({ queryKey }) =>
         queryClient.setQueryData(queryKey, (list) =>
             list?.pages.length > PAGES_KEPT
                 ? {
@@ -56,4 +71,10 @@ export const trimEventList = (keys) =>
                   }
                 : undefined
         )
+    );
+
+/** Asks again for a source's counts, neighbours and summary. */
+export const refreshDerived = (keys) =>
+    afterReads(keys.derived, ({ queryKey }) =>
+        queryClient.invalidateQueries({ queryKey })
     );

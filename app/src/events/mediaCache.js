@@ -20,16 +20,21 @@ const fetchOnce = (name, url) => {
     return downloads.get(name);
 };
 
+const cachedName = async (event, asset) => {
+    const file = "index" in asset ? `${Number(asset.index)}.jpg` : "clip.mp4";
+    const name = `${folderOf(event)}/${file}`;
+    const isKept = (await files.list(folderOf(event))).includes(file);
+    if (!isKept) await fetchOnce(name, asset.url);
+    return name;
+};
+
 /** The photos and clips that the main phone has looked at, kept for use offline. */
 export const mediaCache = {
     /** Resolves to a local `{ uri, release }`, after a download the first time. */
-    open: async (event, asset) => {
-        const file = "index" in asset ? `${Number(asset.index)}.jpg` : "clip.mp4";
-        const name = `${folderOf(event)}/${file}`;
-        const isKept = (await files.list(folderOf(event))).includes(file);
-        if (!isKept) await fetchOnce(name, asset.url);
-        return files.open(name);
-    },
+    open: async (event, asset) => files.open(await cachedName(event, asset)),
+
+    /** The same, as bytes. */
+    read: async (event, asset) => files.read(await cachedName(event, asset)),
 
     /** Removes the files of each event that `isGone({ id, expiresMs })`. */
     purge: async (isGone) => {

@@ -1,12 +1,17 @@
 import { v4 as uuid } from "uuid";
 
-import { EVENTS } from "@/config";
+import { EVENTS, SYNC } from "@/config";
 import { api } from "@/sync/client/api";
 import { actsAs, onServerClock } from "@/sync/client/connection";
 import { deleteOnServer, deletes } from "@/sync/client/deletes";
 import { PERSISTED, queryClient } from "@/utils/queryClient";
 
-import { findListedEvent, patchEventList } from "./eventQueries";
+import {
+    findListedEvent,
+    listedEvents,
+    patchEventList,
+    refreshDerived
+} from "./eventQueries";
 import { mediaCache } from "./mediaCache";
 import { REMOTE_KEYS as keys } from "./queryKeys";
 
@@ -24,12 +29,14 @@ const isLive = ({ id, expiresAt }) => !isGone({ id, expiresMs: Date.parse(expire
 const recallDeletes = async () =>
     (await deletes.jobs()).forEach(({ id }) => deleted.add(id));
 
+const filterOf = (view) => (view === "people" ? { only: view } : {});
+
 const asShown = (event) => ({ ...event, clip: event.clip?.url ? event.clip : null });
 
 /** Drops every deleted or expired event from the main phone's lists and files. */
 export const purgeRemoteEvents = async () => {
     await recallDeletes();
-    queryClient.setQueryData(keys.list, (list) => {
+    queryClient.setQueriesData({ queryKey: keys.lists }, (list) => {
         if (!list?.pages.some(({ events }) => !events.every(isLive))) return undefined;
         const pages = list.pages.map((page) => ({
             ...page,
@@ -40,6 +47,11 @@ export const purgeRemoteEvents = async () => {
     for (const [key, event] of queryClient.getQueriesData({ queryKey: keys.events })) {
         if (event && !isLive(event)) queryClient.setQueryData(key, null);
     }
+    queryClient.setQueriesData({ queryKey: keys.summaries }, (summary) =>
+        summary?.featured && !isLive(summary.featured)
+            ? { ...summary, featured: null }
+            : undefined
+    );
     await mediaCache.purge(isGone);
 };
 
@@ -49,12 +61,14 @@ export const refreshRemoteEvents = () => {
 };
 
 /** Brings the main phone's lists in line with the `changes` of one poll. */
-export const applyEventChanges = async ({ events, commands, deletedEventIds }) => {
+export const applyEventChanges = async ({ events, commands, modes, deletedEventIds }) => {
+    if (modes.length > 0) queryClient.invalidateQueries({ queryKey: keys.gaps });
+    if (events.length + deletedEventIds.length > 0) refreshDerived(keys);
     deletedEventIds.forEach((id) => deleted.add(id));
     if (deletedEventIds.length > 0) await purgeRemoteEvents();
     // A backlog is left to paging, or it would all pile up in the loaded list.
     if (events.length > MOST_PATCHED)
-        queryClient.invalidateQueries({ queryKey: keys.list });
+        queryClient.invalidateQueries({ queryKey: keys.lists });
     else events.forEach((event) => patchEventList(keys, asShown(event), isLive(event)));
 
     const ids = [
@@ -80,9 +94,13 @@ export const remoteEvents = {
     keys,
     queryOptions: { ...PERSISTED, refetchOnReconnect: "always" },
 
-    page: async ({ cursor } = {}) => {
+    page: async ({ cursor, view } = {}) => {
         await recallDeletes();
-        const params = { limit: EVENTS.pageSize, before: cursor ?? undefined };
+        const params = {
+            limit: EVENTS.pageSize,
+            before: cursor ?? undefined,
+            ...filterOf(view)
+        };
         const { events, next } = (await api.get("/events", { params })).data;
         return { events: events.filter(isLive).map(asShown), next };
     },
@@ -101,11 +119,27 @@ export const remoteEvents = {
         return isLive(event) ? event : null;
     },
 
+    neighbours: async ({ id }, view) => {
+        try {
+            const { data } = await api.get(`/events/${id}/neighbours`, {
+                params: filterOf(view)
+            });
+            return { previous: data.previous, next: data.next };
+        } catch (error) {
+            const ids = listedEvents(keys, view).map((event) => event.id);
+            const index = ids.indexOf(id);
+            if (index < 0) throw error;
+            return { previous: ids[index + 1] ?? null, next: ids[index - 1] ?? null };
+        }
+    },
+
     remove: async (event) => {
         await deleteOnServer(event);
         deleted.add(event.id);
         await purgeRemoteEvents();
     },
+
+    readMedia: mediaCache.read,
 
     openMedia: async (event, asset) => {
         const media = await mediaCache.open(event, asset);
@@ -113,4 +147,33 @@ export const remoteEvents = {
         if (!isLive(event)) await mediaCache.purge(isGone);
         return media;
     }
+};
+
+/** The query for what Home shows: `{ featured, newCount, newPeopleCount, expiringPeople }`. */
+export const summaryQuery = (since) => ({
+    ...remoteEvents.queryOptions,
+    queryKey: keys.summary(since),
+    queryFn: async () => {
+        await recallDeletes();
+        const { data } = await api.get("/summary", {
+            params: { since: since ?? undefined }
+        });
+        const { featured, expiringPeople } = data;
+        return {
+            ...data,
+            featured: featured && isLive(featured) ? asShown(featured) : null,
+            expiringPeople: expiringPeople.filter(isLive)
+        };
+    },
+    // Each look at Events gives a new key, and only the last is worth keeping.
+    gcTime: EVENTS.summaryEveryMs,
+    refetchInterval: EVENTS.summaryEveryMs
+});
+
+/** The query for the ended stretches in which the armed sub phone was not watching. */
+export const GAPS_QUERY = {
+    ...remoteEvents.queryOptions,
+    queryKey: keys.gaps,
+    queryFn: async () => (await api.get("/gaps")).data.gaps,
+    refetchInterval: SYNC.heartbeatEveryMs
 };

@@ -1,6 +1,9 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { DEFAULT_HOME_SETTINGS } from "home-camera-server/contract";
 
+import { SYNC } from "@/config";
+
+import { gapClosed } from "./gapsSlice";
 import { settingsChanged } from "./settingsSlice";
 
 // The home's position never leaves the phone, and no phone can undo another's lock.
@@ -34,7 +37,16 @@ const initialState = {
     command: null,
     announcedUntil: "",
     // The sub phone's `{ id, outcome }` of the last arm or disarm that it ran.
-    obeyed: null
+    obeyed: null,
+    // What the sub phone has yet to tell the server, each `{ id, type, … }`, oldest first.
+    journal: []
+};
+
+const addToJournal = (connection, entry) => {
+    if (connection.id)
+        connection.journal = [...connection.journal, entry].slice(
+            -SYNC.mostJournalEntries
+        );
 };
 
 /** This phone's connection to the owner's server. */
@@ -52,6 +64,9 @@ export const connectionSlice = createSlice({
                     delete unsentSettings[name];
             }
         },
+        journalSent: (connection, { payload: ids }) => {
+            connection.journal = connection.journal.filter(({ id }) => !ids.includes(id));
+        },
         commandSeen: (connection, { payload: command }) => {
             const known = connection.command;
             const isLate =
@@ -62,20 +77,29 @@ export const connectionSlice = createSlice({
         }
     },
     extraReducers: (builder) =>
-        builder.addCase(settingsChanged, (connection, { payload, meta }) => {
-            if (!connection.id || meta?.fromServer) return;
-            for (const name of SHARED_SETTINGS.filter((each) => each in payload)) {
-                connection.unsentSettings[name] = payload[name];
-            }
-        }),
+        builder
+            .addCase(gapClosed, (connection, { payload }) =>
+                addToJournal(connection, { ...payload, type: "gap" })
+            )
+            .addCase(settingsChanged, (connection, { payload, meta }) => {
+                if (!connection.id || meta?.fromServer) return;
+                for (const name of SHARED_SETTINGS.filter((each) => each in payload)) {
+                    connection.unsentSettings[name] = payload[name];
+                }
+            }),
     selectors: {
         selectSignedIn: (connection) => connection.id !== null,
         selectPaired: (connection) => connection.partnerId !== null
     }
 });
 
-export const { connectionReset, connectionChanged, settingsSent, commandSeen } =
-    connectionSlice.actions;
+export const {
+    connectionReset,
+    connectionChanged,
+    settingsSent,
+    journalSent,
+    commandSeen
+} = connectionSlice.actions;
 export const { selectSignedIn, selectPaired } = connectionSlice.selectors;
 
 /** Whether this phone has this role, by its own choice and on the server. */

@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, createAction } from "@reduxjs/toolkit";
 
 import { connectionSlice } from "./connectionSlice";
+import { gapsSlice } from "./gapsSlice";
 import { listeners } from "./listeners";
 import { lockSlice } from "./lockSlice";
 import { monitorSlice, paused } from "./monitorSlice";
@@ -8,6 +9,7 @@ import { noticesSlice } from "./noticesSlice";
 import { createSaver, readSlices } from "./persistence";
 import { presenceSlice } from "./presenceSlice";
 import { profileSlice } from "./profileSlice";
+import { seenSlice } from "./seenSlice";
 import { sensorsSlice } from "./sensorsSlice";
 import { settingsChanged, settingsSlice } from "./settingsSlice";
 import { tasksSlice } from "./tasksSlice";
@@ -21,7 +23,9 @@ const DURABLE = [
     connectionSlice,
     settingsSlice,
     tasksSlice,
-    presenceSlice
+    presenceSlice,
+    gapsSlice,
+    seenSlice
 ];
 const durableNames = DURABLE.map(({ name }) => name);
 

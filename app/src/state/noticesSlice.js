@@ -2,7 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 
 const MOST_KEPT = 100;
 
-/** The Notifier's list of `{ id, title, body, at }`, newest first. */
+/** The Notifier's list of `{ id, title, body, at, href }`, newest first. */
 export const noticesSlice = createSlice({
     name: "notices",
     initialState: { list: [], unread: 0 },

@@ -2,10 +2,12 @@ import { onlineManager } from "@tanstack/react-query";
 
 import { RETENTION, SYNC } from "@/config";
 import { appState } from "@/device/appState";
+import { onNotificationOpened } from "@/device/notifications";
 import { onSetupLink } from "@/device/setupLink";
 import { purgeRemoteEvents, refreshRemoteEvents } from "@/events/remoteEvents";
 import { selectSending } from "@/state/connectionSlice";
 import { onStateChange } from "@/state/listeners";
+import { openScreen } from "@/utils/navigation";
 import { showError } from "@/utils/showError";
 
 import { codeInLink, readCode } from "./client/address";
@@ -16,6 +18,7 @@ import { notifier } from "./client/notifier";
 import { describeTrouble } from "./client/wording";
 import { keepGeofence, resetGeofence, selectActiveHome } from "./main/geofence";
 import { forwardDeletes } from "./sub/eventRemoval";
+import { sendJournal } from "./sub/journal";
 import { selectSensors, stateReport } from "./sub/stateReport";
 import { followArchive, stopUploads } from "./sub/uploads";
 import { syncNow } from "./syncCycle";
@@ -91,6 +94,11 @@ export const startSync = () => {
         onStateChange(describeTrouble, (trouble) => {
             if (trouble) notifier.notify(trouble.title, trouble.body);
         }),
+        onStateChange(
+            ({ connection }) => connection.journal,
+            () => sendJournal().catch(showSyncError)
+        ),
+        onNotificationOpened(openScreen),
         onSetupLink(keepInvitation)
     ];
     reportOnline();

@@ -13,6 +13,7 @@ import { hurryUploads, sendUploads } from "@/sync/sub/uploads";
 
 import { heartbeat } from "./client/heartbeat";
 import { poll } from "./poll";
+import { sendJournal } from "./sub/journal";
 
 let lastCycleFailed = false;
 
@@ -23,6 +24,7 @@ const exchange = async () => {
     await pushSettings();
     await poll();
     if (actsAs("sub") && selectPaired(store.getState())) await runCommands();
+    await sendJournal();
 };
 
 const catchUp = async () => {

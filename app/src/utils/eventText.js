@@ -7,6 +7,9 @@ import { dayOf, formatTime } from "./time";
 /** The words for an event's `trigger`. */
 export const TRIGGERS = { motion: "Motion", sound: "Sound", both: "Motion and sound" };
 
+/** The words for an event's `label`. */
+export const LABELS = { person: "Person", pet: "Pet" };
+
 /** "Today", "Yesterday" or "Monday 4 January". */
 export const formatDay = (time, now) => {
     if (dayOf(time) === dayOf(now)) return "Today";
@@ -28,29 +31,47 @@ export const formatElapsed = (ms) => {
 };
 
 /** "Expires in 6 d 23 h", "Expires in 3 h 20 min" or "Expires in 5 min". */
-export const formatExpiry = ({ expiresAt }, now) => {
-    const left = Math.max(MINUTE, Date.parse(expiresAt) - now);
-    const days = Math.floor(left / DAY);
-    const hours = Math.floor((left % DAY) / HOUR);
-    const minutes = Math.floor((left % HOUR) / MINUTE);
-    if (days) return `Expires in ${days} d ${hours} h`;
-    return hours ? `Expires in ${hours} h ${minutes} min` : `Expires in ${minutes} min`;
+export const formatExpiry = ({ expiresAt }, now) =>
+    `Expires in ${formatSpan(Math.max(MINUTE, Date.parse(expiresAt) - now))}`;
+
+/** "Person · motion and sound", "Pet · motion", "Sound", or "Motion · not checked". */
+export const describeEvent = ({ label, checked, trigger }) => {
+    if (label) return `${LABELS[label]} · ${TRIGGERS[trigger].toLowerCase()}`;
+    return checked ? TRIGGERS[trigger] : `${TRIGGERS[trigger]} · not checked`;
 };
 
-/**
- * Sections `{ key, title, data }` for events that are newest first, less those that have
- * expired. ISO times are compared as text, so thousands of rows cost next to nothing.
- */
-export const groupByDay = (events, now) => {
-    const nowIso = new Date(now).toISOString();
-    const days = [];
-    for (const event of events) {
-        if (event.expiresAt <= nowIso) continue;
-        if (days.length === 0 || event.detectedAt < days.at(-1).key) {
-            const key = moment(event.detectedAt).startOf("day").toISOString();
-            days.push({ key, title: formatDay(event.detectedAt, now), data: [] });
-        }
-        days.at(-1).data.push(event);
-    }
-    return days;
+/** "1 event" or "31 events". */
+export const countEvents = (count) => `${count} event${count === 1 ? "" : "s"}`;
+
+/** "Pet, 03:26–04:09, 31 events", for a run that is newest first and may have `more` to load. */
+export const describeRun = ({ events, more }) => {
+    const who = events.some(({ label }) => label === "pet") ? LABELS.pet : "No person";
+    const span = `${formatTime(events.at(-1).detectedAt)}–${formatTime(events[0].detectedAt)}`;
+    return `${who}, ${span}, ${events.length}${more ? "+" : ""} events`;
+};
+
+/** "45 s", "12 min", "3 h 20 min" or "13 d 4 h". */
+export const formatSpan = (ms) => {
+    if (ms < MINUTE) return `${Math.max(0, Math.round(ms / SECOND))} s`;
+    const days = Math.floor(ms / DAY);
+    const hours = Math.floor((ms % DAY) / HOUR);
+    const minutes = Math.floor((ms % HOUR) / MINUTE);
+    if (days) return `${days} d ${hours} h`;
+    return hours ? `${hours} h ${minutes} min` : `${minutes} min`;
+};
+
+const GAP_REASONS = {
+    background: "The app was closed or hidden, or the phone was locked or off.",
+    noSensor: "Neither the camera nor the microphone could detect anything.",
+    offline:
+        "It may have lost power or its connection. If it is still watching, its events will follow."
+};
+
+/** The `{ title, body }` for a stretch in which the armed phone was not watching. */
+export const describeGap = ({ from, until, reason }) => {
+    const what = reason === "offline" ? "Sub phone offline" : "Not watching";
+    const when = until
+        ? `for ${formatSpan(Date.parse(until) - Date.parse(from))} from ${formatTime(from)}`
+        : `since ${formatTime(from)}`;
+    return { title: `${what} ${when}`, body: GAP_REASONS[reason] };
 };

@@ -1,6 +1,6 @@
 /** Stands in for expo-media-library, after MediaLibraryNextModule.swift. */
 import { readFileSync } from "node:fs";
-import { extname } from "node:path";
+import { basename, extname } from "node:path";
 import { fileURLToPath } from "node:url";
 
 const MEDIA_TYPES = { ".jpg": "image", ".mp4": "video", ".mov": "video" };
@@ -21,7 +21,11 @@ export class Asset {
         const path = fileURLToPath(uri);
         const mediaType = MEDIA_TYPES[extname(path)];
         if (!mediaType) throw new Error(`File '${path}' has an unknown media type`);
-        photoLibrary.assets.push({ mediaType, bytes: readFileSync(path) });
+        photoLibrary.assets.push({
+            mediaType,
+            name: basename(path),
+            bytes: readFileSync(path)
+        });
         return new Asset();
     }
 }

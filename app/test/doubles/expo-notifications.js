@@ -1,4 +1,4 @@
-// Follows src/{NotificationPermissions,scheduleNotificationAsync}.ts.
+// Follows src/{NotificationPermissions,scheduleNotificationAsync,NotificationsEmitter}.ts.
 import { randomUUID } from "node:crypto";
 
 import { nativeCallAsync } from "../support/phone/system.js";
@@ -16,7 +16,7 @@ export const requestPermissionsAsync = () => {
     return getPermissionsAsync();
 };
 
-export const scheduleNotificationAsync = ({ content: { title, body }, trigger }) =>
+export const scheduleNotificationAsync = ({ content: { title, body, data }, trigger }) =>
     nativeCallAsync("notification.schedule", title, () => {
         if (trigger !== null && !trigger?.type) {
             throw new TypeError("The `trigger` object you provided is invalid.");
@@ -27,6 +27,7 @@ export const scheduleNotificationAsync = ({ content: { title, body }, trigger })
                 id,
                 title,
                 body,
+                data,
                 afterSec: trigger?.seconds ?? 0
             });
         }
@@ -39,3 +40,23 @@ export const cancelScheduledNotificationAsync = (id) =>
             (notification) => notification.id !== id || notification.afterSec === 0
         );
     });
+
+const responseListeners = new Set();
+
+export const addNotificationResponseReceivedListener = (listener) => {
+    responseListeners.add(listener);
+    return { remove: () => responseListeners.delete(listener) };
+};
+
+export const getLastNotificationResponse = () => services.notificationResponse;
+
+export const clearLastNotificationResponse = () => {
+    services.notificationResponse = null;
+};
+
+/** For tests: the owner taps one of `services.notifications`. */
+export const tapNotification = (content) => {
+    const response = { notification: { request: { content } } };
+    services.notificationResponse = response;
+    responseListeners.forEach((listener) => listener(response));
+};

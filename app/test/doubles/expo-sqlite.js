@@ -43,11 +43,23 @@ export const openDatabaseAsync = (name) =>
                 return Array.from(found, (row) => ({ ...row }));
             });
 
+        const execAsync = (sql) =>
+            nativeCallAsync("sqlite.exec", { sql }, () => {
+                inSandbox(() => db.exec(sql));
+            });
+
         return {
-            execAsync: (sql) =>
-                nativeCallAsync("sqlite.exec", { sql }, () => {
-                    inSandbox(() => db.exec(sql));
-                }),
+            execAsync,
+            withTransactionAsync: async (task) => {
+                try {
+                    await execAsync("BEGIN");
+                    await task();
+                    await execAsync("COMMIT");
+                } catch (error) {
+                    await execAsync("ROLLBACK");
+                    throw error;
+                }
+            },
             runAsync: (sql, ...params) =>
                 nativeCallAsync("sqlite.write", { sql, params: params.flat() }, () => {
                     if (system.freeBytes < PAGE_BYTES && !sql.startsWith("DELETE")) {

@@ -277,7 +277,8 @@ describe("with a full week stored", () => {
         const full = await costs(await installApp({}, fillWeek));
 
         expect(full.save).toEqual(empty.save);
-        expect(full.page).toEqual({ calls: 1, entries: 30 });
+        // One read for each of the three groups.
+        expect(full.page).toEqual({ calls: 3, entries: 30 });
         // A page of the oldest events, and the names of the week's hours.
         expect(full.purge.entries).toBeLessThanOrEqual(30 + 7 * 24);
     });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import decodeJpeg from "jpeg-js/lib/decoder";
 
 import { DAY, MINUTE, SECOND } from "@/config";
 
@@ -43,7 +44,7 @@ test("Acceptance 3: a wave makes one event with three photos and a silent clip",
 
     await app.press("Events");
     expect(rows()).toHaveLength(1);
-    await app.press(/^Motion, /);
+    await app.press(/^Person · motion, /);
     await layOutPhotos(app);
     const photos = screen.getAllByLabelText(/^Photo \d of 3$/, {
         includeHiddenElements: true
@@ -83,7 +84,7 @@ test("Acceptance 5: a clap makes a sound event, and no file holds audio", async 
 
     await app.press("Events");
     expect(rows().map((row) => row.props.accessibilityLabel)).toEqual([
-        expect.stringMatching(/^Sound, /)
+        expect.stringMatching(/^Sound[, ]/)
     ]);
     await app.press("Back");
     await disarm(app);
@@ -127,7 +128,7 @@ test("Acceptance 11: Save to Photos copies the photo in view, and a toast says s
     await phone.advance(15 * SECOND);
     await disarm(app);
     await app.press("Events");
-    await app.press(/^Motion, /);
+    await app.press(/^Person · motion, /);
     await layOutPhotos(app);
 
     await app.press("Show photo 2", "tab");
@@ -136,8 +137,10 @@ test("Acceptance 11: Save to Photos copies the photo in view, and a toast says s
     await app.press("Save clip");
 
     const [{ photos, clip }] = (await app.archive.page()).events;
-    expect(require("expo-media-library").photoLibrary.assets).toEqual([
-        { mediaType: "image", bytes: readPhoneFile(`Documents/${photos[1].localUri}`) },
-        { mediaType: "video", bytes: readPhoneFile(`Documents/${clip.localUri}`) }
-    ]);
+    const [photo, video] = require("expo-media-library").photoLibrary.assets;
+    expect([photo.mediaType, video.mediaType]).toEqual(["image", "video"]);
+    expect(decodeJpeg(photo.bytes).data).toEqual(
+        decodeJpeg(readPhoneFile(`Documents/${photos[1].localUri}`)).data
+    );
+    expect(video.bytes).toEqual(readPhoneFile(`Documents/${clip.localUri}`));
 });

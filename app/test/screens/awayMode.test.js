@@ -203,7 +203,7 @@ test("short space is shown, and so is why the event has no clip", async () => {
     expect(screen.getByText(/Storage is almost full/)).toBeOnTheScreen();
 
     await app.press("Events");
-    await app.press(/^Motion, /);
+    await app.press(/^Person · motion, /);
     expect(screen.getByText(/No clip: .* short of storage/)).toBeOnTheScreen();
 });
 

@@ -25,7 +25,7 @@ const loadedIds = () =>
         .pages.flatMap(({ events }) => events.map(({ id }) => id));
 
 const bare = (agoMs) =>
-    eventFrom(agoMs, { photos: [], clip: null, clipStatus: "noCamera" });
+    eventFrom(agoMs, { checked: false, photos: [], clip: null, clipStatus: "noCamera" });
 const reachEnd = () => fireEvent(screen.getByTestId("events"), "endReached");
 
 test("an empty list says so", async () => {
@@ -70,7 +70,7 @@ test("one page is read on opening, and changes reread none of those loaded", asy
     });
 
     expect(page).not.toHaveBeenCalled();
-    expect(rowNames()[0]).toMatch(/^Motion and sound, /);
+    expect(rowNames()[0]).toMatch(/^Motion and sound · not checked, /);
     const { events } = await app.archive.page({ limit: 2 * EVENTS.pageSize + 1 });
     expect(loadedIds()).toEqual(events.map(({ id }) => id));
 });
@@ -96,14 +96,14 @@ test("a long scroll is forgotten on leaving, though the source keeps its list", 
     await renderApp({ role: "main" });
     const { queryClient } = require("@/utils/queryClient");
     const key = ["kept", "list"];
-    const numbers = [0, 1, 2, 3, 4];
+    const numbers = [0, 1, 2, 3, 4, 5, 6];
     queryClient.setQueryData(key, { pages: numbers, pageParams: numbers });
 
-    require("@/events/eventQueries").trimEventList({ list: key });
+    require("@/events/eventQueries").trimEventList({ lists: key });
     await phone.advance(1);
     expect(queryClient.getQueryData(key)).toEqual({
-        pages: [0, 1, 2],
-        pageParams: [0, 1, 2]
+        pages: [0, 1, 2, 3, 4],
+        pageParams: [0, 1, 2, 3, 4]
     });
 });
 

@@ -100,3 +100,8 @@ test("a phone with no passcode says so, and does not shut its owner out", async 
     await app.open("/events");
     expect(showsEvent()).toBe(true);
 });
+
+test("a photo opened full screen is behind the lock too", async () => {
+    await lockedApp(`/events/photo?id=${ID}&index=0`, { error: "user_cancel" });
+    expect([isLocked(), screen.queryByLabelText("Close")]).toEqual([true, null]);
+});

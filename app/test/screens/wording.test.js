@@ -3,7 +3,8 @@ import fc from "fast-check";
 import { selectArmedStatus } from "@/away/monitoringStatus";
 import { CELLS, placeOf } from "@/components/Away/cells";
 import { DAY, HOUR, MINUTE, SECOND } from "@/config";
-import { formatElapsed, formatExpiry, groupByDay } from "@/utils/eventText";
+import { sectionsOf } from "@/utils/eventRows";
+import { formatElapsed, formatExpiry } from "@/utils/eventText";
 import { dayOf } from "@/utils/time";
 
 const statusOf = ({ ignored = [], ...sensors }) =>
@@ -76,7 +77,9 @@ test("grouping keeps every event, in order, with one section for each local day"
             const daysOf = (list) => [
                 ...new Set(list.map((each) => dayOf(each.detectedAt)))
             ];
-            const sections = groupByDay(events, now);
+            const sections = sectionsOf({ events, gaps: [], openedIds: [], now }).map(
+                ({ data }) => ({ data: data.map(({ event }) => event) })
+            );
             expect(sections.flatMap(({ data }) => data)).toEqual(events);
             expect(sections.map(({ data }) => daysOf(data))).toEqual(
                 daysOf(events).map((day) => [day])

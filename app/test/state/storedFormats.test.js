@@ -4,6 +4,8 @@ const STATE = {
     "state/profile":
         '{"version":1,"value":{"id":"a1","role":"sub","shortcutSecret":"s3"}}',
     "state/settings": '{"version":1,"value":{"motionSens":"high","rotateSec":20}}',
+    "state/link":
+        '{"version":1,"value":{"id":"acc","address":"http://10.0.0.2:5000","role":"sub","partnerId":"m1","cursor":"7"}}',
     "state/monitor":
         '{"version":1,"value":{"state":"armed","changedAt":"2027-01-06T08:00:00.000Z","changedBy":"siri",' +
         '"armedAt":"2027-01-06T08:00:00.000Z","watchedUntil":"2027-01-06T09:30:00.000Z"}}'
@@ -52,6 +54,7 @@ test("version 1 state opens, and a phone that was armed comes back paused", asyn
     expect(store.getState()).toMatchObject({
         profile: { id: "a1", role: "sub", shortcutSecret: "s3" },
         settings: { motionSens: "high", rotateSec: 20, soundSens: "med" },
+        connection: { id: "acc", partnerId: "m1", cursor: "7", journal: [] },
         monitor: { state: "paused", watchedUntil: "2027-01-06T09:30:00.000Z" }
     });
 });
@@ -72,8 +75,11 @@ test("version 1 events open, and a newer database is refused", async () => {
     const db = await require("expo-sqlite").openDatabaseAsync("records.db");
     await db.execAsync(DATABASE);
     expect((await require("@/events/archive").archive.page()).events).toEqual([EVENT]);
+    // It was never checked for people, so it may show one.
+    const people = await require("@/events/archive").archive.page({ view: "people" });
+    expect(people.events).toEqual([EVENT]);
 
-    await db.execAsync("PRAGMA user_version = 2");
+    await db.execAsync("PRAGMA user_version = 3");
     jest.resetModules();
     await expect(require("@/events/archive").archive.page()).rejects.toThrow(
         "newer version"

@@ -4,6 +4,8 @@ const factorySettings = () => ({
 
     /** Each is `{ id, title, body, afterSec }`. One that was called off is removed. */
     notifications: [],
+    /** The last tap on one, which iOS keeps for an app that it launches. */
+    notificationResponse: null,
     /** "granted", "denied" or "undetermined", and what the owner says when asked. */
     notificationAccess: "undetermined",
     notificationAnswer: "granted",

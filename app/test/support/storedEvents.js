@@ -22,6 +22,8 @@ export const eventFrom = (agoMs, changes) => {
         soundDbAboveBaseline: 0,
         expiresAt: new Date(detected + RETENTION.lifetimeMs).toISOString(),
         syncState: "local",
+        label: null,
+        checked: true,
         photos: [0, 1, 2].map((index) => ({ ...asset(photoName(event, index)), index })),
         clip: {
             ...asset(clipName(event)),

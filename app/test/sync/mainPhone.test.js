@@ -33,7 +33,7 @@ const shown = () =>
 
 const listQuery = () => ({
     ...rig.app.remoteEvents.queryOptions,
-    queryKey: rig.app.remoteEvents.keys.list,
+    queryKey: rig.app.remoteEvents.keys.list("all"),
     queryFn: ({ pageParam }) => rig.app.remoteEvents.page({ cursor: pageParam }),
     initialPageParam: null
 });

@@ -7,7 +7,7 @@ import Label from "@/components/Common/Label";
 import { SECOND } from "@/config";
 import { eventCountQuery } from "@/events/localEvents";
 import { useNow } from "@/hooks/useNow";
-import { formatElapsed, formatMoment } from "@/utils/eventText";
+import { countEvents, formatElapsed, formatMoment } from "@/utils/eventText";
 
 /** The time armed, or since when nothing has been watched, and today's count of events. */
 const BannerFigures = () => {
@@ -23,8 +23,7 @@ const BannerFigures = () => {
         state === "armed"
             ? formatElapsed(now - Date.parse(armedAt))
             : `Since ${formatMoment(watchedUntil, now)}`;
-    const today =
-        count === undefined ? "" : ` · ${count} event${count === 1 ? "" : "s"} today`;
+    const today = count === undefined ? "" : ` · ${countEvents(count)} today`;
 
     return (
         <Label tone="muted" style={styles.figures}>

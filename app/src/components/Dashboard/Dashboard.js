@@ -2,12 +2,14 @@ import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
 
 import OfflineBadge from "@/components/Remote/OfflineBadge";
 import { DASHBOARD, MINUTE } from "@/config";
 import { useNow } from "@/hooks/useNow";
 import { space } from "@/theme";
 
+import AwaySummary from "./AwaySummary";
 import CardDeck from "./CardDeck";
 import Sky from "./Sky";
 import TimeOfDay from "./TimeOfDay";
@@ -27,6 +29,7 @@ const driftAt = (now) => {
 const Dashboard = () => {
     const inView = useIsFocused();
     const now = useNow(MINUTE);
+    const lastAway = useSelector((state) => state.monitor.lastAway);
     const [paused, pause] = usePause();
     const { width, height } = useWindowDimensions();
     const sideways = width > height;
@@ -47,7 +50,11 @@ const Dashboard = () => {
                     <View
                         style={[styles.body, sideways ? styles.sideways : styles.upright]}
                     >
-                        <CardDeck inView={inView} paused={paused} now={now} />
+                        {lastAway ? (
+                            <AwaySummary away={lastAway} />
+                        ) : (
+                            <CardDeck inView={inView} paused={paused} now={now} />
+                        )}
                         <TimeOfDay inView={inView} now={now} size={clockSize} />
                     </View>
                 </View>

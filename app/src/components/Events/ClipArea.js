@@ -44,7 +44,7 @@ const ClipArea = ({ event, shape }) => {
                 <Label size="small" tone="muted" style={styles.caption}>
                     {`${Math.round(clip.durationSec)} s, silent. Detected ${preRoll} s in.`}
                 </Label>
-                <SaveButton label="Save clip" event={event} asset={clip} />
+                <SaveButton label="Save clip" event={event} assets={[clip]} />
             </View>
             {clip.preRollSec < FULL_PRE_ROLL_SEC && (
                 <Label size="small" tone="muted">

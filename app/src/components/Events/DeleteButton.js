@@ -4,6 +4,7 @@ import Trash from "lucide-react-native/icons/trash";
 import ConfirmedButton from "@/components/Common/ConfirmedButton";
 import IconButton from "@/components/Common/IconButton";
 import { useEventSource } from "@/hooks/useEventSource";
+import { useEventView } from "@/hooks/useEventView";
 
 const QUESTION = {
     kind: "danger",
@@ -14,9 +15,10 @@ const QUESTION = {
 
 const DeleteButton = ({ event }) => {
     const source = useEventSource();
+    const view = useEventView();
     const remove = async () => {
         await source.remove(event);
-        router.dismissTo("/events");
+        router.dismissTo({ pathname: "/events", params: { view } });
     };
 
     return (

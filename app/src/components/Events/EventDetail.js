@@ -2,15 +2,18 @@ import { useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import Label from "@/components/Common/Label";
+import Row from "@/components/Common/Row";
 import { useSideways } from "@/hooks/useSideways";
 import { space } from "@/theme";
-import { laterPhotosOf } from "@/utils/eventPhotos";
-import { formatDay, formatExpiry } from "@/utils/eventText";
-import { formatTime } from "@/utils/time";
+import { allPhotosOf, laterPhotosOf } from "@/utils/eventPhotos";
+import { describeEvent, formatDay, formatExpiry } from "@/utils/eventText";
+import { formatSecond } from "@/utils/time";
 
 import ClipArea from "./ClipArea";
 import MediaBox from "./MediaBox";
+import Neighbours from "./Neighbours";
 import PhotoArea from "./PhotoArea";
+import SaveButton from "./SaveButton";
 
 // Of the window's height, so that the buttons under a tall picture stay in view.
 const TALLEST = 0.5;
@@ -27,6 +30,7 @@ const EventDetail = ({ event, now }) => {
     const [aspectRatio, setAspectRatio] = useState(16 / 9);
     const shape = { width: "100%", aspectRatio, maxHeight: height * TALLEST };
     const area = [styles.area, sideways && styles.half];
+    const assets = [...allPhotosOf(event), event.clip].filter(Boolean);
     const laterPhotos = laterPhotosOf(event);
 
     // A later photo can be displaced while it is on show, so a new set starts afresh.
@@ -45,14 +49,12 @@ const EventDetail = ({ event, now }) => {
 
     return (
         <View style={styles.detail}>
-            <View style={styles.facts}>
-                <Label>
-                    {`${formatDay(event.detectedAt, now)}, ${formatTime(event.detectedAt)}`}
-                </Label>
-                <Label size="small" tone="muted">
-                    {formatExpiry(event, now)}
-                </Label>
-            </View>
+            <Row
+                label={`${formatDay(event.detectedAt, now)}, ${formatSecond(event.detectedAt)}`}
+                hint={`${describeEvent(event)}. ${formatExpiry(event, now)}`}
+            >
+                <Neighbours event={event} />
+            </Row>
             <View style={[styles.areas, sideways && styles.row]}>
                 {isCoverLater && later}
                 <View style={area}>
@@ -78,19 +80,26 @@ const EventDetail = ({ event, now }) => {
                     <ClipArea event={event} shape={shape} />
                 </View>
             </View>
+            {assets.length > 0 && (
+                <SaveButton
+                    kind="primary"
+                    label="Save everything"
+                    event={event}
+                    assets={assets}
+                />
+            )}
+            {assets.length > 0 && !event.clip && event.clipStatus === "kept" && (
+                <Label size="small" tone="muted">
+                    The clip is still on the sub phone. Request the video first to save it
+                    too.
+                </Label>
+            )}
         </View>
     );
 };
 
 const styles = StyleSheet.create({
     detail: { gap: space.md },
-    facts: {
-        flexDirection: "row",
-        flexWrap: "wrap",
-        alignItems: "baseline",
-        justifyContent: "space-between",
-        columnGap: space.md
-    },
     areas: { gap: space.lg },
     row: {
         flexDirection: "row",

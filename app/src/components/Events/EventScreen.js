@@ -1,38 +1,31 @@
-import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
+import { useEffect } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { useDispatch } from "react-redux";
 
 import Button from "@/components/Common/Button";
 import Placeholder from "@/components/Common/Placeholder";
 import Screen from "@/components/Common/Screen";
 import OfflineBadge from "@/components/Remote/OfflineBadge";
 import { MINUTE } from "@/config";
-import { findListedEvent } from "@/events/eventQueries";
-import { useEventSource } from "@/hooks/useEventSource";
+import { useEvent } from "@/hooks/useEvent";
 import { useNow } from "@/hooks/useNow";
+import { eventsSeen } from "@/state/seenSlice";
 import { colors } from "@/theme";
-import { TRIGGERS } from "@/utils/eventText";
+import { LABELS, TRIGGERS } from "@/utils/eventText";
 
 import DeleteButton from "./DeleteButton";
 import EventDetail from "./EventDetail";
 
 const EventScreen = () => {
     const { id } = useLocalSearchParams();
-    const source = useEventSource();
+    const dispatch = useDispatch();
     const now = useNow(MINUTE);
+    const { data: event, error, refetch } = useEvent(id);
 
-    const {
-        data: event,
-        error,
-        refetch
-    } = useQuery({
-        ...source.queryOptions,
-        queryKey: source.keys.event(id),
-        queryFn: () => source.get(id),
-        // The list's copy shows at once, and is all there is when the server is out of reach.
-        initialData: () => findListedEvent(source.keys, id),
-        refetchOnMount: "always"
-    });
+    useEffect(() => {
+        if (event) dispatch(eventsSeen([event]));
+    }, [event, dispatch]);
 
     if (event && Date.parse(event.expiresAt) > now) {
         const actions = (
@@ -42,7 +35,10 @@ const EventScreen = () => {
             </>
         );
         return (
-            <Screen title={TRIGGERS[event.trigger]} actions={actions}>
+            <Screen
+                title={LABELS[event.label] ?? TRIGGERS[event.trigger]}
+                actions={actions}
+            >
                 <EventDetail key={id} event={event} now={now} />
             </Screen>
         );

@@ -1,10 +1,13 @@
+import { router } from "expo-router";
+import Maximize from "lucide-react-native/icons/maximize-2";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Carousel } from "react-native-reanimated-carousel";
 
+import IconButton from "@/components/Common/IconButton";
 import Label from "@/components/Common/Label";
 import Touchable from "@/components/Common/Touchable";
-import { colors, space } from "@/theme";
+import { RADIUS, colors, space } from "@/theme";
 import { takenAt } from "@/utils/eventPhotos";
 import { formatSecond } from "@/utils/time";
 
@@ -39,6 +42,12 @@ const PhotoArea = ({ event, photos, name, shape, onAspect }) => {
         carousel.current?.scrollTo({ index, animated: true });
     };
 
+    const enlarge = () =>
+        router.navigate({
+            pathname: "/events/photo",
+            params: { id: event.id, index: photos[shown].index }
+        });
+
     return (
         <>
             <MediaBox
@@ -65,6 +74,12 @@ const PhotoArea = ({ event, photos, name, shape, onAspect }) => {
                         )}
                     />
                 )}
+                <IconButton
+                    icon={Maximize}
+                    label={`${name} full screen`}
+                    onPress={enlarge}
+                    style={styles.enlarge}
+                />
             </MediaBox>
             <Label
                 size="small"
@@ -85,7 +100,11 @@ const PhotoArea = ({ event, photos, name, shape, onAspect }) => {
                         </Touchable>
                     ))}
                 </View>
-                <SaveButton label="Save to Photos" event={event} asset={photos[shown]} />
+                <SaveButton
+                    label="Save to Photos"
+                    event={event}
+                    assets={[photos[shown]]}
+                />
             </View>
         </>
     );
@@ -97,6 +116,13 @@ const styles = StyleSheet.create({
         flexWrap: "wrap",
         alignItems: "center",
         justifyContent: "space-between"
+    },
+    enlarge: {
+        position: "absolute",
+        right: 0,
+        bottom: 0,
+        borderTopLeftRadius: RADIUS,
+        backgroundColor: colors.scrim
     },
     dots: { flexDirection: "row", marginLeft: -space.md },
     target: { alignItems: "center", justifyContent: "center" },

@@ -1,30 +1,27 @@
 import { useMutation } from "@tanstack/react-query";
-import moment from "moment";
 import { toast } from "sonner-native";
 
 import Button from "@/components/Common/Button";
 import { saveToPhotos } from "@/device/photoLibrary";
-import { useMedia } from "@/hooks/useMedia";
+import { bundleNameOf, exportOf } from "@/events/mediaExport";
+import { useEventSource } from "@/hooks/useEventSource";
 import { showError } from "@/utils/showError";
 
-const nameOf = (event, asset) => {
-    const ending = asset === event.clip ? ".mp4" : `-${asset.index + 1}.jpg`;
-    return `home-camera-${moment(event.detectedAt).format("YYYY-MM-DD-HHmmss")}${ending}`;
-};
-
-/** Copies a photo or the clip out of the app. The event still expires. */
-const SaveButton = ({ label, event, asset }) => {
-    // Opened ahead, because Safari shows its share sheet only straight after a tap.
-    const { uri } = useMedia(event, asset);
+/** Copies some of an event's photos, or its clip, out of the app. The event still expires. */
+const SaveButton = ({ event, assets, ...props }) => {
+    const source = useEventSource();
+    // They are on show and so already on this phone, which matters: Safari gives its share sheet
+    // only shortly after a tap.
+    const read = async (asset) =>
+        exportOf(event, asset, await source.readMedia(event, asset));
     const { mutate, isPending } = useMutation({
-        mutationFn: () => saveToPhotos({ uri, name: nameOf(event, asset) }),
+        mutationFn: async () =>
+            saveToPhotos(await Promise.all(assets.map(read)), bundleNameOf(event)),
         onSuccess: (outcome) => outcome && toast(outcome),
         onError: showError("Not saved")
     });
 
-    return (
-        <Button label={label} disabled={!uri} busy={isPending} onPress={() => mutate()} />
-    );
+    return <Button {...props} busy={isPending} onPress={() => mutate()} />;
 };
 
 export default SaveButton;

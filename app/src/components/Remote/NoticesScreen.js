@@ -1,16 +1,15 @@
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import Button from "@/components/Common/Button";
-import Label from "@/components/Common/Label";
 import Placeholder from "@/components/Common/Placeholder";
 import Screen from "@/components/Common/Screen";
 import { MINUTE } from "@/config";
 import { useNow } from "@/hooks/useNow";
 import { noticesCleared, noticesRead } from "@/state/noticesSlice";
-import { colors, space } from "@/theme";
-import { formatMoment } from "@/utils/eventText";
+
+import NoticeRow from "./NoticeRow";
 
 const NoticesScreen = () => {
     const dispatch = useDispatch();
@@ -36,30 +35,12 @@ const NoticesScreen = () => {
     return (
         <Screen title="Notices" actions={clear}>
             <View role="list">
-                {list.map(({ id, title, body, at }) => (
-                    <View key={id} role="listitem" style={styles.notice}>
-                        <Label size="small" tone="muted">
-                            {formatMoment(at, now)}
-                        </Label>
-                        <Label>{title}</Label>
-                        {Boolean(body) && (
-                            <Label size="small" tone="muted">
-                                {body}
-                            </Label>
-                        )}
-                    </View>
+                {list.map((notice) => (
+                    <NoticeRow key={notice.id} notice={notice} now={now} />
                 ))}
             </View>
         </Screen>
     );
 };
-
-const styles = StyleSheet.create({
-    notice: {
-        paddingVertical: space.md,
-        borderBottomWidth: StyleSheet.hairlineWidth,
-        borderBottomColor: colors.line
-    }
-});
 
 export default NoticesScreen;

@@ -9,6 +9,7 @@ import DetectionSection from "./DetectionSection";
 import HomeSection from "./HomeSection";
 import LockSection from "./LockSection";
 import PhoneSection from "./PhoneSection";
+import SubPhoneSection from "./SubPhoneSection";
 
 const Settings = () => {
     const role = useSelector(selectRole);
@@ -16,6 +17,7 @@ const Settings = () => {
         <Screen title="Settings">
             {role === "sub" && <DetectionSection />}
             {role === "sub" && <DashboardSection />}
+            {role === "main" && <SubPhoneSection />}
             {role === "main" && <HomeSection />}
             <LockSection />
             <ServerSection />

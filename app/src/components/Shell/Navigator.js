@@ -11,6 +11,8 @@ import LockGate from "./LockGate";
 
 const OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.ground } };
 const FADE = { animation: "fade" };
+// A swipe on a zoomed photo moves the photo.
+const FULL_SCREEN = { ...FADE, gestureEnabled: false };
 
 // Pairing is locked too, because a phone that pairs can be sent the photos.
 const LOCKED = ["events", "pairing"];
@@ -50,6 +52,7 @@ const Navigator = () => {
             <Stack.Protected guard={role !== null}>
                 <Stack.Screen name="events/index" />
                 <Stack.Screen name="events/[id]" />
+                <Stack.Screen name="events/photo" options={FULL_SCREEN} />
                 <Stack.Screen name="settings" />
                 <Stack.Screen name="home-location" />
                 <Stack.Screen name="pairing" />

@@ -65,7 +65,7 @@ export const describeDetections = (events) => ({
         events.length === 1
             ? `${TRIGGERS[events[0].trigger]} detected at home`
             : `${events.length} new detections at home`,
-    body: "Open Events to see the photos."
+    body: "Open it to see the photos."
 });
 
 /** The `{ title, body }` for what keeps this phone from using its server, or null. */

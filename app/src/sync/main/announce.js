@@ -11,6 +11,7 @@ import {
     describeMode,
     describePending
 } from "@/sync/client/wording";
+import { eventHref } from "@/utils/navigation";
 
 // More toasts would cover the Arm and Disarm buttons. The list has every notice.
 const MOST_AT_ONCE = 2;
@@ -44,7 +45,12 @@ const detectionNotices = (events) => {
         .map(({ detectedAt }) => detectedAt)
         .sort()
         .at(-1);
-    return [{ ...describeDetections(fresh), id: `detected ${at}`, at }];
+    const { id } =
+        fresh.find(({ label }) => label === "person") ??
+        fresh.find(({ detectedAt }) => detectedAt === at);
+    return [
+        { ...describeDetections(fresh), id: `detected ${at}`, at, href: eventHref(id) }
+    ];
 };
 
 /** Gives the main phone's notices for one answer of `GET /state`. */
@@ -60,9 +66,9 @@ export const announce = async ({ changes, more, serverTime }) => {
         ...detections
     ].sort(byTime);
 
-    for (const [index, { title, body, id, at }] of notices.entries()) {
+    for (const [index, { title, body, id, at, href }] of notices.entries()) {
         const quiet = more || index < notices.length - MOST_AT_ONCE;
-        await notifier.notify(title, body, { id, at, quiet });
+        await notifier.notify(title, body, { id, at, href, quiet });
     }
     for (const { at } of detections) {
         changeConnection({ announcedUntil: at < serverTime ? at : serverTime });

@@ -30,6 +30,7 @@ const postEvent = async (event, signal) => {
     const body = {
         ...{ id, detectedAt, trigger, motionScore, soundDbAboveBaseline },
         expiresAt: event.expiresAt,
+        utcOffsetMin: event.utcOffsetMin,
         clipStatus: event.clipStatus,
         ...{ label, checked, cover, revision },
         laterPhotos: laterPhotosOf(event).map(({ index, offsetMs }) => ({

@@ -1,0 +1,5 @@
+import PhotoScreen from "@/components/Events/PhotoScreen";
+
+export default function Page() {
+    return <PhotoScreen />;
+}
