@@ -10,6 +10,26 @@ export const LABELS = ["person", "pet"];
 export const GAP_REASONS = ["background", "noSensor"];
 export const CHANGED_BY = ["manual", "geofence", "siri", "remote"];
 
+/** What can be wrong at the sub phone, each with the part that it is of. */
+export const TROUBLES = {
+    covered: "camera",
+    dark: "camera",
+    ignored: "camera",
+    cameraStopped: "camera",
+    cameraDenied: "camera",
+    microphoneStopped: "microphone",
+    microphoneDenied: "microphone",
+    unplugged: "power",
+    lowBattery: "power",
+    storageLow: "space",
+    storageFull: "space",
+    storageFailing: "storing",
+    modelSlow: "model",
+    modelDown: "model",
+    screenMayLock: "screen",
+    serverFull: "server"
+};
+
 export const RADIUS_M = { min: 100, max: 1000 };
 export const ROTATE_SEC = { min: 5, max: 60 };
 export const FEED_URL_MAX_LENGTH = 2000;
@@ -37,6 +57,7 @@ export const DEFAULT_HOME_SETTINGS = {
     radiusM: 200,
     autoSwitch: false,
     syncToMain: false,
+    fetchPeopleClips: false,
     motionSens: "med",
     soundSens: "med",
     keepAwake: true,

@@ -20,7 +20,9 @@ const STATUSES = {
     badRange: 416,
     tooManyAttempts: 429,
     internal: 500,
+    alertFailed: 502,
     weatherFailed: 502,
+    alertsNotSet: 503,
     weatherNotSet: 503,
     quotaFull: 507
 };
@@ -38,7 +40,8 @@ export class ApiError extends Error {
 /** A reason not to start that the owner can mend; it is printed as one line. */
 export class StartError extends Error {}
 
-const explain = (error) => {
+/** Any error as the ApiError to answer with. */
+export const explain = (error) => {
     if (error instanceof ApiError) return error;
     if (error instanceof ZodError) {
         const [{ path, message }] = error.issues;

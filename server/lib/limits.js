@@ -1,7 +1,8 @@
 /** The server's own limits. Those that phones share are in contract.js. */
 
 export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 export const MB = 1_000_000;
 
 export const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
@@ -23,3 +24,23 @@ export const PAGE = {
 
 // The time-out is under the phones' 10 s, so that they hear the cause.
 export const WEATHER = { freshMs: 10 * MINUTE_MS, timeoutMs: 8000, maxBytes: 2 * MB };
+
+// How often time-outs are applied and alerts sent, with no phone asking.
+export const TICK_MS = 1000;
+
+export const TROUBLE_WAITS = {
+    // A trouble, or its end, must last this long to be told. A restart of a sensor gets longer.
+    tellMs: 3000,
+    tellStoppedMs: 10_000,
+    // One that returns within this time must stay away for as long before its next all-clear.
+    relapseMs: 10 * MINUTE_MS
+};
+
+export const ALERTS = {
+    timeoutMs: 8000,
+    firstRetryMs: 5000,
+    longestRetryMs: 5 * MINUTE_MS,
+    // An event with no known person is told after this much quiet, which doubles with each such
+    // alert of the last day.
+    quietMs: 30 * MINUTE_MS
+};

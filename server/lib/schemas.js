@@ -14,7 +14,8 @@ import {
     ROLES,
     ROTATE_SEC,
     SENSITIVITIES,
-    TRIGGERS
+    TRIGGERS,
+    TROUBLES
 } from "./contract.js";
 import { PAGE } from "./limits.js";
 
@@ -42,6 +43,8 @@ export const photoParams = z.object({
 export const sessionBody = credentials.extend({ setupCode: code.nullish() });
 export const joinBody = credentials.extend({ code });
 
+export const setupCodeBody = z.object({ setupCode: code });
+
 export const heartbeatBody = z.object({
     appForeground: z.boolean(),
     name: name.optional(),
@@ -56,10 +59,16 @@ export const stateQuery = z.object({
         .optional()
 });
 
-export const stateBody = z.object({
+const mode = z.object({
     state: z.enum(["idle", "armed", "paused"]),
+    changedAt: time,
+    changedBy: z.enum(CHANGED_BY).nullable().default(null)
+});
+
+export const stateBody = mode.extend({
     changedAt: time.nullish(),
-    changedBy: z.enum(CHANGED_BY).nullable().default(null),
+    earlier: z.array(mode).max(JOURNAL_BATCH).default([]),
+    troubles: z.array(z.enum(Object.keys(TROUBLES))).default([]),
     sensors: z.object({ motion: sensor, sound: sensor }),
     sentAt: time.optional()
 });
@@ -70,6 +79,7 @@ export const settingsBody = z
         radiusM: within(RADIUS_M),
         autoSwitch: z.boolean(),
         syncToMain: z.boolean(),
+        fetchPeopleClips: z.boolean(),
         motionSens: z.enum(SENSITIVITIES),
         soundSens: z.enum(SENSITIVITIES),
         keepAwake: z.boolean(),
@@ -144,7 +154,11 @@ const gapEntry = z.object({
     reason: z.enum(GAP_REASONS)
 });
 
+const deedEntry = z.object({ id, type: z.enum(["unlockFailed", "pinReset"]), at: time });
+
 export const journalBody = z.object({
-    entries: z.array(gapEntry).max(JOURNAL_BATCH),
+    entries: z
+        .array(z.discriminatedUnion("type", [gapEntry, deedEntry]))
+        .max(JOURNAL_BATCH),
     sentAt: time.optional()
 });

@@ -1,6 +1,7 @@
 import { CronJob } from "cron";
 
 import { createApp } from "./app.js";
+import { startBackgroundWork } from "./background.js";
 import { openDiskStorage } from "./models/diskStorage.js";
 import { createModels } from "./models/index.js";
 import { createSetupCode } from "./secrets.js";
@@ -41,13 +42,14 @@ export const startServer = async (config, parts = {}) => {
         waitForCompletion: true,
         start: true
     });
+    const stopBackgroundWork = startBackgroundWork(models);
     const server = {
         urls: listeners.urls,
         location: storage.location,
         setupCode: setupCode.current,
         purge: models.purge,
         stop: async () => {
-            await Promise.all([purges.stop(), listeners.close()]);
+            await Promise.all([purges.stop(), stopBackgroundWork(), listeners.close()]);
             storage.db.close();
         }
     };

@@ -291,13 +291,13 @@ test("one account never sees or changes another's rows or media", async (t) => {
 });
 
 test("each role keeps to its own routes, and changes only while unpaired", async (t) => {
-    const { main, sub } = await servePair(t);
+    const { server, main, sub } = await servePair(t);
     await refused(main.report("armed"), 403, "forbidden");
     await refused(main.detect(), 403, "forbidden");
     await refused(sub.command("arm"), 403, "forbidden");
     await refused(sub.heartbeat({ role: "main" }), 409, "roleTaken");
 
-    await sub.delete(`/devices/${main.id}`);
+    await sub.unpair(main.id, server.setupCode);
     const name = "<b>台所</b>'; --";
     const [profile] = (await sub.heartbeat({ role: "main", name })).devices;
     assert.deepEqual([profile.role, profile.name], ["main", name]);

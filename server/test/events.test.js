@@ -176,7 +176,7 @@ test("a deleted event goes with its files, and never comes back", async (t) => {
 test("a delete that overtakes its event still holds", async (t) => {
     const { main, sub } = await servePair(t);
     const id = randomUUID();
-    await sub.delete(`/events/${id}`);
+    await main.delete(`/events/${id}`);
     await refused(sub.detect({ id }), 410, "deleted");
     assert.deepEqual((await main.poll()).changes.deletedEventIds, [id]);
 });

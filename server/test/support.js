@@ -22,7 +22,9 @@ export const serve = async (t, { env, start = startServer, webDir, at } = {}) =>
     let time = at ?? Date.parse("2030-03-01T12:00:00Z");
     const now = () => time;
     const server = await start({ ...config, webDir: webDir ?? config.webDir }, { now });
-    t.after(server.stop);
+    let stopping;
+    const stop = () => (stopping ??= server.stop());
+    t.after(stop);
     return {
         url: server.urls.local,
         dataDir: config.dataDir,
@@ -30,6 +32,7 @@ export const serve = async (t, { env, start = startServer, webDir, at } = {}) =>
             return server.setupCode();
         },
         purge: server.purge,
+        stop,
         now,
         advanceClock: (ms) => (time += ms)
     };
@@ -95,8 +98,8 @@ export const newPhone = (server, role, credentials) => {
         });
     };
 
-    const call = (method) => async (path, body) => {
-        const response = await request(method, path, body);
+    const call = (method) => async (path, body, options) => {
+        const response = await request(method, path, body, options);
         if (response.status === 204) return null;
         if (!response.headers.get("Content-Type").includes("json")) {
             return Buffer.from(await response.arrayBuffer());
@@ -121,6 +124,10 @@ export const newPhone = (server, role, credentials) => {
         delete: call("DELETE"),
         signIn: (setupCode) => enter("/auth/session", { setupCode }),
         join: (code) => enter("/pairing/join", { code }),
+        unpair: (id, setupCode = "") =>
+            phone.delete(`/devices/${id}`, undefined, {
+                headers: { "Setup-Code": setupCode }
+            }),
         invite: async () => (await phone.post("/pairing/codes")).code,
         poll: async () => {
             const answer = await phone.get(cursor ? `/state?cursor=${cursor}` : "/state");

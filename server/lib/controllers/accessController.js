@@ -1,13 +1,25 @@
 import { ApiError } from "../errors.js";
-import { heartbeatBody, idParams, joinBody, sessionBody } from "../schemas.js";
+import {
+    heartbeatBody,
+    idParams,
+    joinBody,
+    sessionBody,
+    setupCodeBody
+} from "../schemas.js";
 import { hashSecret } from "../secrets.js";
 
-const MAIN_PHONES_SETTINGS = ["autoSwitch", "radiusM"];
+const MAIN_PHONES_SETTINGS = ["autoSwitch", "radiusM", "fetchPeopleClips"];
 
 const roleTaken = (role) =>
     new ApiError(
         "roleTaken",
         `The other phone is the ${role} phone. A pair needs one main and one sub phone.`
+    );
+
+const wrongSetupCode = () =>
+    new ApiError(
+        "badCode",
+        "That is not the setup code. The server prints a new one each time it starts."
     );
 
 const alreadyPaired = () =>
@@ -23,7 +35,8 @@ const mergedSettings = ({ main, sub }) => ({
 
 /** Signing in, pairing, heartbeats and unpairing. */
 export const accessController = (context) => {
-    const { accounts, devices, changes, commands, events, monitor, setupCode } = context;
+    const { accounts, devices, changes, commands, events, monitor, notices, setupCode } =
+        context;
 
     /** The phone's row, if it has one. Its id is public, so the secret must match. */
     const identify = ({ deviceId, secret }) => {
@@ -65,7 +78,21 @@ export const accessController = (context) => {
         deleted.forEach((id) => events.remove(accountId, id));
     };
 
+    const requireSetupCode = (typed = "") => {
+        if (!setupCode.matches(typed)) throw wrongSetupCode();
+    };
+
     return {
+        /** For a phone whose owner has forgotten its PIN. */
+        checkSetupCode: ({ body }) =>
+            requireSetupCode(setupCodeBody.parse(body).setupCode),
+
+        resetPin: ({ device: { accountId } }) => {
+            if (!isPaired(accountId))
+                throw new ApiError("noSubPhone", "Pair a sub phone first.");
+            notices.raise(accountId, { type: "pinReset", by: "main" });
+        },
+
         /** Whether a sign-in would have its setup code checked, and so may be a guess. */
         triesSetupCode: ({ body }) => {
             const { data } = sessionBody.safeParse(body);
@@ -89,10 +116,7 @@ export const accessController = (context) => {
                 );
             }
             if (phone.setupCode) {
-                throw new ApiError(
-                    "badCode",
-                    "That is not the setup code. The server prints a new one each time it starts."
-                );
+                throw wrongSetupCode();
             }
             throw new ApiError(
                 "notAdmitted",
@@ -143,7 +167,8 @@ export const accessController = (context) => {
             return { devices: devices.profiles(device.accountId) };
         },
 
-        unpair: ({ device: { accountId }, params }) => {
+        unpair: ({ device, params, headers }) => {
+            const { accountId } = device;
             const { id } = idParams.parse(params);
             const target = devices.find(id);
             if (target?.accountId === null) return;
@@ -151,6 +176,17 @@ export const accessController = (context) => {
                 throw new ApiError("notFound", "There is no such phone.");
             }
             const hadPartner = isPaired(accountId);
+            if (hadPartner && device.role === "sub") {
+                // Or whoever holds the sub phone could cut the owner off from the evidence.
+                if (id !== device.id) requireSetupCode(headers["setup-code"]);
+                const wasArmed = monitor.current(accountId).reportedState !== "idle";
+                notices.raise(
+                    accountId,
+                    id === device.id
+                        ? { type: "subLeft", wasArmed }
+                        : { type: "mainRemoved" }
+                );
+            }
             devices.unpair(id);
             if (hadPartner) {
                 accounts.revokeCode(accountId);

@@ -1,4 +1,5 @@
-import { ApiError } from "../errors.js";
+import { randomUUID } from "node:crypto";
+
 import {
     eventBody,
     eventsQuery,
@@ -8,33 +9,86 @@ import {
 } from "../schemas.js";
 
 /** Storing, listing and deleting events. */
-export const eventController = ({ accounts, events, eventLists }) => ({
-    save: ({ device, body }) => {
-        const posted = eventBody.parse(body);
-        // The main phone may have turned it off since the sub phone last polled.
-        if (accounts.settings(device.accountId).syncToMain === false) {
-            throw new ApiError("sendingOff", "Sending records is turned off.");
+export const eventController = (context) => {
+    const { accounts, devices, commands, events, eventLists, monitor, notices } = context;
+
+    const tellOf = (sub, event, isFirst) => {
+        const { id, label, trigger } = event;
+        const detectedAt = Date.parse(event.detectedAt);
+        if (!accounts.isNews(sub.accountId, detectedAt)) return;
+        if (label === "person") {
+            notices.raise(sub.accountId, {
+                id: `person ${id}`,
+                type: "person",
+                eventId: id,
+                at: detectedAt
+            });
+        } else if (isFirst) {
+            notices.alertOfDetection(
+                sub.accountId,
+                { id, trigger, detectedAt },
+                monitor.awaySince(sub)
+            );
         }
-        events.save(device, posted);
-        return { event: events.find(device.accountId, posted.id) };
-    },
+    };
 
-    list: ({ device, query }) =>
-        eventLists.page(device.accountId, eventsQuery.parse(query)),
+    const fetchClipIfWanted = (accountId, { id, label, clipStatus, videoRequest }) => {
+        const mayHaveClip = ["pending", "kept"].includes(clipStatus);
+        if (
+            label === "person" &&
+            mayHaveClip &&
+            !videoRequest &&
+            accounts.settings(accountId).fetchPeopleClips
+        ) {
+            commands.add(accountId, {
+                id: randomUUID(),
+                type: "requestVideo",
+                eventId: id,
+                changedBy: "remote"
+            });
+        }
+    };
 
-    summarise: ({ device, query }) =>
-        eventLists.summary(device.accountId, summaryQuery.parse(query).since),
+    return {
+        save: ({ device, body }) => {
+            const { accountId } = device;
+            const posted = eventBody.parse(body);
+            accounts.requireSending(accountId);
+            const { isFirst } = events.save(device, posted);
+            const event = events.find(accountId, posted.id);
+            tellOf(device, event, isFirst);
+            fetchClipIfWanted(accountId, event);
+            return { event: events.find(accountId, posted.id) };
+        },
 
-    neighbours: ({ device: { accountId }, params, query }) => {
-        const event = events.require(accountId, idParams.parse(params).id);
-        return eventLists.neighbours(accountId, event, filterQuery.parse(query).only);
-    },
+        list: ({ device, query }) =>
+            eventLists.page(device.accountId, eventsQuery.parse(query)),
 
-    read: ({ device, params }) => ({
-        event: events.require(device.accountId, idParams.parse(params).id)
-    }),
+        summarise: ({ device, query }) =>
+            eventLists.summary(device.accountId, summaryQuery.parse(query).since),
 
-    remove: ({ device, params }) => {
-        events.remove(device.accountId, idParams.parse(params).id);
-    }
-});
+        neighbours: ({ device: { accountId }, params, query }) => {
+            const event = events.require(accountId, idParams.parse(params).id);
+            return eventLists.neighbours(accountId, event, filterQuery.parse(query).only);
+        },
+
+        read: ({ device, params }) => ({
+            event: events.require(device.accountId, idParams.parse(params).id)
+        }),
+
+        /** While there is a main phone, a delete by the sub phone removes nothing and is told. */
+        remove: ({ device: { accountId, role }, params }) => {
+            const { id } = idParams.parse(params);
+            if (role === "sub" && devices.withRole(accountId, "main")) {
+                notices.raise(accountId, {
+                    id: `deleted ${id}`,
+                    type: "deleted",
+                    eventId: id
+                });
+            } else if (role === "main" || events.find(accountId, id)) {
+                // A lone sub phone leaves no tombstone for other events, which pairing again would carry over.
+                events.remove(accountId, id);
+            }
+        }
+    };
+};

@@ -2,16 +2,18 @@ import { journalBody } from "../schemas.js";
 import { clockSkew } from "../time.js";
 
 /** What the sub phone reports after the fact. */
-export const journalController = ({ gaps, now }) => ({
+export const journalController = ({ gaps, notices, now }) => ({
     record: ({ device: { accountId }, body }) => {
         const { entries, sentAt } = journalBody.parse(body);
         const skew = clockSkew(sentAt, now());
         for (const entry of entries) {
-            gaps.add(accountId, {
-                ...entry,
-                from: entry.from + skew,
-                until: entry.until + skew
-            });
+            if (entry.type === "gap")
+                gaps.add(accountId, {
+                    ...entry,
+                    from: entry.from + skew,
+                    until: entry.until + skew
+                });
+            else notices.raise(accountId, { ...entry, at: entry.at + skew, by: "sub" });
         }
     },
 

@@ -3,7 +3,7 @@ import { promisify } from "node:util";
 
 import multer from "multer";
 
-import { ApiError } from "../errors.js";
+import { ApiError, explain } from "../errors.js";
 import { MAX_BYTES, MB } from "../limits.js";
 import { idParams, photoParams } from "../schemas.js";
 
@@ -53,7 +53,8 @@ const receive = async ({ name, format, fits }, request, response) => {
 
 /** Uploads and downloads of a `PHOTO` or a `CLIP`. */
 export const mediaController = (context) => {
-    const { db, files, config, devices, changes, commands, events, media } = context;
+    const { db, files, config, accounts, devices, changes, commands, events, media } =
+        context;
 
     /** Where the file belongs, if it may be stored now. */
     const admit = (deviceId, { eventId, slot }, bytes) => {
@@ -62,6 +63,7 @@ export const mediaController = (context) => {
         const { videoRequest } = events.require(accountId, eventId);
         const existing = media.find(accountId, eventId, slot);
         if (existing) return existing;
+        accounts.requireSending(accountId);
         if (slot === "clip" && !videoRequest) {
             throw new ApiError("notRequested", "A clip is sent only on request.");
         }
@@ -105,15 +107,41 @@ export const mediaController = (context) => {
         }
     };
 
+    const take = async (kind, place, request, response) => {
+        const check = (size) => admit(request.device.id, place, size);
+        check(1);
+        const bytes = await receive(kind, request, response);
+        return store(bytes, () => check(bytes.length));
+    };
+
+    /** Or the request would run out, and the owner would blame the sub phone. */
+    const failVideoRequest = (accountId, eventId, detail) =>
+        db.transact(() =>
+            commands.close(accountId, (command) => command.eventId === eventId, {
+                status: "failed",
+                failure: "refused",
+                detail
+            })
+        );
+
     return {
         upload: (kind) => async (request, response) => {
             const place = locate(kind, request.params);
-            const check = (size) => admit(request.device.id, place, size);
-            check(1);
-            const bytes = await receive(kind, request, response);
-            const { id, accountId, eventId } = await store(bytes, () =>
-                check(bytes.length)
-            );
+            const { id, accountId, eventId } = await take(
+                kind,
+                place,
+                request,
+                response
+            ).catch((error) => {
+                const refusal = explain(error);
+                if (kind === CLIP && refusal.code === "quotaFull")
+                    failVideoRequest(
+                        request.device.accountId,
+                        place.eventId,
+                        refusal.message
+                    );
+                throw refusal;
+            });
             return { cloudAssetId: id, event: events.require(accountId, eventId) };
         },
 

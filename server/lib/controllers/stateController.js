@@ -2,16 +2,19 @@ import { settingsBody, stateBody, stateQuery } from "../schemas.js";
 
 /** The poll, the sub phone's reports and the shared settings. */
 export const stateController = (context) => {
-    const { accounts, devices, changes, commands, events, monitor } = context;
+    const { accounts, devices, changes, commands, events, monitor, notices } = context;
 
     const describe = (accountId, rows) => {
         const ofKind = (...kinds) => rows.filter(({ kind }) => kinds.includes(kind));
         const ids = (...kinds) => [...new Set(ofKind(...kinds).map(({ id }) => id))];
         const present = (model, list) =>
             list.flatMap((id) => model.find(accountId, id) ?? []);
+        const logged = (kind) =>
+            ofKind(kind).map(({ id, data }) => ({ id, ...JSON.parse(data) }));
         const newIds = ids("newEvent");
         return {
-            modes: ofKind("mode").map(({ id, data }) => ({ id, ...JSON.parse(data) })),
+            modes: logged("mode"),
+            notices: logged("notice"),
             commands: present(commands, ids("command")),
             events: present(events, ids("newEvent", "event")).map((event) => ({
                 ...event,
@@ -44,8 +47,14 @@ export const stateController = (context) => {
 
         readSettings: ({ device }) => ({ settings: accounts.settings(device.accountId) }),
 
-        mergeSettings: ({ device, body }) => ({
-            settings: accounts.mergeSettings(device.accountId, settingsBody.parse(body))
-        })
+        mergeSettings: ({ device: { accountId, role }, body }) => {
+            const fields = settingsBody.parse(body);
+            // Whoever holds the sub phone must not keep its clips from being fetched.
+            if (role === "sub") delete fields.fetchPeopleClips;
+            if (fields.syncToMain === false && accounts.settings(accountId).syncToMain) {
+                notices.raise(accountId, { type: "sendingOff", by: role });
+            }
+            return { settings: accounts.mergeSettings(accountId, fields) };
+        }
     };
 };

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import { CODE_LENGTH } from "../contract.js";
-import { PAIRING_CODE_LIFETIME_MS } from "../limits.js";
+import { ApiError } from "../errors.js";
+import { CLOCK_TOLERANCE_MS, PAIRING_CODE_LIFETIME_MS } from "../limits.js";
 import { hashCode, makeCode } from "../secrets.js";
 import { toIso } from "../time.js";
 
@@ -23,11 +24,27 @@ export const accountModel = ({ db, now }) => {
         settings,
 
         mergeSettings: (id, fields) => {
-            const merged = { ...settings(id), ...fields };
+            const before = settings(id);
+            const merged = { ...before, ...fields };
+            if (merged.syncToMain && !before.syncToMain)
+                db.run("UPDATE accounts SET sendingSince = ? WHERE id = ?", now(), id);
             const sql = "UPDATE accounts SET settings = ? WHERE id = ?";
             db.run(sql, JSON.stringify(merged), id);
             return merged;
         },
+
+        /** The main phone may have turned sending off since the sub phone last polled. */
+        requireSending: (id) => {
+            if (settings(id).syncToMain === false)
+                throw new ApiError("sendingOff", "Sending records is turned off.");
+        },
+
+        ids: () => db.all("SELECT id FROM accounts").map(({ id }) => id),
+
+        /** Whether an event is news, rather than one that was stored before sending was turned on. */
+        isNews: (id, detectedAt) =>
+            detectedAt + CLOCK_TOLERANCE_MS >=
+            db.get("SELECT sendingSince FROM accounts WHERE id = ?", id).sendingSince,
 
         issueCode: (id) => {
             const code = makeCode(CODE_LENGTH.pairing);

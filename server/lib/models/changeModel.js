@@ -2,7 +2,7 @@ import { RETENTION_MS } from "../contract.js";
 import { PAGE, TOMBSTONE_LIFETIME_MS } from "../limits.js";
 
 /**
- * The log that phones poll. Kinds are "mode", "command", "newEvent", "event" and
+ * The log that phones poll. Kinds are "mode", "notice", "command", "newEvent", "event" and
  * "deleted", which is also the tombstone. Logging a thing again moves it to the end.
  * One sequence serves all accounts, so a cursor stays good when a phone is paired.
  */
@@ -29,10 +29,11 @@ export const changeModel = ({ db, now }) => ({
         return { rows, more, cursor: String(more ? rows.at(-1).seq : head) };
     },
 
-    hasTombstone: (accountId, id) =>
+    has: (accountId, kind, id) =>
         db.get(
-            "SELECT 1 FROM changes WHERE accountId = ? AND kind = 'deleted' AND id = ?",
+            "SELECT 1 FROM changes WHERE accountId = ? AND kind = ? AND id = ?",
             accountId,
+            kind,
             id
         ) !== undefined,
 

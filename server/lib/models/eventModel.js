@@ -26,7 +26,8 @@ const merge = (stored, posted) => ({
     ),
     clipStatus: posted.clipStatus === "pending" ? stored.clipStatus : posted.clipStatus,
     clip: posted.clip ?? stored.clip,
-    ...reviewOf(posted.revision > stored.revision ? posted : stored)
+    ...reviewOf(posted.revision > stored.revision ? posted : stored),
+    ...(stored.label === "person" && { label: "person", checked: 1 })
 });
 
 const toPhoto = ({ id, eventId, slot }) => ({
@@ -62,7 +63,7 @@ const toClip = (row, file) =>
         : null;
 
 /** DetectionEvents. One that is past `expiresAt` is gone at once, purged yet or not. */
-export const eventModel = ({ db, now }, { changes, commands, media }) => {
+export const eventModel = ({ db, now }, { accounts, changes, commands, media }) => {
     const toEvent = (row) => {
         const { accountId, ...fields } = row;
         const files = media.ofEvent(accountId, row.id);
@@ -87,7 +88,7 @@ export const eventModel = ({ db, now }, { changes, commands, media }) => {
         db.get("SELECT * FROM events WHERE accountId = ? AND id = ?", accountId, id);
 
     const refuseIfGone = (accountId, id, expiresAt) => {
-        if (changes.hasTombstone(accountId, id)) {
+        if (changes.has(accountId, "deleted", id)) {
             throw new ApiError("deleted", "This event was deleted.");
         }
         if (expiresAt <= now()) throw new ApiError("expired", "This event has expired.");
@@ -105,7 +106,11 @@ export const eventModel = ({ db, now }, { changes, commands, media }) => {
                 :label, :checked, :cover, :laterPhotos, :revision, :utcOffsetMin)`,
             { ...posted, accountId, subDeviceId, detectedAt, expiresAt }
         );
-        changes.log(accountId, "newEvent", posted.id);
+        changes.log(
+            accountId,
+            accounts.isNews(accountId, detectedAt) ? "newEvent" : "event",
+            posted.id
+        );
     };
 
     const update = (row, posted) => {
@@ -143,6 +148,7 @@ export const eventModel = ({ db, now }, { changes, commands, media }) => {
             const row = stored(sub.accountId, posted.id);
             if (row) update(row, posted);
             else insert(sub, posted);
+            return { isFirst: !row };
         },
 
         find: (accountId, id) => {

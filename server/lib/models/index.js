@@ -1,4 +1,5 @@
 import { accountModel } from "./accountModel.js";
+import { alertModel } from "./alertModel.js";
 import { changeModel } from "./changeModel.js";
 import { commandModel } from "./commandModel.js";
 import { deviceModel } from "./deviceModel.js";
@@ -7,6 +8,7 @@ import { eventModel } from "./eventModel.js";
 import { gapModel } from "./gapModel.js";
 import { mediaModel } from "./mediaModel.js";
 import { monitorModel } from "./monitorModel.js";
+import { noticeModel } from "./noticeModel.js";
 import { weatherModel } from "./weatherModel.js";
 
 /** Every model, over one `{ db, files, now, config }`. */
@@ -16,8 +18,11 @@ export const createModels = (base) => {
     const changes = changeModel(base);
     const media = mediaModel(base);
     const commands = commandModel(base, { changes });
-    const events = eventModel(base, { changes, commands, media });
+    const events = eventModel(base, { accounts, changes, commands, media });
     const gaps = gapModel(base);
+    const alerts = alertModel(base);
+    const notices = noticeModel(base, { changes, alerts });
+    const monitor = monitorModel(base, { devices, notices });
 
     return {
         accounts,
@@ -28,12 +33,21 @@ export const createModels = (base) => {
         events,
         eventLists: eventListModel(base, { events }),
         gaps,
-        monitor: monitorModel(base, { devices, changes }),
+        alerts,
+        notices,
+        monitor,
         weather: weatherModel(base),
+
+        /** Applies an account's time-outs: commands that have expired, and a silent sub phone. */
+        settle: (accountId) =>
+            base.db.transact(() => {
+                commands.expire(accountId);
+                monitor.settle(accountId);
+            }),
 
         /** Deletes every row and file that has expired. */
         purge: async () => {
-            const expiring = [events, gaps, commands, changes, devices, accounts];
+            const expiring = [events, gaps, alerts, commands, changes, devices, accounts];
             base.db.transact(() => expiring.forEach((model) => model.purge()));
             await media.removeDiscarded();
         }

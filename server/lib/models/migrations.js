@@ -109,6 +109,21 @@ export const MIGRATIONS = [
         WHERE label = 'person' OR checked = 0;
     CREATE INDEX eventsByLabel ON events (accountId, label, detectedAt);
 
+    ALTER TABLE accounts ADD sendingSince INTEGER NOT NULL DEFAULT 0;
+
+    CREATE TABLE alerts (
+        seq INTEGER PRIMARY KEY,
+        accountId TEXT NOT NULL, -- no reference, so that an alert outlives its account
+        type TEXT NOT NULL,
+        title TEXT NOT NULL,
+        body TEXT NOT NULL,
+        priority INTEGER NOT NULL,
+        at INTEGER NOT NULL,
+        failures INTEGER NOT NULL DEFAULT 0,
+        dueAt INTEGER -- null once sent
+    );
+    CREATE INDEX alertsDue ON alerts (dueAt) WHERE dueAt IS NOT NULL;
+
     -- Stretches in which an armed sub phone was not watching.
     CREATE TABLE gaps (
         accountId TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,

@@ -1,11 +1,11 @@
-import { randomUUID } from "node:crypto";
-
 import { OFFLINE_AFTER_MS } from "../contract.js";
 import { clockSkew, toIso } from "../time.js";
+import { trackTroubles } from "./troubleTracker.js";
 
 /**
  * A sub phone's `monitor` column: its last `report`, the mode last `logged`, and whether
- * the report's change of mode has yet to be logged.
+ * the report's change of mode has yet to be logged. `troubles` are those of troubleTracker.js, and
+ * `phoneChangedAt` is the report's time by the phone's own clock.
  */
 const monitorOf = (sub) => {
     if (sub.monitor) return JSON.parse(sub.monitor);
@@ -28,7 +28,7 @@ const judge = (sub, { state, sensors }, now) => {
 };
 
 /** The MonitorState of an account's sub phone, and its history. */
-export const monitorModel = ({ db, now }, { devices, changes }) => {
+export const monitorModel = ({ db, now }, { devices, notices }) => {
     const save = (sub, monitor) =>
         db.run(
             "UPDATE devices SET monitor = ? WHERE id = ?",
@@ -45,48 +45,93 @@ export const monitorModel = ({ db, now }, { devices, changes }) => {
             : { changedAt: now(), changedBy: null };
     };
 
-    /** Logs the shown state if it has changed, whether by a report or by time passing. */
+    const logMode = (sub, monitor, { state, reason }, cause) => {
+        notices.raiseMode(sub.accountId, {
+            state,
+            previousState: monitor.logged.state,
+            reason,
+            ...cause
+        });
+        return { ...monitor, logged: { state, ...cause }, unlogged: false };
+    };
+
+    const settleMode = (sub, monitor) => {
+        const shown = judge(sub, monitor.report, now());
+        if (shown.reason === "starting") return monitor;
+        if (shown.state === monitor.logged.state) return { ...monitor, unlogged: false };
+        return logMode(sub, monitor, shown, causeOf(shown.state, sub, monitor));
+    };
+
+    const settleTroubles = (sub, monitor) => {
+        const tracked = trackTroubles(monitor.troubles ?? {}, monitor.report, now());
+        tracked.notices.forEach((notice) => notices.raise(sub.accountId, notice));
+        return { ...monitor, troubles: tracked.troubles };
+    };
+
+    /** Tells of whatever has changed, whether by a report or by time passing. */
     const settle = (accountId) => {
         const sub = devices.withRole(accountId, "sub");
         if (!sub) return;
-        const monitor = monitorOf(sub);
-        const { state, reason } = judge(sub, monitor.report, now());
-        if (reason === "starting") return;
+        const monitor = settleTroubles(sub, settleMode(sub, monitorOf(sub)));
+        if (JSON.stringify(monitor) !== sub.monitor) save(sub, monitor);
+    };
 
-        const previousState = monitor.logged.state;
-        if (state === previousState) {
-            if (monitor.unlogged) save(sub, { ...monitor, unlogged: false });
-            return;
-        }
-        const cause = causeOf(state, sub, monitor);
-        save(sub, { ...monitor, logged: { state, ...cause }, unlogged: false });
-        changes.log(accountId, "mode", randomUUID(), {
-            state,
-            previousState,
-            reason,
-            changedAt: toIso(cause.changedAt),
-            changedBy: cause.changedBy
-        });
+    /** Logs a change of mode that was over before the phone could report it. */
+    const logMissed = (sub, monitor, { state, ...cause }) => {
+        const reported = { ...monitor, report: { ...monitor.report, state, ...cause } };
+        const reason = state === "paused" ? "background" : null;
+        return state === monitor.logged.state
+            ? reported
+            : logMode(sub, reported, { state, reason }, cause);
     };
 
     return {
         settle,
 
-        report: (sub, { state, sensors, changedAt, changedBy, sentAt }) => {
-            const monitor = monitorOf(sub);
+        report: (
+            sub,
+            { state, sensors, troubles, changedAt, changedBy, earlier, sentAt }
+        ) => {
+            const onOurClock = (at) => Math.min(now(), at + clockSkew(sentAt, now()));
+            const before = monitorOf(sub);
+            // A report whose answer was lost comes again, with the changes that it held.
+            const heardCount =
+                1 +
+                [...earlier, { changedAt }].findIndex(
+                    (each) => each.changedAt === before.phoneChangedAt
+                );
+            const monitor = earlier.slice(heardCount).reduce(
+                (soFar, mode) =>
+                    logMissed(sub, soFar, {
+                        ...mode,
+                        changedAt: onOurClock(mode.changedAt)
+                    }),
+                before
+            );
+
             const isNewMode = state !== monitor.report.state;
-            const at = changedAt ? changedAt + clockSkew(sentAt, now()) : now();
-            const cause = isNewMode && { changedAt: Math.min(at, now()), changedBy };
+            const cause = isNewMode && {
+                changedAt: changedAt ? onOurClock(changedAt) : now(),
+                changedBy
+            };
             save(sub, {
                 ...monitor,
-                report: { ...monitor.report, state, sensors, ...cause },
-                unlogged: monitor.unlogged || isNewMode
+                report: { ...monitor.report, state, sensors, troubles, ...cause },
+                unlogged: monitor.unlogged || isNewMode,
+                phoneChangedAt: changedAt,
+                awaySince:
+                    isNewMode && monitor.report.state === "idle"
+                        ? cause.changedAt
+                        : monitor.awaySince
             });
             // Only a phone in the foreground can arm, whatever its last heartbeat said.
             const appForeground = state === "armed" || sub.appForeground;
             devices.markSeen({ ...sub, appForeground });
             settle(sub.accountId);
         },
+
+        /** When the sub phone was last armed from idle. */
+        awaySince: (sub) => monitorOf(sub).awaySince ?? 0,
 
         current: (accountId) => {
             const sub = devices.withRole(accountId, "sub");
@@ -104,6 +149,7 @@ export const monitorModel = ({ db, now }, { devices, changes }) => {
                 changedAt: toIso(changedAt),
                 changedBy,
                 sensors: report.sensors,
+                troubles: report.troubles ?? [],
                 appForeground: Boolean(sub.appForeground),
                 lastSeenAt: toIso(sub.lastSeenAt)
             };

@@ -22,10 +22,12 @@ export const apiRoutes = (context) => {
     const either = signedIn(context);
     const main = signedIn(context, "main");
     const sub = signedIn(context, "sub");
-    const guesses = limitGuesses(
-        (request) =>
-            request.route.path === "/pairing/join" || access.triesSetupCode(request)
+    const guesses = limitGuesses((request) =>
+        request.route.path === "/auth/session"
+            ? access.triesSetupCode(request)
+            : request.method === "POST" || Boolean(request.get("Setup-Code"))
     );
+    const { alerts } = context;
 
     /** Sends what a controller returns, or 204 if that is nothing. */
     const answer = (controller) => async (request, response) => {
@@ -46,9 +48,11 @@ export const apiRoutes = (context) => {
         .use(json({ limit: MAX_BYTES.json }))
         .post("/auth/session", guesses, atomic(access.signIn))
         .post("/pairing/join", guesses, atomic(access.join))
+        .post("/auth/setup-code", guesses, atomic(access.checkSetupCode))
+        .post("/pin/reset", main, atomic(access.resetPin))
         .post("/pairing/codes", either, atomic(access.issueCode))
         .put("/devices/:id/heartbeat", either, atomic(access.heartbeat))
-        .delete("/devices/:id", either, atomic(access.unpair))
+        .delete("/devices/:id", either, guesses, atomic(access.unpair))
         .get("/state", either, atomic(state.poll))
         .put("/state", sub, atomic(state.report))
         .get("/settings", either, atomic(state.readSettings))
@@ -68,5 +72,11 @@ export const apiRoutes = (context) => {
         .get("/events/:id/clip", either, media.download(CLIP))
         .post("/journal", sub, atomic(journal.record))
         .get("/gaps", either, atomic(journal.listGaps))
+        .get(
+            "/alerts",
+            either,
+            answer(({ device }) => alerts.status(device.accountId))
+        )
+        .post("/alerts/test", either, answer(alerts.sendTest))
         .get("/weather", either, answer(context.weather.current));
 };

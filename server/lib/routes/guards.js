@@ -5,7 +5,7 @@ import { MINUTE_MS, WRONG_CODES } from "../limits.js";
 
 /** Middleware that puts the signed-in phone in `request.device`, if it has `role`. */
 export const signedIn =
-    ({ db, devices, commands, monitor }, role) =>
+    ({ devices, settle }, role) =>
     (request, response, next) => {
         const token = request.get("Authorization")?.match(/^Bearer +(\S+)$/i)?.[1];
         const device = token && devices.findByToken(token);
@@ -13,11 +13,8 @@ export const signedIn =
         if (role && device.role !== role) {
             throw new ApiError("forbidden", `Only the ${role} phone may do that.`);
         }
-        // Time-outs are applied here rather than by a timer, so they are never late.
-        db.transact(() => {
-            commands.expire(device.accountId);
-            monitor.settle(device.accountId);
-        });
+        // Time-outs are applied here as well as by the timer, so that no answer is out of date.
+        settle(device.accountId);
         request.device = devices.find(device.id);
         next();
     };

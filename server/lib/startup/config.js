@@ -33,6 +33,11 @@ const wholeNumber = (min, max, error) =>
 
 const port = wholeNumber(0, 65535, "must be a number from 0 to 65535");
 
+const mailAddress = z.email({
+    pattern: z.regexes.html5Email,
+    error: "must be one mail address"
+});
+
 const schema = z
     .object({
         HOST: z.union([z.ipv4(), z.ipv6(), z.hostname()], {
@@ -49,7 +54,19 @@ const schema = z
             error: "must be a whole URL that starts with http:// or https://"
         }),
         WEATHER_TEMP_PATH: z.string(),
-        WEATHER_CODE_PATH: z.string()
+        WEATHER_CODE_PATH: z.string(),
+        NOTIFY_URL: z
+            .url({
+                protocol: /^(http|smtp)s?$/,
+                hostname: /./,
+                error: "must be a whole URL that starts with http://, https://, smtp:// or smtps://"
+            })
+            .refine(
+                (url) => !/#|:\/\/[^/]*[/?].*@|%(?![\da-f]{2})/i.test(url),
+                "must have %23, %2F, %3F and %25 for any #, /, ? and % in its password"
+            ),
+        NOTIFY_TO: mailAddress,
+        NOTIFY_FROM: mailAddress
     })
     .partial();
 
@@ -91,6 +108,14 @@ export const readConfig = (env, { lan = false, saved } = {}) => {
         const missing = names.find((name) => !(name in data));
         if (given && missing) throw new StartError(`${given} needs ${missing} as well.`);
     }
+    const sendsMail = /^smtp/i.test(data.NOTIFY_URL);
+    if (sendsMail !== "NOTIFY_TO" in data) {
+        throw new StartError(
+            sendsMail
+                ? "NOTIFY_URL needs NOTIFY_TO as well, to send mail."
+                : "NOTIFY_TO needs a NOTIFY_URL that starts with smtp:// or smtps://."
+        );
+    }
     return {
         lan,
         host: data.HOST ?? (lan ? "0.0.0.0" : "127.0.0.1"),
@@ -100,6 +125,11 @@ export const readConfig = (env, { lan = false, saved } = {}) => {
         webDir: join(PACKAGE, "web"),
         quotaBytes: (data.QUOTA_MB ?? 5000) * MB,
         tlsFiles: data.TLS_CERT && { cert: data.TLS_CERT, key: data.TLS_KEY },
+        notify: data.NOTIFY_URL && {
+            url: data.NOTIFY_URL,
+            to: data.NOTIFY_TO,
+            from: data.NOTIFY_FROM
+        },
         weather: data.WEATHER_URL && {
             url: data.WEATHER_URL,
             tempPath: data.WEATHER_TEMP_PATH,
