@@ -9,7 +9,7 @@ const LAYERS = [
     ["utils"],
     ["state"],
     ["sync/client"],
-    ["events"],
+    ["lock", "events"],
     ["away"],
     ["sync/sub", "sync/main"],
     ["sync"],

@@ -11,6 +11,7 @@ const untranspiled = [
     "@?react-native",
     "@?expo",
     "@exodus",
+    "@noble",
     "@reduxjs",
     "home-camera-server",
     "immer",

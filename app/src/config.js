@@ -315,3 +315,16 @@ export const LOCATION = {
 
 // A page that is being reloaded needs this long to release the one-tab lock.
 export const LAUNCH = { otherTabWaitMs: 1500 };
+
+export const LOCK = {
+    pinDigits: { min: 4, max: 12 },
+    hashRounds: 50_000,
+    // After this many wrong PINs in a row each try must wait, twice as long as the last.
+    freeTries: 3,
+    firstWaitMs: 30 * SECOND,
+    longestWaitMs: HOUR,
+    // Failed tries raise a notice at most this often.
+    noticeEveryMs: MINUTE,
+    // A prompt that is left alone closes, and during away mode a lock that was passed shuts again.
+    idleMs: 5 * MINUTE
+};

@@ -5,7 +5,8 @@ import { test as base } from "./fixtures.js";
 
 /**
  * `site` is another web site, on loopback. `site.answer(path, body, { status, headers })` sets
- * what it serves, and `site.requests` lists the paths asked for. The real server takes its
+ * what it serves, and `site.requests` lists the paths asked for, and `site.titles` the alerts.
+ * The real server takes its
  * weather from /weather there.
  */
 export const test = base.extend({
@@ -14,8 +15,10 @@ export const test = base.extend({
     site: async ({}, use) => {
         const answers = new Map();
         const requests = [];
+        const titles = [];
         const readable = { "Access-Control-Allow-Origin": "*" };
-        const server = createServer(({ url }, response) => {
+        const server = createServer(({ url, headers: { title } }, response) => {
+            if (title) titles.push(title);
             requests.push(url);
             const {
                 body,
@@ -28,7 +31,8 @@ export const test = base.extend({
         await use({
             origin: `http://127.0.0.1:${server.address().port}`,
             answer: (path, body, options) => answers.set(path, { body, ...options }),
-            requests
+            requests,
+            titles
         });
         server.close().closeAllConnections();
     },

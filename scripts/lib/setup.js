@@ -19,6 +19,7 @@ export const buildWeb = () => {
     const inputs = [
         ...sources.map((name) => `app/${name}`),
         "server/lib/contract.js",
+        "server/lib/wording.js",
         "package-lock.json"
     ];
     const outputs = ["app/model/dist", "app/public/model-worker.js"];

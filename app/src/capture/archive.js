@@ -12,11 +12,16 @@ const hourOf = (time) => time.slice(0, "2027-01-06T08".length);
 export const sortKeyOf = ({ detectedAt, id }) => `${detectedAt} ${id}`;
 
 // The store keeps an order for each group, so that a few people are found among many pets.
-const GROUPS = { person: "person", unchecked: "", other: "other" };
+const GROUPS = { person: "person", unchecked: "", other: "other", hidden: "hidden" };
 const ALL = Object.values(GROUPS);
-const VIEWS = { all: ALL, people: [GROUPS.person, GROUPS.unchecked] };
+const VIEWS = {
+    all: [GROUPS.person, GROUPS.unchecked, GROUPS.other],
+    people: [GROUPS.person, GROUPS.unchecked],
+    hidden: [GROUPS.hidden]
+};
 
 const groupOf = (event) => {
+    if (event.isHidden) return GROUPS.hidden;
     if (event.label === "person") return GROUPS.person;
     return mayShowPerson(event) ? GROUPS.unchecked : GROUPS.other;
 };
@@ -115,7 +120,7 @@ export const createArchive = ({ openCollection, files, now }) => {
 
         /**
          * `{ events, next }`, newest first. Pass `next` as `cursor` until it is null. The `view` is
-         * "all", or "people" for those that may show a person.
+         * "all", "people" for those that may show a person, or "hidden".
          */
         page: async ({ cursor, view = "all", limit = EVENTS.pageSize } = {}) => {
             const found = await rangeIn(VIEWS[view], {
@@ -183,11 +188,18 @@ export const createArchive = ({ openCollection, files, now }) => {
             serially(async () => {
                 const event = await events.get(id);
                 if (!event) return;
-                for (const hook of removalHooks) await hook(event);
-                await erase("removed", event);
+                const holds = await Promise.all(
+                    [...removalHooks].map((hook) => hook(event))
+                );
+                if (!holds.includes(true)) await erase("removed", event);
+                else if (!event.isHidden)
+                    await save("updated", { ...event, isHidden: true });
             }),
 
-        /** Has `remove` wait for `hook(event)` before it erases. Returns the way to stop. */
+        /**
+         * Has `remove` ask `hook(event)` first. If that resolves to true, the event is only marked
+         * `isHidden`, until a later `remove`. Returns the way to stop.
+         */
         beforeRemove: (hook) => {
             removalHooks.add(hook);
             return () => removalHooks.delete(hook);

@@ -6,7 +6,10 @@ import {
 
 const CANCELLED = ["user_cancel", "system_cancel", "app_cancel"];
 
-/** Whether this device has Face ID, Touch ID or a passcode. A browser has none. */
+/** Whether the app must ask for a PIN of its own, for want of the system's check. */
+export const USES_PIN = false;
+
+/** Whether this device has Face ID, Touch ID or a passcode. */
 export const canCheckOwner = async () =>
     (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 

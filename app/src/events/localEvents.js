@@ -12,7 +12,10 @@ export const localEvents = {
     queryOptions: { staleTime: Infinity, gcTime: 0 },
     page: (request) => archive.page(request),
     neighbours: archive.neighbours,
-    get: (id) => archive.get(id),
+    get: async (id) => {
+        const event = await archive.get(id);
+        return event?.isHidden ? null : event;
+    },
     remove: (event) => archive.remove(event.id),
     openMedia: (event, asset) => files.open(asset.localUri),
     readMedia: (event, asset) => files.read(asset.localUri)
@@ -33,7 +36,7 @@ export const peopleCountQuery = (from, before) => ({
 });
 
 archive.subscribe(({ type, event }) => {
-    const kept = type === "added" || type === "updated";
+    const kept = (type === "added" || type === "updated") && !event.isHidden;
     patchEventList(keys, event, kept);
     afterReads(keys.event(event.id), ({ queryKey }) =>
         queryClient.setQueryData(queryKey, kept ? event : null)

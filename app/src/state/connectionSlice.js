@@ -1,9 +1,11 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { DEFAULT_HOME_SETTINGS } from "home-camera-server/contract";
+import { DEFAULT_HOME_SETTINGS, JOURNAL_BATCH } from "home-camera-server/contract";
+import { v4 as uuid } from "uuid";
 
 import { SYNC } from "@/config";
 
 import { gapClosed } from "./gapsSlice";
+import { armed, disarmed, paused } from "./monitorSlice";
 import { settingsChanged } from "./settingsSlice";
 
 // The home's position never leaves the phone, and no phone can undo another's lock.
@@ -39,7 +41,9 @@ const initialState = {
     // The sub phone's `{ id, outcome }` of the last arm or disarm that it ran.
     obeyed: null,
     // What the sub phone has yet to tell the server, each `{ id, type, … }`, oldest first.
-    journal: []
+    journal: [],
+    // Its changes of mode that the server has not acknowledged, oldest first.
+    unreportedModes: []
 };
 
 const addToJournal = (connection, entry) => {
@@ -48,6 +52,17 @@ const addToJournal = (connection, entry) => {
             -SYNC.mostJournalEntries
         );
 };
+
+const noteMode =
+    (state) =>
+    (connection, { payload: { at, changedBy } }) => {
+        if (!connection.id) return;
+        const modes = [
+            ...connection.unreportedModes,
+            { state, changedAt: at, changedBy }
+        ];
+        connection.unreportedModes = modes.slice(-JOURNAL_BATCH);
+    };
 
 /** This phone's connection to the owner's server. */
 export const connectionSlice = createSlice({
@@ -63,6 +78,18 @@ export const connectionSlice = createSlice({
                 if (isSameSetting(unsentSettings[name], value))
                     delete unsentSettings[name];
             }
+        },
+        deedNoted: {
+            prepare: (type) => ({
+                payload: { id: uuid(), type, at: new Date().toISOString() }
+            }),
+            reducer: (connection, { payload }) => addToJournal(connection, payload)
+        },
+        modesReported: (connection, { payload: times }) => {
+            if (connection.unreportedModes.length === 0) return;
+            connection.unreportedModes = connection.unreportedModes.filter(
+                ({ changedAt }) => !times.includes(changedAt)
+            );
         },
         journalSent: (connection, { payload: ids }) => {
             connection.journal = connection.journal.filter(({ id }) => !ids.includes(id));
@@ -81,6 +108,9 @@ export const connectionSlice = createSlice({
             .addCase(gapClosed, (connection, { payload }) =>
                 addToJournal(connection, { ...payload, type: "gap" })
             )
+            .addCase(armed, noteMode("armed"))
+            .addCase(paused, noteMode("paused"))
+            .addCase(disarmed, noteMode("idle"))
             .addCase(settingsChanged, (connection, { payload, meta }) => {
                 if (!connection.id || meta?.fromServer) return;
                 for (const name of SHARED_SETTINGS.filter((each) => each in payload)) {
@@ -97,6 +127,8 @@ export const {
     connectionReset,
     connectionChanged,
     settingsSent,
+    deedNoted,
+    modesReported,
     journalSent,
     commandSeen
 } = connectionSlice.actions;

@@ -7,6 +7,7 @@ import { lockSlice } from "./lockSlice";
 import { monitorSlice, paused } from "./monitorSlice";
 import { noticesSlice } from "./noticesSlice";
 import { createSaver, readSlices } from "./persistence";
+import { pinSlice } from "./pinSlice";
 import { presenceSlice } from "./presenceSlice";
 import { profileSlice } from "./profileSlice";
 import { seenSlice } from "./seenSlice";
@@ -21,6 +22,7 @@ const DURABLE = [
     profileSlice,
     noticesSlice,
     connectionSlice,
+    pinSlice,
     settingsSlice,
     tasksSlice,
     presenceSlice,

@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-/** Whether the owner has passed the Face ID lock. Every launch starts locked. */
+/** Whether the owner has passed the lock. Every launch starts locked. */
 export const lockSlice = createSlice({
     name: "lock",
     initialState: { open: false },

@@ -24,6 +24,10 @@ export const sensorsSlice = createSlice({
         evictable: false,
         // Why the last event could not be stored whole, or null.
         failure: null,
+        // The battery's `level` from 0 to 1, or null if unknown, and whether it is `unplugged`.
+        battery: { level: null, unplugged: false },
+        // Whether the system has refused to keep the screen on.
+        screenMayLock: false,
         // Seconds left of "Time to leave", or null.
         leavingInSec: null
     },

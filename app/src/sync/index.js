@@ -17,9 +17,9 @@ import { heartbeat } from "./client/heartbeat";
 import { notifier } from "./client/notifier";
 import { describeTrouble } from "./client/wording";
 import { keepGeofence, resetGeofence, selectActiveHome } from "./main/geofence";
-import { forwardDeletes } from "./sub/eventRemoval";
 import { sendJournal } from "./sub/journal";
-import { selectSensors, stateReport } from "./sub/stateReport";
+import { guardDeletes } from "./sub/ownDeletes";
+import { selectReport, stateReport } from "./sub/stateReport";
 import { followArchive, stopUploads } from "./sub/uploads";
 import { syncNow } from "./syncCycle";
 
@@ -69,7 +69,7 @@ export const startSync = () => {
     const stops = [
         appState.subscribe(onAppState),
         followArchive(),
-        forwardDeletes(),
+        guardDeletes(),
         onStateChange(({ connection }) => connection.offline, reportOnline),
         onStateChange(
             ({ connection, profile }) => [connection.id, connection.role, profile.role],
@@ -78,10 +78,7 @@ export const startSync = () => {
                 purge().then(refreshRemoteEvents);
             }
         ),
-        onStateChange(
-            (state) => ({ mode: state.monitor.state, ...selectSensors(state) }),
-            () => stateReport.send().catch(showSyncError)
-        ),
+        onStateChange(selectReport, () => stateReport.send().catch(showSyncError)),
         onStateChange(
             ({ connection }) => connection.unsentSettings,
             (unsent) => Object.keys(unsent).length > 0 && syncNow()

@@ -14,6 +14,7 @@ import { hurryUploads, sendUploads } from "@/sync/sub/uploads";
 import { heartbeat } from "./client/heartbeat";
 import { poll } from "./poll";
 import { sendJournal } from "./sub/journal";
+import { eraseHidden } from "./sub/ownDeletes";
 
 let lastCycleFailed = false;
 
@@ -36,6 +37,7 @@ const catchUp = async () => {
 /** One cycle of reports, polls and commands. It never rejects, and does not wait for uploads. */
 export const syncNow = coalesce(async () => {
     await acceptInvitation();
+    if (store.getState().profile.role === "sub") eraseHidden().catch(showSyncError);
     if (!currentConnection().id) return;
     try {
         await exchange();

@@ -1,11 +1,9 @@
+import { TRIGGER_NAMES } from "home-camera-server/wording";
 import moment from "moment";
 
 import { DAY, HOUR, MINUTE, SECOND } from "@/config";
 
 import { dayOf, formatTime } from "./time";
-
-/** The words for an event's `trigger`. */
-export const TRIGGERS = { motion: "Motion", sound: "Sound", both: "Motion and sound" };
 
 /** The words for an event's `label`. */
 export const LABELS = { person: "Person", pet: "Pet" };
@@ -36,8 +34,8 @@ export const formatExpiry = ({ expiresAt }, now) =>
 
 /** "Person · motion and sound", "Pet · motion", "Sound", or "Motion · not checked". */
 export const describeEvent = ({ label, checked, trigger }) => {
-    if (label) return `${LABELS[label]} · ${TRIGGERS[trigger].toLowerCase()}`;
-    return checked ? TRIGGERS[trigger] : `${TRIGGERS[trigger]} · not checked`;
+    if (label) return `${LABELS[label]} · ${TRIGGER_NAMES[trigger].toLowerCase()}`;
+    return checked ? TRIGGER_NAMES[trigger] : `${TRIGGER_NAMES[trigger]} · not checked`;
 };
 
 /** "1 event" or "31 events". */

@@ -1,15 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
-import { HOUR } from "@/config";
+import { HOUR, LOCK, SECOND } from "@/config";
 
+import { phone, room } from "../support/phone/index.js";
 import { renderApp } from "../support/renderApp.js";
 import { eventFrom, storeEvents } from "../support/storedEvents.js";
 
 const ID = "11111111-1111-4111-8111-111111111111";
-const SWITCH = "Lock events with Face ID";
+const SWITCH = "Lock with Face ID";
 
 const faceId = () => require("expo-local-authentication").faceId;
-const isLocked = () => screen.queryByText("Events are locked") !== null;
+const isLocked = () => screen.queryByText(/^(Events|Settings) are locked$/) !== null;
 const showsEvent = () =>
     screen.queryAllByText(/Expires in/, { includeHiddenElements: true }).length > 0;
 
@@ -104,4 +105,75 @@ test("a phone with no passcode says so, and does not shut its owner out", async 
 test("a photo opened full screen is behind the lock too", async () => {
     await lockedApp(`/events/photo?id=${ID}&index=0`, { error: "user_cancel" });
     expect([isLocked(), screen.queryByLabelText("Close")]).toEqual([true, null]);
+});
+
+describe("while away mode is on", () => {
+    const armedApp = async () => {
+        const app = await lockedApp("/", { error: "user_cancel" });
+        await app.press("Arm away mode");
+        return app;
+    };
+    const modeOf = (app) => app.store.getState().monitor.state;
+
+    test("Disarm takes Face ID in place of the question, and watching goes on behind it", async () => {
+        const app = await armedApp();
+        await app.press("Disarm");
+        await app.setAppState("inactive");
+        await phone.advance(4 * SECOND);
+        room.clap();
+        await phone.advance(2 * SECOND);
+        await app.setAppState("active");
+        expect([modeOf(app), (await app.archive.page()).events.length]).toEqual([
+            "armed",
+            2
+        ]);
+
+        faceId().error = null;
+        await app.press("Disarm");
+        expect(modeOf(app)).toBe("idle");
+    });
+
+    test("so does Siri's Stop away mode", async () => {
+        const app = await armedApp();
+        const stop = async () => {
+            await app.open(
+                `/shortcut?command=disarm&secret=${app.store.getState().profile.shortcutSecret}`
+            );
+            await phone.advance(SECOND);
+        };
+        await stop();
+        expect([modeOf(app), faceId().prompts]).toEqual(["armed", ["Disarm away mode"]]);
+        faceId().error = null;
+        await stop();
+        expect(modeOf(app)).toBe("idle");
+    });
+
+    test.each(["/settings", "/try", "/shortcuts", "/phone-test"])(
+        "%s is locked",
+        async (href) => {
+            await (await armedApp()).open(href);
+            expect(isLocked()).toBe(true);
+        }
+    );
+
+    test("a screen that the owner unlocked and left shuts again", async () => {
+        const app = await armedApp();
+        await app.setAppState("background");
+        await app.setAppState("active");
+        faceId().error = null;
+        await app.open("/events");
+        expect(showsEvent()).toBe(true);
+
+        faceId().error = "user_cancel";
+        await app.perform(() => jest.advanceTimersByTime(LOCK.idleMs));
+        expect([isLocked(), showsEvent()]).toEqual([true, false]);
+    });
+});
+
+test("setup offers the lock on the sub phone", async () => {
+    const app = await renderApp();
+    await app.press("Sub phone");
+    await app.press("I will tell them");
+    await app.press(SWITCH, "switch");
+    expect(app.store.getState().settings.lockEvents).toBe(true);
 });

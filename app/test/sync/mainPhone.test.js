@@ -63,6 +63,29 @@ describe("the sub phone's state", () => {
         });
     });
 
+    test("a trouble takes the green away, and is told with its all-clear", async () => {
+        const report = (troubles) =>
+            rig.other.call("PUT /state", {
+                state: "armed",
+                sensors: { motion: "down", sound: "on" },
+                troubles
+            });
+        await report(["covered"]);
+        await pass(POLL);
+        expect(shown()).toMatchObject({
+            title: "Armed",
+            tone: "warning",
+            troubles: [{ title: "The camera is covered" }]
+        });
+        await report([]);
+        await pass(POLL);
+        expect(shown().tone).toBe("monitoring");
+        expect(noticeTitles().slice(1)).toEqual([
+            "The camera is covered",
+            "The camera sees again"
+        ]);
+    });
+
     test("an old answer is never passed off as the state", async () => {
         await rig.other.report("armed");
         await pass(POLL);
@@ -178,13 +201,19 @@ describe("events", () => {
         expect(await rig.other.events()).toEqual([]);
     });
 
-    test("one deleted on the sub phone leaves this phone's list and files", async () => {
+    test("one deleted on the sub phone stays in this phone's list and files, with a notice", async () => {
         const { id } = await rig.other.detect();
         await openPhoto((await loadList())[0]);
         await rig.other.call(`DELETE /events/${id}`);
         await pass(POLL);
-        expect(cachedList()).toEqual([]);
-        expect(phone.files()).toEqual([]);
+        expect(cachedList()).toHaveLength(1);
+        expect(phone.files()).toHaveLength(1);
+        expect(state().notices.list).toContainEqual(
+            expect.objectContaining({
+                title: "An event was deleted on the sub phone",
+                href: `/events/${id}`
+            })
+        );
     });
 
     test("expired files are purged hourly and at launch, with no server", async () => {

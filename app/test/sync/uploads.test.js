@@ -316,48 +316,78 @@ describe("clips", () => {
 });
 
 describe("deletes", () => {
-    test("one made offline goes out after a restart, even with sending off", async () => {
+    const finished = async (options) => {
+        const event = await detect(options);
+        await addClip(event);
+        await quiet();
+        return event;
+    };
+    const deleteNotices = async () =>
+        (await rig.other.call("GET /state?cursor=0")).changes.notices.filter(
+            ({ type }) => type === "deleted"
+        );
+    const listed = async () => (await rig.app.archive.page()).events;
+
+    test("one removes this phone's copy alone, and is told after a restart even with sending off", async () => {
         await pairSending();
-        const { id } = await detect();
+        const { id } = await finished();
         await change({ syncToMain: false });
         shape(/./, "down");
         await rig.app.archive.remove(id);
         await quiet();
+        expect(phone.files()).toEqual([]);
         restoreNetwork();
         await launch();
-        expect(await rig.other.events()).toEqual([]);
+        expect(await photoCounts()).toEqual([1]);
+        expect(await deleteNotices()).toMatchObject([{ eventId: id }]);
     });
 
-    test("one is not lost to a kill as the event leaves the archive", async () => {
+    test("the word of one is not lost to a kill as the event leaves the archive", async () => {
         await pairSending();
-        const event = await rig.app.archive.get((await detect()).id);
+        const event = await finished();
         rig.app.archive.subscribe(() => phone.kill());
         require("@/events/localEvents").localEvents.remove(event);
         await quiet();
         await launch();
         expect(await rig.app.archive.get(event.id)).toBeNull();
-        expect(await rig.other.events()).toEqual([]);
+        expect(await deleteNotices()).toHaveLength(1);
     });
 
-    test("one in the middle of an upload leaves nothing on the server", async () => {
+    test.each([
+        ["in the middle of an upload", { uploadMs: 20 * SECOND }],
+        ["while the server is away", "down"]
+    ])("one %s hides the event at once, and its photos still go out", async (_, how) => {
         await pairSending();
-        shape(/photos/, { uploadMs: 100 * SECOND });
-        const { id } = await detect({ photos: 3 });
+        shape(how === "down" ? /events/ : /photos/, how);
+        const { id } = await finished({ photos: 3 });
         await rig.app.archive.remove(id);
+        expect([
+            await listed(),
+            await require("@/events/localEvents").localEvents.get(id)
+        ]).toEqual([[], null]);
+
+        await pass(30 * SECOND);
+        restoreNetwork();
+        await launch();
         await pass(3 * MINUTE);
-        expect(await rig.other.events()).toEqual([]);
-        expect(requests(/photos/)).toHaveLength(1);
-        expect(toasts).toEqual([]);
+        expect(await photoCounts()).toEqual([3]);
+        expect(await deleteNotices()).toHaveLength(1);
+        expect(phone.files()).toEqual([]);
     });
 
-    test("one follows an event whose only answer was lost", async () => {
+    test("a person's clip goes at once if the main phone wants that, though the event is deleted", async () => {
         await pairSending();
-        shape(/POST \/events/, "loseAnswer");
-        const { id } = await detect();
-        expect(await rig.other.events()).toHaveLength(1);
-        await rig.app.archive.remove(id);
+        await rig.other.call("PUT /settings", { fetchPeopleClips: true });
+        const event = await detect();
+        await rig.app.archive.update(event.id, () => ({
+            label: "person",
+            checked: true,
+            revision: 1
+        }));
+        await rig.app.archive.remove(event.id);
+        await addClip(event);
         await quiet();
-        expect(await rig.other.events()).toEqual([]);
+        expect(await rig.other.call(`GET /events/${event.id}/clip`)).toEqual(mp4());
     });
 
     test("the main phone's removes the sub phone's files, by poll or by upload", async () => {

@@ -1,15 +1,17 @@
+import { useSelector } from "react-redux";
+
+import { powerTroubleOf } from "@/away/troubles";
 import Warning from "@/components/Common/Warning";
-import { AWAY } from "@/config";
-import { useBattery } from "@/device/battery";
 
 const PowerWarning = () => {
-    const { level, unplugged } = useBattery();
-    if (!unplugged) return null;
+    const battery = useSelector((state) => state.sensors.battery);
+    const trouble = powerTroubleOf(battery);
+    if (!trouble) return null;
 
-    const charge = level === null ? "" : ` (${Math.round(level * 100)}%)`;
+    const charge = battery.level === null ? "" : ` (${Math.round(battery.level * 100)}%)`;
     return (
         <Warning>
-            {level !== null && level < AWAY.lowBattery
+            {trouble === "lowBattery"
                 ? `Low battery${charge} and not charging. Detection stops when it runs out.`
                 : `Not on power${charge}. Plug the phone in to keep it watching.`}
         </Warning>

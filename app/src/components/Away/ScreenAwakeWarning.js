@@ -1,8 +1,9 @@
+import { useSelector } from "react-redux";
+
 import Warning from "@/components/Common/Warning";
-import { useScreenAwake } from "@/hooks/useScreenAwake";
 
 const ScreenAwakeWarning = () =>
-    useScreenAwake(true) && (
+    useSelector((state) => state.sensors.screenMayLock) && (
         <Warning>
             This browser is not keeping the screen on, and a locked phone detects nothing.
             Set Auto-Lock to Never.

@@ -4,10 +4,12 @@ import { useSelector, useStore } from "react-redux";
 
 import { startAwayMode } from "@/away/awayMode";
 import { selectPhase } from "@/away/monitoringStatus";
+import { useBattery } from "@/device/battery";
 import { ModelHost, modelThread } from "@/device/modelThread";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
 import { useSetting } from "@/hooks/useSetting";
 import { selectRole } from "@/state/profileSlice";
+import { sensorsChanged } from "@/state/sensorsSlice";
 
 import FloatingPreview from "./FloatingPreview";
 import { SlotContext } from "./PreviewSlot";
@@ -26,7 +28,12 @@ const SensorHost = ({ children }) => {
     useEffect(() => {
         if (isSub) modelThread.prepare();
     }, [isSub]);
-    useScreenAwake(isSub && (keepAwake || phase !== "idle"));
+
+    const screenMayLock = useScreenAwake(isSub && (keepAwake || phase !== "idle"));
+    const { level, unplugged } = useBattery();
+    useEffect(() => {
+        store.dispatch(sensorsChanged({ screenMayLock, battery: { level, unplugged } }));
+    }, [store, screenMayLock, level, unplugged]);
 
     const openAwayScreen = useEffectEvent(() => {
         // The first screen gives way by itself.

@@ -4,10 +4,10 @@ import { useState } from "react";
 import { showError } from "@/utils/showError";
 
 import Button from "./Button";
-import Confirm from "./Confirm";
+import Dialog from "./Dialog";
 
 /**
- * A button that asks its `question` (the props of Confirm) before it runs `action`. `failure`
+ * A button that asks its `question` (the props of Dialog) before it runs `action`. `failure`
  * titles an error. `control` is the kind of button, and takes the remaining props.
  */
 const ConfirmedButton = ({
@@ -31,7 +31,7 @@ const ConfirmedButton = ({
         <>
             <Control {...props} busy={isPending} onPress={() => setAsking(true)} />
             {asking && !props.disabled && (
-                <Confirm
+                <Dialog
                     {...question}
                     onConfirm={confirm}
                     onCancel={() => setAsking(false)}

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { TRIGGER_NAMES } from "home-camera-server/wording";
 import { useEffect } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
@@ -12,7 +13,7 @@ import { useEvent } from "@/hooks/useEvent";
 import { useNow } from "@/hooks/useNow";
 import { eventsSeen } from "@/state/seenSlice";
 import { colors } from "@/theme";
-import { LABELS, TRIGGERS } from "@/utils/eventText";
+import { LABELS } from "@/utils/eventText";
 
 import DeleteButton from "./DeleteButton";
 import EventDetail from "./EventDetail";
@@ -36,7 +37,7 @@ const EventScreen = () => {
         );
         return (
             <Screen
-                title={LABELS[event.label] ?? TRIGGERS[event.trigger]}
+                title={LABELS[event.label] ?? TRIGGER_NAMES[event.trigger]}
                 actions={actions}
             >
                 <EventDetail key={id} event={event} now={now} />

@@ -2,22 +2,21 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { useAppState } from "@/hooks/useAppState";
-import { useCanLock } from "@/hooks/useCanLock";
-import { useSetting } from "@/hooks/useSetting";
+import { useLockIsOn } from "@/hooks/useCanLock";
 import { colors } from "@/theme";
 
 import LockedScreen from "./LockedScreen";
+import { guardedNameOf, selectIsAway } from "./guardedAreas";
 
-/** Renders its children only while the lock is off or the owner has passed it. */
-const LockGate = ({ children }) => {
-    const [lockEvents] = useSetting("lockEvents");
+/** Renders the screen of an `area` unless the lock guards it and the owner has not passed. */
+const LockGate = ({ area, children }) => {
+    const name = guardedNameOf(area, useSelector(selectIsAway));
     const open = useSelector((state) => state.lock.open);
-    const canLock = useCanLock();
+    const isOn = useLockIsOn();
     const active = useAppState() === "active";
 
-    // Removing the passcode takes the passcode, and must not shut the owner out for good.
-    const guarded = lockEvents && canLock !== false;
-    if (guarded && !open) return <LockedScreen />;
+    const guarded = isOn && Boolean(name);
+    if (guarded && !open) return <LockedScreen name={name} />;
 
     // The app switcher shows a picture of the app as it was when it became inactive.
     return (

@@ -6,19 +6,20 @@ import { useDispatch } from "react-redux";
 import Button from "@/components/Common/Button";
 import Placeholder from "@/components/Common/Placeholder";
 import Screen from "@/components/Common/Screen";
-import { checkOwner } from "@/device/ownerCheck";
+import { USES_PIN } from "@/device/ownerCheck";
 import { useAppState } from "@/hooks/useAppState";
+import { askOwner } from "@/lock/askOwner";
 import { unlocked } from "@/state/lockSlice";
 import { showError } from "@/utils/showError";
 
-const LockedScreen = () => {
+const LockedScreen = ({ name }) => {
     const dispatch = useDispatch();
     const focused = useIsFocused();
     const active = useAppState() === "active";
     const asked = useRef(false);
 
     const unlock = () =>
-        checkOwner("Unlock events").then(
+        askOwner(`Unlock ${name.toLowerCase()}`).then(
             (passed) => passed && dispatch(unlocked()),
             showError("Still locked")
         );
@@ -34,8 +35,12 @@ const LockedScreen = () => {
     return (
         <Screen title="Locked">
             <Placeholder
-                title="Events are locked"
-                hint="Use Face ID, Touch ID or the phone's passcode."
+                title={`${name} are locked`}
+                hint={
+                    USES_PIN
+                        ? "Use the PIN."
+                        : "Use Face ID, Touch ID or the phone's passcode."
+                }
             >
                 <Button kind="primary" icon={LockOpen} label="Unlock" onPress={unlock} />
             </Placeholder>

@@ -9,7 +9,7 @@ const QUESTION = {
     kind: "danger",
     title: "Disconnect from the server?",
     message:
-        "This phone is unpaired, and needs a new code to come back. When the last phone leaves, the server deletes its copies of the events.",
+        "This phone is unpaired, and needs a new code to come back. The other phone keeps the events that were sent. They go from the server when the last phone leaves.",
     confirmLabel: "Disconnect this phone"
 };
 

@@ -4,13 +4,13 @@ import { StyleSheet } from "react-native";
 import Row from "@/components/Common/Row";
 import Touchable from "@/components/Common/Touchable";
 import Cover from "@/components/Events/Cover";
-import { useSetting } from "@/hooks/useSetting";
+import { useLockIsOn } from "@/hooks/useCanLock";
 import { describeEvent, formatMoment } from "@/utils/eventText";
 import { eventHref } from "@/utils/navigation";
 
 /** The newest person, or else the newest event. Home is not locked, so the lock hides the photo. */
 const FeaturedEvent = ({ event, now }) => {
-    const [lockEvents] = useSetting("lockEvents");
+    const isLocked = useLockIsOn();
     const title = describeEvent(event);
     const time = formatMoment(event.detectedAt, now);
     const view = event.label === "person" ? "people" : "all";
@@ -21,7 +21,7 @@ const FeaturedEvent = ({ event, now }) => {
             onPress={() => router.navigate(eventHref(event.id, view))}
         >
             <Row label={title} hint={time}>
-                {!lockEvents && <Cover event={event} style={styles.cover} />}
+                {!isLocked && <Cover event={event} style={styles.cover} />}
             </Row>
         </Touchable>
     );

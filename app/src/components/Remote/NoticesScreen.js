@@ -25,7 +25,7 @@ const NoticesScreen = () => {
             <Screen title="Notices">
                 <Placeholder
                     title="No notices yet."
-                    hint="Changes of mode, new detections and failed commands are listed here."
+                    hint="Changes of mode, detections, troubles and failed commands are listed here."
                 />
             </Screen>
         );

@@ -1,22 +1,38 @@
+import { useState } from "react";
 import { useSelector } from "react-redux";
 
 import ConfirmedButton from "@/components/Common/ConfirmedButton";
 import Label from "@/components/Common/Label";
 import Section from "@/components/Common/Section";
 import { selectRole } from "@/state/profileSlice";
+import { readCode } from "@/sync/client/address";
 import { unpair } from "@/sync/client/session";
 
+import CodeField from "./CodeField";
 import SendingRow from "./SendingRow";
 
 const PairedSection = () => {
-    const other = useSelector(selectRole) === "sub" ? "main phone" : "sub phone";
+    const isSub = useSelector(selectRole) === "sub";
+    const [typed, setTyped] = useState("");
+    const other = isSub ? "main phone" : "sub phone";
+    const setupCode = isSub ? readCode(typed) : undefined;
+
     return (
         <Section title="Pairing">
             <Label size="heading">{`Paired with the ${other}`}</Label>
             <SendingRow />
+            {isSub && (
+                <CodeField
+                    label="Setup code"
+                    hint="To unpair a lost main phone, enter the code that the server printed."
+                    value={typed}
+                    onChangeText={setTyped}
+                />
+            )}
             <ConfirmedButton
                 label="Unpair"
                 kind="danger"
+                disabled={setupCode === ""}
                 question={{
                     kind: "danger",
                     title: `Unpair the ${other}?`,
@@ -24,7 +40,7 @@ const PairedSection = () => {
                         "It is signed out, and needs a new code to come back. Sending and auto switching turn off. Events already sent stay until they expire.",
                     confirmLabel: `Unpair the ${other}`
                 }}
-                action={unpair}
+                action={() => unpair(setupCode)}
                 failure="The phones are still paired"
             />
         </Section>

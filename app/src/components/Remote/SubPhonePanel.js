@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import Button from "@/components/Common/Button";
 import Label from "@/components/Common/Label";
+import Warning from "@/components/Common/Warning";
 import { SYNC } from "@/config";
 import { useNow } from "@/hooks/useNow";
 import { useQuickPolls } from "@/hooks/useQuickPolls";
@@ -48,6 +49,9 @@ const SubPhonePanel = () => {
                     <Label tone="muted">{`Last seen ${formatMoment(known.lastSeenAt, now)}`}</Label>
                 )}
             </View>
+            {status.troubles.map(({ title, body }) => (
+                <Warning key={title}>{`${title}. ${body}`}</Warning>
+            ))}
             {progress && (
                 <View role="status" testID="command">
                     <Label tone={progress.tone}>{progress.title}</Label>

@@ -1,13 +1,15 @@
 import { useSelector } from "react-redux";
 
 import Screen from "@/components/Common/Screen";
+import Section from "@/components/Common/Section";
+import LockRow from "@/components/Lock/LockRow";
+import AlertsSection from "@/components/Remote/AlertsSection";
 import ServerSection from "@/components/Remote/ServerSection";
 import { selectRole } from "@/state/profileSlice";
 
 import DashboardSection from "./DashboardSection";
 import DetectionSection from "./DetectionSection";
 import HomeSection from "./HomeSection";
-import LockSection from "./LockSection";
 import PhoneSection from "./PhoneSection";
 import SubPhoneSection from "./SubPhoneSection";
 
@@ -19,8 +21,11 @@ const Settings = () => {
             {role === "sub" && <DashboardSection />}
             {role === "main" && <SubPhoneSection />}
             {role === "main" && <HomeSection />}
-            <LockSection />
+            <Section title="Lock">
+                <LockRow role={role} />
+            </Section>
             <ServerSection />
+            <AlertsSection />
             <PhoneSection />
         </Screen>
     );

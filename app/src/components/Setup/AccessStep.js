@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import Button from "@/components/Common/Button";
 import Label from "@/components/Common/Label";
+import LockRow from "@/components/Lock/LockRow";
 import { usePermissions } from "@/hooks/usePermissions";
 
 import AccessWarning from "./AccessWarning";
@@ -55,6 +56,7 @@ const AccessStep = ({ role, onBack, onDone }) => {
                     );
                 })}
             </View>
+            {role === "sub" && <LockRow role={role} />}
             <AccessWarning refused={needed("denied")} />
         </Step>
     );

@@ -10,6 +10,7 @@ import ScreenLight from "@/components/Away/ScreenLight";
 import SensorHost from "@/components/Away/SensorHost";
 import StatusBanner from "@/components/Away/StatusBanner";
 import Placeholder from "@/components/Common/Placeholder";
+import PinHost from "@/components/Lock/PinHost";
 import SyncHost from "@/components/Remote/SyncHost";
 import { useLaunch } from "@/hooks/useLaunch";
 import { store } from "@/state";
@@ -50,6 +51,7 @@ const AppRoot = () => {
                         </SafeAreaProvider>
                     </SensorHost>
                     <SyncHost />
+                    <PinHost />
                     <Toaster theme="dark" position="bottom-center" toastOptions={TOAST} />
                 </PersistQueryClientProvider>
             </Provider>

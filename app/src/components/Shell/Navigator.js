@@ -2,40 +2,44 @@ import { Stack, useSegments } from "expo-router";
 import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import LockGate from "@/components/Lock/LockGate";
+import { guardedNameOf, selectIsAway } from "@/components/Lock/guardedAreas";
+import { LOCK } from "@/config";
 import { useAppState } from "@/hooks/useAppState";
 import { locked } from "@/state/lockSlice";
 import { selectRole } from "@/state/profileSlice";
 import { colors } from "@/theme";
-
-import LockGate from "./LockGate";
 
 const OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.ground } };
 const FADE = { animation: "fade" };
 // A swipe on a zoomed photo moves the photo.
 const FULL_SCREEN = { ...FADE, gestureEnabled: false };
 
-// Pairing is locked too, because a phone that pairs can be sent the photos.
-const LOCKED = ["events", "pairing"];
-
-const withLock = ({ route, children }) =>
-    LOCKED.includes(route.name.split("/")[0]) ? (
-        <LockGate>{children}</LockGate>
-    ) : (
-        children
-    );
+const withLock = ({ route, children }) => (
+    <LockGate area={route.name.split("/")[0]}>{children}</LockGate>
+);
 
 const Navigator = () => {
     const dispatch = useDispatch();
     const role = useSelector(selectRole);
     const open = useSelector((state) => state.lock.open);
     const [area] = useSegments();
+    const isAway = useSelector(selectIsAway);
+    const isGuarded = Boolean(guardedNameOf(area, isAway));
     const inBackground = useAppState() === "background";
 
     // The sub phone stays in the foreground for days, so leaving these screens also locks.
     // That includes a Face ID check that passes after they were left.
     useEffect(() => {
-        if (open && (inBackground || !LOCKED.includes(area))) dispatch(locked());
-    }, [open, area, inBackground, dispatch]);
+        if (open && (inBackground || !isGuarded)) dispatch(locked());
+    }, [open, isGuarded, inBackground, dispatch]);
+
+    // The owner may unlock something and then leave home.
+    useEffect(() => {
+        if (!open || !isAway) return undefined;
+        const timer = setTimeout(() => dispatch(locked()), LOCK.idleMs);
+        return () => clearTimeout(timer);
+    }, [open, isAway, dispatch]);
 
     return (
         <Stack screenOptions={OPTIONS} screenLayout={withLock}>

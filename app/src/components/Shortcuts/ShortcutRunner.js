@@ -6,20 +6,19 @@ import { arm, disarm } from "@/away/arming";
 import Placeholder from "@/components/Common/Placeholder";
 import Screen from "@/components/Common/Screen";
 import { appState } from "@/device/appState";
+import { mayDisarm } from "@/lock/askOwner";
 import { issueCommand } from "@/sync/main/commands";
 import { goBack } from "@/utils/navigation";
 import { showError } from "@/utils/showError";
 
 import { PHRASES, isOwnLink } from "./links";
 
-const ON_SUB_PHONE = { arm, disarm };
-
-const run = (command) => async (dispatch, getState) =>
-    dispatch(
-        getState().profile.role === "sub"
-            ? ON_SUB_PHONE[command]("siri")
-            : issueCommand(command, "siri")
-    );
+const run = (command) => async (dispatch, getState) => {
+    if (getState().profile.role !== "sub") return dispatch(issueCommand(command, "siri"));
+    if (command === "arm") return dispatch(arm("siri"));
+    // Siri obeys anyone in the room.
+    return (await mayDisarm()) && dispatch(disarm("siri"));
+};
 
 /** Where a Shortcuts link lands. It leaves, and runs the link's command once. */
 const ShortcutRunner = () => {

@@ -37,14 +37,18 @@ const checkAnswer = (response) => {
     return response;
 };
 
+/** Posts to a route that needs no token, at any address. */
+export const postUnsigned = (address, path, body) =>
+    axios
+        .post(path, body, { ...OPTIONS, baseURL: address })
+        .then(checkAnswer, (error) => Promise.reject(readable(error)));
+
 /** Sends this phone's secret to a sign-in route and stores the token. Gives `{ id, role }`. */
 export const requestToken = async (address, path, fields) => {
     const { deviceId, secret } = await credentialsFor(address);
     const role = store.getState().profile.role ?? currentConnection().role;
     const body = { deviceId, secret, ...introduction(role), ...fields };
-    const { data } = await axios
-        .post(path, body, { ...OPTIONS, baseURL: address })
-        .then(checkAnswer, (error) => Promise.reject(readable(error)));
+    const { data } = await postUnsigned(address, path, body);
     await keepToken(address, data.token);
     const profile = data.devices.find(({ id }) => id === deviceId);
     return { id: data.accountId, role: profile.role };

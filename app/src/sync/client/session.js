@@ -81,9 +81,11 @@ export const setPartner = (partnerId) => {
     if (previous && previous !== partnerId) withdrawConsent();
 };
 
-/** Removes the other phone, which may be lost or stolen. This one stays signed in. */
-export const unpair = async () => {
-    await api.delete(`/devices/${currentConnection().partnerId}`);
+/** Removes the other phone, which may be lost or stolen. The sub phone needs the `setupCode`. */
+export const unpair = async (setupCode) => {
+    await api.delete(`/devices/${currentConnection().partnerId}`, {
+        headers: { "Setup-Code": setupCode }
+    });
     setPartner(null);
 };
 

@@ -1,12 +1,5 @@
-/** What the phones say about the server, the sub phone's state, commands and events. */
-import { TRIGGERS } from "@/utils/eventText";
-
-const CAUSES = {
-    manual: "By hand, on the sub phone.",
-    geofence: "By auto switching.",
-    siri: "By Siri or a shortcut.",
-    remote: "From the main phone."
-};
+/** What only the phones say about the server, commands and events. */
+import { describeNotice } from "home-camera-server/wording";
 
 const GOALS = {
     arm: "Away mode did not start.",
@@ -15,37 +8,6 @@ const GOALS = {
 };
 
 const COMMAND_NAMES = { arm: "Arm", disarm: "Disarm", requestVideo: "Video request" };
-
-/** Why a paused sub phone is not watching. */
-export const PAUSE_REASONS = {
-    background: "The app left the sub phone's screen, so nothing is being watched.",
-    noSensor: "Neither the camera nor the microphone can detect anything now.",
-    starting: "The camera and microphone are starting."
-};
-
-/** The `{ title, body }` for a change of mode. */
-export const describeMode = ({ state, previousState, reason, changedBy }) => {
-    if (state === "offline") {
-        return previousState === "armed"
-            ? {
-                  title: "The armed sub phone went offline",
-                  body: "It may have lost power or its connection."
-              }
-            : { title: "The sub phone went offline", body: "It was not watching." };
-    }
-    if (state === "paused") {
-        return {
-            title: "Away mode paused at the sub phone",
-            body: PAUSE_REASONS[reason]
-        };
-    }
-    if (previousState === "offline" && !changedBy) {
-        const body = `Away mode is ${state === "armed" ? "on" : "off"}.`;
-        return { title: "The sub phone is back online", body };
-    }
-    const verb = state === "armed" ? "started" : "stopped";
-    return { title: `Away mode ${verb} at the sub phone`, body: CAUSES[changedBy] ?? "" };
-};
 
 /** The `{ title, body }` for a command that is waiting for the sub phone. */
 export const describePending = ({ type }) => ({
@@ -63,7 +25,7 @@ export const describeFailure = ({ type, failure, detail }) =>
 export const describeDetections = (events) => ({
     title:
         events.length === 1
-            ? `${TRIGGERS[events[0].trigger]} detected at home`
+            ? describeNotice({ ...events[0], type: "detection" }).title
             : `${events.length} new detections at home`,
     body: "Open it to see the photos."
 });

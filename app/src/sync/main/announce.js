@@ -1,3 +1,5 @@
+import { describeMode, describeNotice } from "home-camera-server/wording";
+
 import { SYNC } from "@/config";
 import {
     changeConnection,
@@ -8,7 +10,6 @@ import { notifier } from "@/sync/client/notifier";
 import {
     describeDetections,
     describeFailure,
-    describeMode,
     describePending
 } from "@/sync/client/wording";
 import { eventHref } from "@/utils/navigation";
@@ -35,33 +36,42 @@ const failureNotices = (commands, serverTime) =>
 
 // Stored events arrive newest first when sending is turned on, and only those newer than
 // the last announced one get a notice.
-const detectionNotices = (events) => {
+const detectionNotices = (events, serverNotices) => {
+    const people = serverNotices
+        .filter(({ type }) => type === "person")
+        .map(({ eventId }) => eventId);
     const { announcedUntil } = currentConnection();
     const fresh = events.filter(
-        ({ isNew, detectedAt }) => isNew && detectedAt > announcedUntil
+        ({ id, isNew, detectedAt }) =>
+            isNew && detectedAt > announcedUntil && !people.includes(id)
     );
     if (fresh.length === 0) return [];
     const at = fresh
         .map(({ detectedAt }) => detectedAt)
         .sort()
         .at(-1);
-    const { id } =
-        fresh.find(({ label }) => label === "person") ??
-        fresh.find(({ detectedAt }) => detectedAt === at);
+    const { id } = fresh.find(({ detectedAt }) => detectedAt === at);
     return [
         { ...describeDetections(fresh), id: `detected ${at}`, at, href: eventHref(id) }
     ];
 };
 
+const fromServer = (notice) => {
+    const { id, at, eventId } = notice;
+    const text = describeNotice(notice);
+    return text ? { ...text, id, at, href: eventId && eventHref(eventId) } : [];
+};
+
 /** Gives the main phone's notices for one answer of `GET /state`. */
 export const announce = async ({ changes, more, serverTime }) => {
-    const detections = detectionNotices(changes.events);
+    const detections = detectionNotices(changes.events, changes.notices);
     const notices = [
         ...changes.modes.map((mode) => ({
             ...describeMode(mode),
             id: `${currentConnection().id} mode ${mode.id}`,
             at: mode.changedAt
         })),
+        ...changes.notices.flatMap(fromServer),
         ...failureNotices(changes.commands, serverTime),
         ...detections
     ].sort(byTime);

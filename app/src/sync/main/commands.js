@@ -31,3 +31,6 @@ export const issueCommand = (type, changedBy) => async (dispatch) => {
     if (!isListening) await announcePending(command);
     return command;
 };
+
+/** Has the sub phone forget its PIN, at its next poll. */
+export const resetSubPhonePin = () => api.post("/pin/reset");

@@ -1,25 +1,30 @@
+import { PAUSE_REASONS, describeSubPhoneTrouble } from "home-camera-server/wording";
+
 import { describeDetecting } from "@/away/sensorWording";
 import { DAY, SYNC } from "@/config";
-import { PAUSE_REASONS, describeFailure, describePending } from "@/sync/client/wording";
+import { describeFailure, describePending } from "@/sync/client/wording";
 
 const NAMES = { idle: "Idle", armed: "Armed", paused: "Paused", offline: "Offline" };
 const GOALS = { arm: "armed", disarm: "idle" };
 
-const describeState = ({ state, reason, sensors }) => {
+const describeState = ({ state, reason, sensors, troubles: codes = [] }) => {
     const title = reason === "starting" ? "Starting…" : NAMES[state];
+    const troubles = state === "offline" ? [] : codes.map(describeSubPhoneTrouble);
     if (state === "armed") {
         return {
             title,
             body: `Monitoring ${describeDetecting(sensors)}.`,
-            tone: "monitoring"
+            troubles,
+            tone: troubles.length > 0 ? "warning" : "monitoring"
         };
     }
-    if (state === "idle") return { title, body: "Away mode is off.", tone: "text" };
+    if (state === "idle")
+        return { title, body: "Away mode is off.", troubles, tone: "text" };
     const body = PAUSE_REASONS[reason] ?? "It may have lost power or its connection.";
-    return { title, body, tone: "warning" };
+    return { title, body, troubles, tone: "warning" };
 };
 
-/** The `{ title, body, tone }` for the sub phone. An old answer is never shown as the state. */
+/** The sub phone's `{ title, body, troubles, tone }`. An old answer is never shown as the state. */
 export const describeSubPhone = (known, { offline, prompt }, now) => {
     const isCut = offline || Boolean(prompt);
     if (known && !isCut && Math.abs(now - known.receivedAt) < SYNC.stateFreshMs) {
@@ -28,6 +33,7 @@ export const describeSubPhone = (known, { offline, prompt }, now) => {
     return {
         title: isCut ? "Unknown" : "Checking…",
         body: known ? `It was ${known.state} at the last check.` : "No news of it yet.",
+        troubles: [],
         tone: "muted"
     };
 };

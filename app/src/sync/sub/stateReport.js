@@ -1,25 +1,37 @@
 import { selectMotionStatus } from "@/away/monitoringStatus";
+import { selectTroubles } from "@/away/troubles";
 import { store } from "@/state";
+import { modesReported } from "@/state/connectionSlice";
 import { api } from "@/sync/client/api";
-import { actsAs } from "@/sync/client/connection";
+import { actsAs, currentConnection } from "@/sync/client/connection";
 import { createReporter } from "@/sync/client/reporter";
 
-/** Each sensor's status for the server. A camera that runs but is blind counts as down. */
-export const selectSensors = (state) => {
+/** What the server should know of the sub phone now. A camera that runs but is blind is "down". */
+export const selectReport = (state) => {
     const { motion, sound } = state.sensors;
-    return { motion: selectMotionStatus(state) === motion ? motion : "down", sound };
+    return {
+        mode: state.monitor.state,
+        motion: selectMotionStatus(state) === motion ? motion : "down",
+        sound,
+        troubles: selectTroubles(state).join()
+    };
 };
 
-/** The sub phone's MonitorState and sensors. */
+/** The sub phone's MonitorState, sensors and troubles, with any changes of mode that were missed. */
 export const stateReport = createReporter(
     () => {
         if (!actsAs("sub")) return null;
         const { state, changedAt, changedBy } = store.getState().monitor;
-        return { state, changedAt, changedBy, sensors: selectSensors(store.getState()) };
+        const { motion, sound } = selectReport(store.getState());
+        const troubles = selectTroubles(store.getState());
+        return { state, changedAt, changedBy, sensors: { motion, sound }, troubles };
     },
-    (body, options) => {
+    async (body, options) => {
         const sentAt = new Date().toISOString();
         const changedAt = body.changedAt ?? sentAt;
-        return api.put("/state", { ...body, changedAt, sentAt }, options);
+        const modes = currentConnection().unreportedModes;
+        const earlier = modes.filter((mode) => mode.changedAt !== changedAt);
+        await api.put("/state", { ...body, changedAt, earlier, sentAt }, options);
+        store.dispatch(modesReported(modes.map((mode) => mode.changedAt)));
     }
 );

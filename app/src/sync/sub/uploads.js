@@ -10,7 +10,7 @@ import { takeSettings } from "@/sync/client/settings";
 import { upload } from "@/sync/client/transfer";
 import { allPhotosOf, laterPhotosOf } from "@/utils/eventPhotos";
 
-import { deleteHere } from "./eventRemoval";
+import { deleteHere } from "./serverDeletes";
 
 const { batchSize, armedRestFactor, longestRestMs } = SYNC.backlog;
 
@@ -88,6 +88,12 @@ const sendPhotos = async (event, signal) => {
             if (await isStillKept(event.id, photo)) throw error;
         }
     }
+    // The server may ask for a person's clip at once, and the next poll could be too late.
+    const { videoRequest } = onServer;
+    if (event.clip && videoRequest?.status === "pending") {
+        await queueClip(event, videoRequest.id);
+        clips.drain().catch(showSyncError);
+    }
     await noteAssets(onServer, { sentAs });
 };
 
@@ -124,6 +130,12 @@ const queues = [photos, clips];
 
 /** Queues the clip that a command asks for. Hearing the command again keeps its back-off. */
 export const queueClip = (event, commandId) => clips.add(event, commandId);
+
+/** Whether any of an event is still being stored or has yet to reach the server. */
+export const hasMoreToSend = async (event) =>
+    isUnsent(event) ||
+    event.clipStatus === "pending" ||
+    (await clips.jobs()).has(event.id);
 
 const queuePhotos = (event) => photos.add(event, versionOf(event));
 
