@@ -19,7 +19,9 @@ export const buildWeb = () => {
     const inputs = [
         ...sources.map((name) => `app/${name}`),
         "server/lib/contract.js",
+        "server/lib/expiryClock.js",
         "server/lib/wording.js",
+        "scripts/buildServiceWorker.js",
         "package-lock.json"
     ];
     const outputs = ["app/model/dist", "app/public/model-worker.js"];
@@ -27,6 +29,7 @@ export const buildWeb = () => {
         console.log("Building the web app.");
         const args = ["export", "--platform", "web", "--output-dir", "dist"];
         run("npx", ["expo", ...args], { cwd: APP });
+        run(process.execPath, ["scripts/buildServiceWorker.js", join(APP, "dist")]);
         rmSync(join(ROOT, "server/web"), { recursive: true, force: true });
         renameSync(join(APP, "dist"), join(ROOT, "server/web"));
     });

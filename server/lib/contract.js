@@ -27,6 +27,7 @@ export const TROUBLES = {
     modelSlow: "model",
     modelDown: "model",
     screenMayLock: "screen",
+    grantMayLapse: "access",
     serverFull: "server"
 };
 

@@ -19,6 +19,7 @@ const STATUSES = {
     wrongType: 415,
     badRange: 416,
     tooManyAttempts: 429,
+    tooManyUploads: 429,
     internal: 500,
     alertFailed: 502,
     weatherFailed: 502,
@@ -27,7 +28,10 @@ const STATUSES = {
     quotaFull: 507
 };
 
-const DISK_FULL = ["ENOSPC", "EDQUOT", "SQLITE_FULL"];
+const DISK_FULL = ["ENOSPC", "EDQUOT", "SQLITE_FULL", "SQLITE_IOERR_SHMSIZE"];
+
+/** Whether the file system, or SQLite, failed for lack of room. */
+export const isDiskFull = ({ code }) => DISK_FULL.includes(code);
 
 /** A refusal that a phone can act on by its code and show by its message. */
 export class ApiError extends Error {
@@ -47,7 +51,7 @@ export const explain = (error) => {
         const [{ path, message }] = error.issues;
         return new ApiError("invalid", `${path.join(".") || "body"}: ${message}`);
     }
-    if (DISK_FULL.includes(error.code)) {
+    if (isDiskFull(error)) {
         return new ApiError("quotaFull", "The server's disk is full.");
     }
     if (error.status >= 400 && error.status < 500) {

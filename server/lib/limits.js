@@ -13,6 +13,16 @@ export const PAIRING_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const WRONG_CODES = { limit: 10, windowMs: 10 * MINUTE_MS };
 
 export const MAX_BYTES = { json: 16_000, photo: 5 * MB, clip: 25 * MB };
+export const UPLOADS = { perPhone: 8, inAll: 32, stallMs: MINUTE_MS };
+export const DISK = {
+    // Uploads stop when no more than this is free.
+    keptFreeBytes: 50 * MB,
+    // A file of this size is given up, a step at a time, if something else fills the disk.
+    reserveBytes: 8 * MB,
+    reserveStepBytes: MB / 2
+};
+export const RUNS_REMEMBERED = 1000;
+export const PURGE_BATCH = 100;
 export const PAGE = {
     events: 30,
     mostEvents: 100,

@@ -56,8 +56,11 @@ export const stateQuery = z.object({
         .string()
         .regex(/^\d{1,15}$/, "Expected a cursor from an earlier answer")
         .transform(Number)
-        .optional()
+        .optional(),
+    run: id.optional()
 });
+
+export const uploadQuery = z.object({ again: z.literal("true").optional() });
 
 const mode = z.object({
     state: z.enum(["idle", "armed", "paused"]),
@@ -69,6 +72,7 @@ export const stateBody = mode.extend({
     changedAt: time.nullish(),
     earlier: z.array(mode).max(JOURNAL_BATCH).default([]),
     troubles: z.array(z.enum(Object.keys(TROUBLES))).default([]),
+    isStoring: z.boolean().default(true),
     sensors: z.object({ motion: sensor, sound: sensor }),
     sentAt: time.optional()
 });
@@ -131,6 +135,7 @@ export const eventBody = z.object({
         .nullable()
         .default(null),
     revision: z.int().min(0).default(0),
+    isRepeat: z.boolean().default(false),
     sentAt: time.optional()
 });
 

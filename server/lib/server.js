@@ -2,6 +2,7 @@ import { CronJob } from "cron";
 
 import { createApp } from "./app.js";
 import { startBackgroundWork } from "./background.js";
+import { isDiskFull } from "./errors.js";
 import { openDiskStorage } from "./models/diskStorage.js";
 import { createModels } from "./models/index.js";
 import { createSetupCode } from "./secrets.js";
@@ -14,14 +15,16 @@ export { readConfig } from "./startup/config.js";
  * Starts the server.
  * @param config from `readConfig`
  * @param [parts.now] the clock, in milliseconds
+ * @param [parts.monotonic] a clock that never jumps; by default `parts.now`, if that is given
  * @param [parts.storage] `{ db, files, location }`; by default those in DATA_DIR
  * @param [parts.beforeApi] middleware that API calls meet first
  * @param [parts.onNewSetupCode] gets the server when an unpairing has replaced its code
  */
 export const startServer = async (config, parts = {}) => {
-    const { now = Date.now, beforeApi = [], onNewSetupCode } = parts;
+    const { now = () => Date.now(), beforeApi = [], onNewSetupCode } = parts;
+    const { monotonic = parts.now ?? (() => performance.now()) } = parts;
     const storage = parts.storage ?? openDiskStorage(config.dataDir);
-    const base = { ...storage, now, config };
+    const base = { ...storage, now, monotonic, config };
     const models = createModels(base);
     const setupCode = createSetupCode(() => onNewSetupCode?.(server));
 
@@ -35,9 +38,14 @@ export const startServer = async (config, parts = {}) => {
         throw error;
     }
 
+    const stopping = new AbortController();
+    const purge = async () => {
+        await models.purge(stopping.signal);
+        storage.fillReserve?.();
+    };
     const purges = CronJob.from({
         cronTime: "* * * * *",
-        onTick: models.purge,
+        onTick: purge,
         errorHandler: console.error,
         waitForCompletion: true,
         start: true
@@ -47,15 +55,22 @@ export const startServer = async (config, parts = {}) => {
         urls: listeners.urls,
         location: storage.location,
         setupCode: setupCode.current,
-        purge: models.purge,
+        purge,
         stop: async () => {
+            stopping.abort();
             await Promise.all([purges.stop(), stopBackgroundWork(), listeners.close()]);
             storage.db.close();
         }
     };
 
     // Only now: had the port been busy, another server could be writing these files.
-    await models.media.removeUnclaimed();
-    await models.purge();
+    try {
+        models.runs.begin();
+        if (await models.media.reconcile()) models.runs.forgetEarlier();
+        await purge();
+    } catch (error) {
+        if (!isDiskFull(error)) throw error;
+        console.error("The disk is full, so nothing new can be stored. Free some space.");
+    }
     return server;
 };

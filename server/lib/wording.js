@@ -18,6 +18,8 @@ const CAUSES = {
 export const PAUSE_REASONS = {
     background: "The app left the sub phone's screen, so nothing is being watched.",
     noSensor: "Neither the camera nor the microphone can detect anything now.",
+    noStorage:
+        "The sub phone cannot store events. It holds a few in memory and keeps trying.",
     starting: "The camera and microphone are starting."
 };
 
@@ -41,6 +43,8 @@ export const describeMode = ({ state, previousState, reason, changedBy }) => {
         const body = `Away mode is ${state === "armed" ? "on" : "off"}.`;
         return { title: "The sub phone is back online", body };
     }
+    if (previousState === "paused" && state === "armed" && !changedBy)
+        return { title: "Away mode is watching again", body: "It recovered by itself." };
     const verb = state === "armed" ? "started" : "stopped";
     return { title: `Away mode ${verb} at the sub phone`, body: CAUSES[changedBy] ?? "" };
 };
@@ -78,7 +82,7 @@ const TROUBLE_TEXTS = {
     ],
     storageLow: [
         "The sub phone is short of storage",
-        "Clips will soon stop being kept.",
+        "Clips with no person are the first to stop being kept.",
         ROOM_AGAIN
     ],
     storageFull: [
@@ -105,6 +109,11 @@ const TROUBLE_TEXTS = {
         "The sub phone's screen may lock",
         "A locked phone detects nothing. Its Auto-Lock must be set to Never.",
         "The sub phone's screen stays on again"
+    ],
+    grantMayLapse: [
+        "The sub phone's browser may ask for the camera again",
+        "With nobody there to answer, a reload would end the watch. Set Camera and Microphone to Allow in its settings for the site.",
+        "The sub phone's browser keeps its camera access"
     ],
     serverFull: [
         "The server's storage is full",

@@ -3,7 +3,6 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
 import { describe, test } from "node:test";
-import { setTimeout as sleep } from "node:timers/promises";
 
 import { SMTPServer } from "smtp-server";
 
@@ -11,16 +10,11 @@ import { TROUBLES } from "../lib/contract.js";
 import { HOUR_MS, MINUTE_MS } from "../lib/limits.js";
 import { readConfig } from "../lib/server.js";
 import { describeNotice } from "../lib/wording.js";
-import { refused, serve, servePair, storedEvent, tempFolder } from "./support.js";
+import { refused, serve, servePair, storedEvent, tempFolder, until } from "./support.js";
 
 const PASSWORD = "s3cret/pass";
 const LOGIN = `owner:${encodeURIComponent(PASSWORD)}`;
 const PERSON = { label: "person", checked: true, revision: 1 };
-
-const until = async (isTrue) => {
-    for (let tries = 0; tries < 1200 && !(await isTrue()); tries++) await sleep(50);
-    assert.ok(await isTrue(), `Never true: ${isTrue}`);
-};
 
 /** An http receiver that answers with its `status`, and keeps what it has `taken`. */
 const receiver = async (t) => {

@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { DAY_MS } from "../lib/limits.js";
 import { readConfig, startServer } from "../lib/server.js";
@@ -20,8 +21,12 @@ export const tempFolder = (t) => {
 export const serve = async (t, { env, start = startServer, webDir, at } = {}) => {
     const config = readConfig({ PORT: "0", DATA_DIR: tempFolder(t), ...env });
     let time = at ?? Date.parse("2030-03-01T12:00:00Z");
+    let steady = 0;
     const now = () => time;
-    const server = await start({ ...config, webDir: webDir ?? config.webDir }, { now });
+    const server = await start(
+        { ...config, webDir: webDir ?? config.webDir },
+        { now, monotonic: () => steady }
+    );
     let stopping;
     const stop = () => (stopping ??= server.stop());
     t.after(stop);
@@ -34,7 +39,12 @@ export const serve = async (t, { env, start = startServer, webDir, at } = {}) =>
         purge: server.purge,
         stop,
         now,
-        advanceClock: (ms) => (time += ms)
+        advanceClock: (ms) => {
+            steady += ms;
+            time += ms;
+        },
+        /** Sets the wall clock off by `ms`, with no time passing. */
+        jumpClock: (ms) => (time += ms)
     };
 };
 
@@ -177,3 +187,9 @@ export const servePair = async (t, options) => {
 
 export const refused = (call, status, code, message = /./) =>
     assert.rejects(call, { status, code, message });
+
+/** Waits until `isTrue()`. */
+export const until = async (isTrue) => {
+    for (let tries = 0; tries < 1200 && !(await isTrue()); tries++) await sleep(50);
+    assert.ok(await isTrue(), `Never true: ${isTrue}`);
+};

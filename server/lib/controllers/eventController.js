@@ -56,7 +56,7 @@ export const eventController = (context) => {
             accounts.requireSending(accountId);
             const { isFirst } = events.save(device, posted);
             const event = events.find(accountId, posted.id);
-            tellOf(device, event, isFirst);
+            if (!posted.isRepeat) tellOf(device, event, isFirst);
             fetchClipIfWanted(accountId, event);
             return { event: events.find(accountId, posted.id) };
         },

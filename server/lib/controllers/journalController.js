@@ -1,11 +1,10 @@
 import { journalBody } from "../schemas.js";
-import { clockSkew } from "../time.js";
 
 /** What the sub phone reports after the fact. */
-export const journalController = ({ gaps, notices, now }) => ({
+export const journalController = ({ gaps, notices, clock }) => ({
     record: ({ device: { accountId }, body }) => {
         const { entries, sentAt } = journalBody.parse(body);
-        const skew = clockSkew(sentAt, now());
+        const skew = clock.skew(sentAt);
         for (const entry of entries) {
             if (entry.type === "gap")
                 gaps.add(accountId, {

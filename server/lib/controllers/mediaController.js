@@ -1,13 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { promisify } from "node:util";
-
-import multer from "multer";
 
 import { ApiError, explain } from "../errors.js";
-import { MAX_BYTES, MB } from "../limits.js";
-import { idParams, photoParams } from "../schemas.js";
-
-const MULTIPART_OVERHEAD_BYTES = 10_000;
+import { DISK, MB } from "../limits.js";
+import { idParams, photoParams, uploadQuery } from "../schemas.js";
+import { receiveFile } from "./receiveFile.js";
 
 export const PHOTO = {
     name: "photo",
@@ -30,41 +26,21 @@ const locate = (kind, params) => {
     return { eventId: id, slot: index };
 };
 
-/** The whole uploaded file. It stays in memory until then, so a broken upload leaves nothing. */
-const receive = async ({ name, format, fits }, request, response) => {
-    const fileSize = MAX_BYTES[name];
-    const tooLarge = new ApiError(
-        "tooLarge",
-        `A ${name} may be ${fileSize / MB} MB at most.`
-    );
-    if (request.get("Content-Length") > fileSize + MULTIPART_OVERHEAD_BYTES)
-        throw tooLarge;
-
-    const parse = multer({ limits: { fileSize, files: 1, fields: 5, fieldSize: 1000 } });
-    await promisify(parse.single("file"))(request, response).catch((error) => {
-        if (error.code === "LIMIT_FILE_SIZE") throw tooLarge;
-        throw new ApiError("invalid", `file: ${error.message}`);
-    });
-    const bytes = request.file?.buffer;
-    if (!bytes) throw new ApiError("invalid", "file: Expected a multipart file");
-    if (!fits(bytes)) throw new ApiError("wrongType", `The ${name} is not ${format}.`);
-    return bytes;
-};
-
 /** Uploads and downloads of a `PHOTO` or a `CLIP`. */
 export const mediaController = (context) => {
     const { db, files, config, accounts, devices, changes, commands, events, media } =
         context;
 
     /** Where the file belongs, if it may be stored now. */
-    const admit = (deviceId, { eventId, slot }, bytes) => {
+    const admit = (deviceId, { eventId, slot, again }, bytes) => {
         // The phone may have been paired or unpaired while the file was on its way.
         const { accountId } = devices.find(deviceId);
         const { videoRequest } = events.require(accountId, eventId);
         const existing = media.find(accountId, eventId, slot);
         if (existing) return existing;
         accounts.requireSending(accountId);
-        if (slot === "clip" && !videoRequest) {
+        // A request that a restored backup has forgotten still holds.
+        if (slot === "clip" && !videoRequest && !again) {
             throw new ApiError("notRequested", "A clip is sent only on request.");
         }
         if (!events.takes(accountId, eventId, slot)) {
@@ -92,26 +68,27 @@ export const mediaController = (context) => {
     };
 
     /** The file is safe on disk before its row exists, and is removed if it gets none. */
-    const store = async (bytes, check) => {
+    const take = async (kind, place, request, response) => {
+        const check = (size) => admit(request.device.id, place, size);
+        const isStored = Boolean(check(1).id);
+        const roomBytes = files.freeBytes() - DISK.keptFreeBytes;
+        if (!isStored && roomBytes < Number(request.get("Content-Length") ?? 0))
+            throw new ApiError("quotaFull", "The server's disk is nearly full.");
+
         const id = randomUUID();
         let row;
         try {
-            await files.write(id, bytes);
+            const size = await receiveFile(kind, request, response, (chunks) =>
+                files.write(id, chunks)
+            );
             row = db.transact(() => {
-                const place = check();
-                return place.id ? place : claim({ ...place, id });
+                const admitted = check(size);
+                return admitted.id ? admitted : claim({ ...admitted, id });
             });
             return row;
         } finally {
             if (row?.id !== id) await files.remove(id);
         }
-    };
-
-    const take = async (kind, place, request, response) => {
-        const check = (size) => admit(request.device.id, place, size);
-        check(1);
-        const bytes = await receive(kind, request, response);
-        return store(bytes, () => check(bytes.length));
     };
 
     /** Or the request would run out, and the owner would blame the sub phone. */
@@ -126,7 +103,10 @@ export const mediaController = (context) => {
 
     return {
         upload: (kind) => async (request, response) => {
-            const place = locate(kind, request.params);
+            const place = {
+                ...locate(kind, request.params),
+                ...uploadQuery.parse(request.query)
+            };
             const { id, accountId, eventId } = await take(
                 kind,
                 place,

@@ -2,7 +2,8 @@ import { settingsBody, stateBody, stateQuery } from "../schemas.js";
 
 /** The poll, the sub phone's reports and the shared settings. */
 export const stateController = (context) => {
-    const { accounts, devices, changes, commands, events, monitor, notices } = context;
+    const { accounts, devices, changes, commands, events, monitor, notices, runs } =
+        context;
 
     const describe = (accountId, rows) => {
         const ofKind = (...kinds) => rows.filter(({ kind }) => kinds.includes(kind));
@@ -26,9 +27,11 @@ export const stateController = (context) => {
 
     return {
         poll: ({ device: { accountId }, query }) => {
+            const { cursor, run } = stateQuery.parse(query);
+            const wasRestored = runs.hasLost(run, cursor);
             const { rows, ...position } = changes.since(
                 accountId,
-                stateQuery.parse(query).cursor
+                wasRestored ? Math.min(cursor ?? Infinity, runs.startCursor) : cursor
             );
             return {
                 accountId,
@@ -36,6 +39,8 @@ export const stateController = (context) => {
                 state: monitor.current(accountId),
                 settings: accounts.settings(accountId),
                 changes: describe(accountId, rows),
+                run: runs.id,
+                wasRestored,
                 ...position
             };
         },

@@ -70,6 +70,6 @@ export const accountModel = ({ db, now }) => {
 
         revokeCode: (id) => db.run("DELETE FROM pairingCodes WHERE accountId = ?", id),
 
-        purge: () => db.run("DELETE FROM pairingCodes WHERE expiresAt <= ?", now())
+        purge: (at) => db.deleteSome("pairingCodes", "expiresAt", at)
     };
 };

@@ -122,6 +122,6 @@ export const alertModel = ({ db, now, config: { notify } }) => {
             ).count
         }),
 
-        purge: () => db.run("DELETE FROM alerts WHERE at <= ?", now() - RETENTION_MS)
+        purge: (at) => db.deleteSome("alerts", "at", at - RETENTION_MS)
     };
 };

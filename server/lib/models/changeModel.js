@@ -1,6 +1,9 @@
 import { RETENTION_MS } from "../contract.js";
 import { PAGE, TOMBSTONE_LIFETIME_MS } from "../limits.js";
 
+/** The place of the newest change, of any account. */
+export const lastChange = (db) => db.get("SELECT seq FROM sqlite_sequence")?.seq ?? 0;
+
 /**
  * The log that phones poll. Kinds are "mode", "notice", "command", "newEvent", "event" and
  * "deleted", which is also the tombstone. Logging a thing again moves it to the end.
@@ -18,7 +21,7 @@ export const changeModel = ({ db, now }) => ({
         ),
 
     since: (accountId, cursor) => {
-        const head = db.get("SELECT seq FROM sqlite_sequence")?.seq ?? 0;
+        const head = lastChange(db);
         const rows = db.all(
             "SELECT * FROM changes WHERE accountId = ? AND seq > ? ORDER BY seq LIMIT ?",
             accountId,
@@ -47,5 +50,5 @@ export const changeModel = ({ db, now }) => ({
 
     clear: (accountId) => db.run("DELETE FROM changes WHERE accountId = ?", accountId),
 
-    purge: () => db.run("DELETE FROM changes WHERE expiresAt <= ?", now())
+    purge: (at) => db.deleteSome("changes", "expiresAt", at)
 });

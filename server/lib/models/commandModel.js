@@ -77,7 +77,6 @@ export const commandModel = ({ db, now }, { changes }) => {
                 .reverse()
                 .map(toCommand),
 
-        purge: () =>
-            db.run("DELETE FROM commands WHERE issuedAt <= ?", now() - RETENTION_MS)
+        purge: (at) => db.deleteSome("commands", "issuedAt", at - RETENTION_MS)
     };
 };

@@ -86,6 +86,6 @@ export const deviceModel = ({ db, now }) => {
             return token;
         },
 
-        purge: () => db.run("DELETE FROM tokens WHERE expiresAt <= ?", now())
+        purge: (at) => db.deleteSome("tokens", "expiresAt", at)
     };
 };

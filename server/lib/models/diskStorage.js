@@ -1,10 +1,11 @@
-import { appendFileSync, mkdirSync, readdirSync } from "node:fs";
+import { appendFileSync, mkdirSync, readdirSync, statfsSync } from "node:fs";
 import { open, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 
 import { StartError } from "../errors.js";
 import { openDatabase } from "./database.js";
+import { reserveFile } from "./reserveFile.js";
 
 const OUR_FILE = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
@@ -15,9 +16,13 @@ const syncFolder = async (path) => {
 };
 
 const filesIn = (folder) => ({
-    /** Resolves once the file would survive a power cut. */
-    write: async (id, bytes) => {
-        await writeFile(join(folder, id), bytes, { flush: true, mode: 0o600 });
+    freeBytes: () => {
+        const { bavail, bsize } = statfsSync(folder);
+        return bavail * bsize;
+    },
+    /** Writes an async iterable of chunks. Resolves once the file would survive a power cut. */
+    write: async (id, chunks) => {
+        await writeFile(join(folder, id), chunks, { flush: true, mode: 0o600 });
         await syncFolder(folder);
     },
     /** Answers a request with the file, or with the range of it that was asked for. */
@@ -39,8 +44,10 @@ export const openDiskStorage = (dataDir) => {
         mkdirSync(media, { recursive: true, mode: 0o700 });
         // SQLite would make the file readable by every user of this computer.
         appendFileSync(path, "", { mode: 0o600 });
-        const db = openDatabase(path);
-        return { db, files: filesIn(media), location: dataDir };
+        const files = filesIn(media);
+        const reserve = reserveFile(join(dataDir, "reserve"), files.freeBytes);
+        const db = openDatabase(path, reserve.release);
+        return { db, files, location: dataDir, fillReserve: reserve.fill };
     } catch (error) {
         throw new StartError(`DATA_DIR ${dataDir} cannot be used: ${error.message}`);
     }

@@ -1,6 +1,6 @@
 import { LATER_PHOTOS, RETENTION_MS } from "../contract.js";
 import { ApiError } from "../errors.js";
-import { clockSkew, toIso } from "../time.js";
+import { toIso } from "../time.js";
 
 /** The events of an account that have not expired by a time. */
 export const LIVE = "SELECT * FROM events WHERE accountId = ? AND expiresAt > ?";
@@ -25,7 +25,7 @@ const merge = (stored, posted) => ({
         posted.soundDbAboveBaseline
     ),
     clipStatus: posted.clipStatus === "pending" ? stored.clipStatus : posted.clipStatus,
-    clip: posted.clip ?? stored.clip,
+    clip: posted.clipStatus === "noSpace" ? null : (posted.clip ?? stored.clip),
     ...reviewOf(posted.revision > stored.revision ? posted : stored),
     ...(stored.label === "person" && { label: "person", checked: 1 })
 });
@@ -63,7 +63,10 @@ const toClip = (row, file) =>
         : null;
 
 /** DetectionEvents. One that is past `expiresAt` is gone at once, purged yet or not. */
-export const eventModel = ({ db, now }, { accounts, changes, commands, media }) => {
+export const eventModel = (
+    { db, now },
+    { accounts, changes, clock, commands, media }
+) => {
     const toEvent = (row) => {
         const { accountId, ...fields } = row;
         const files = media.ofEvent(accountId, row.id);
@@ -91,11 +94,12 @@ export const eventModel = ({ db, now }, { accounts, changes, commands, media }) 
         if (changes.has(accountId, "deleted", id)) {
             throw new ApiError("deleted", "This event was deleted.");
         }
-        if (expiresAt <= now()) throw new ApiError("expired", "This event has expired.");
+        if (expiresAt <= clock.expiryNow())
+            throw new ApiError("expired", "This event has expired.");
     };
 
     const insert = ({ id: subDeviceId, accountId }, posted) => {
-        const skew = clockSkew(posted.sentAt, now());
+        const skew = clock.skew(posted.sentAt);
         const detectedAt = Math.max(0, posted.detectedAt + skew);
         const expiresAt = Math.min(posted.expiresAt + skew, now() + RETENTION_MS);
         refuseIfGone(accountId, posted.id, expiresAt);
@@ -108,7 +112,9 @@ export const eventModel = ({ db, now }, { accounts, changes, commands, media }) 
         );
         changes.log(
             accountId,
-            accounts.isNews(accountId, detectedAt) ? "newEvent" : "event",
+            !posted.isRepeat && accounts.isNews(accountId, detectedAt)
+                ? "newEvent"
+                : "event",
             posted.id
         );
     };
@@ -152,7 +158,7 @@ export const eventModel = ({ db, now }, { accounts, changes, commands, media }) 
         },
 
         find: (accountId, id) => {
-            const row = db.get(`${LIVE} AND id = ?`, accountId, now(), id);
+            const row = db.get(`${LIVE} AND id = ?`, accountId, clock.expiryNow(), id);
             return row ? toEvent(row) : null;
         },
 
@@ -178,6 +184,6 @@ export const eventModel = ({ db, now }, { accounts, changes, commands, media }) 
                 fromId
             ),
 
-        purge: () => db.run("DELETE FROM events WHERE expiresAt <= ?", now())
+        purge: (at) => db.deleteSome("events", "expiresAt", at)
     };
 };

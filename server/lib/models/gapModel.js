@@ -3,7 +3,7 @@ import { PAGE } from "../limits.js";
 import { toIso } from "../time.js";
 
 /** The stretches in which an armed sub phone was not watching, as it reported them afterwards. */
-export const gapModel = ({ db, now }) => ({
+export const gapModel = ({ db }) => ({
     add: (accountId, { id, from, until, reason }) =>
         db.run(
             "REPLACE INTO gaps VALUES (?, ?, ?, ?, ?)",
@@ -28,5 +28,5 @@ export const gapModel = ({ db, now }) => ({
                 reason
             })),
 
-    purge: () => db.run("DELETE FROM gaps WHERE untilAt <= ?", now() - RETENTION_MS)
+    purge: (at) => db.deleteSome("gaps", "untilAt", at - RETENTION_MS)
 });

@@ -27,9 +27,14 @@ export const mediaModel = ({ db, files }) => ({
         db.get("SELECT total(bytes) AS used FROM media WHERE accountId = ?", accountId)
             .used,
 
-    /** Removes the files whose rows were deleted. */
-    removeDiscarded: async () => {
-        const ids = db.all("SELECT id FROM discardedFiles").map(({ id }) => id);
+    /** A mark for `removeDiscarded`, which is good until the next `await`. */
+    discardMark: () => db.get("SELECT max(rowid) AS mark FROM discardedFiles").mark ?? 0,
+
+    /** Removes the files whose rows were deleted: all of them, or those since `mark`. */
+    removeDiscarded: async (mark = 0) => {
+        const ids = db
+            .all("SELECT id FROM discardedFiles WHERE rowid > ?", mark)
+            .map(({ id }) => id);
         if (ids.length === 0) return;
         for (const id of ids) await files.remove(id);
         db.run(
@@ -38,11 +43,20 @@ export const mediaModel = ({ db, files }) => ({
         );
     },
 
-    /** Removes what a crash left mid-upload. Call it before any upload can begin. */
-    removeUnclaimed: async () => {
-        const unclaimed = files
-            .list()
-            .filter((id) => !db.get("SELECT 1 FROM media WHERE id = ?", id));
+    /**
+     * Removes the files that a crash left mid-upload, and the rows whose files a backup left out.
+     * Call it before any upload can begin. Resolves to whether there were such rows.
+     */
+    reconcile: async () => {
+        const unclaimed = new Set(files.list());
+        const lost = db
+            .all("SELECT id FROM media")
+            .filter(({ id }) => !unclaimed.delete(id));
+        db.run(
+            "DELETE FROM media WHERE id IN (SELECT value ->> 'id' FROM json_each(?))",
+            JSON.stringify(lost)
+        );
         for (const id of unclaimed) await files.remove(id);
+        return lost.length > 0;
     }
 });

@@ -124,6 +124,9 @@ export const MIGRATIONS = [
     );
     CREATE INDEX alertsDue ON alerts (dueAt) WHERE dueAt IS NOT NULL;
 
+    -- Each start of the server, with the newest change at that moment.
+    CREATE TABLE runs (seq INTEGER PRIMARY KEY, id TEXT NOT NULL, lastChange INTEGER NOT NULL);
+
     -- Stretches in which an armed sub phone was not watching.
     CREATE TABLE gaps (
         accountId TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,

@@ -1,5 +1,5 @@
 import { OFFLINE_AFTER_MS } from "../contract.js";
-import { clockSkew, toIso } from "../time.js";
+import { toIso } from "../time.js";
 import { trackTroubles } from "./troubleTracker.js";
 
 /**
@@ -15,12 +15,14 @@ const monitorOf = (sub) => {
 };
 
 /** The state to show. It is "armed" only while something is really watching. */
-const judge = (sub, { state, sensors }, now) => {
+const judge = (sub, { state, sensors, isStoring }, now) => {
     const paused = (reason) => ({ state: "paused", reason });
     if (now - sub.lastSeenAt > OFFLINE_AFTER_MS)
         return { state: "offline", reason: null };
     if (state === "idle") return { state, reason: null };
     if (state === "paused" || !sub.appForeground) return paused("background");
+
+    if (isStoring === false) return paused("noStorage");
 
     const statuses = Object.values(sensors);
     if (statuses.includes("on")) return { state, reason: null };
@@ -28,7 +30,7 @@ const judge = (sub, { state, sensors }, now) => {
 };
 
 /** The MonitorState of an account's sub phone, and its history. */
-export const monitorModel = ({ db, now }, { devices, notices }) => {
+export const monitorModel = ({ db, now }, { clock, devices, notices }) => {
     const save = (sub, monitor) =>
         db.run(
             "UPDATE devices SET monitor = ? WHERE id = ?",
@@ -90,9 +92,9 @@ export const monitorModel = ({ db, now }, { devices, notices }) => {
 
         report: (
             sub,
-            { state, sensors, troubles, changedAt, changedBy, earlier, sentAt }
+            { state, sensors, isStoring, troubles, changedAt, changedBy, earlier, sentAt }
         ) => {
-            const onOurClock = (at) => Math.min(now(), at + clockSkew(sentAt, now()));
+            const onOurClock = (at) => Math.min(now(), at + clock.skew(sentAt));
             const before = monitorOf(sub);
             // A report whose answer was lost comes again, with the changes that it held.
             const heardCount =
@@ -116,7 +118,14 @@ export const monitorModel = ({ db, now }, { devices, notices }) => {
             };
             save(sub, {
                 ...monitor,
-                report: { ...monitor.report, state, sensors, troubles, ...cause },
+                report: {
+                    ...monitor.report,
+                    state,
+                    sensors,
+                    isStoring,
+                    troubles,
+                    ...cause
+                },
                 unlogged: monitor.unlogged || isNewMode,
                 phoneChangedAt: changedAt,
                 awaySince:
@@ -149,6 +158,7 @@ export const monitorModel = ({ db, now }, { devices, notices }) => {
                 changedAt: toIso(changedAt),
                 changedBy,
                 sensors: report.sensors,
+                isStoring: report.isStoring ?? true,
                 troubles: report.troubles ?? [],
                 appForeground: Boolean(sub.appForeground),
                 lastSeenAt: toIso(sub.lastSeenAt)

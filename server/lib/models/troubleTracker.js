@@ -3,13 +3,16 @@ import { TROUBLE_WAITS } from "../limits.js";
 
 const { tellMs, tellStoppedMs, relapseMs } = TROUBLE_WAITS;
 
+// A clock that is set back must not hold back the news.
+const elapsed = (from, now) => Math.abs(now - from);
+
 const whilePresent = (code, known, now) => {
     const trouble =
         known && !known.clearedAt
             ? { ...known, endedAt: null }
             : { since: now, isRelapse: Boolean(known) };
     const waitMs = code.endsWith("Stopped") ? tellStoppedMs : tellMs;
-    if (trouble.isTold || now - trouble.since < waitMs) return { trouble };
+    if (trouble.isTold || elapsed(trouble.since, now) < waitMs) return { trouble };
     return {
         trouble: { ...trouble, isTold: true },
         notice: { type: "trouble", code, at: trouble.since }
@@ -18,10 +21,10 @@ const whilePresent = (code, known, now) => {
 
 const onceGone = (code, known, now) => {
     if (known.clearedAt)
-        return now - known.clearedAt < relapseMs ? { trouble: known } : {};
+        return elapsed(known.clearedAt, now) < relapseMs ? { trouble: known } : {};
     if (!known.isTold) return {};
     const endedAt = known.endedAt ?? now;
-    if (now - endedAt < (known.isRelapse ? relapseMs : tellMs))
+    if (elapsed(endedAt, now) < (known.isRelapse ? relapseMs : tellMs))
         return { trouble: { ...known, endedAt } };
     return {
         trouble: { clearedAt: now },

@@ -49,19 +49,19 @@ const read = async ({ url, tempPath, codePath }) => {
 };
 
 /** The reading from the owner's source. Phones that ask together share one fetch. */
-export const weatherModel = ({ now, config: { weather } }) => {
+export const weatherModel = ({ now, monotonic, config: { weather } }) => {
     let reading;
-    let freshUntil = 0;
+    let freshUntil = -Infinity;
 
     return {
         current: () => {
             if (!weather) throw new ApiError("weatherNotSet", NOT_SET);
-            if (now() >= freshUntil) {
-                freshUntil = now() + WEATHER.freshMs;
+            if (monotonic() >= freshUntil) {
+                freshUntil = monotonic() + WEATHER.freshMs;
                 reading = read(weather).then(
                     (values) => ({ ...values, fetchedAt: toIso(now()) }),
                     (error) => {
-                        freshUntil = 0;
+                        freshUntil = -Infinity;
                         throw error;
                     }
                 );

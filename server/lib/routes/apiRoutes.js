@@ -8,7 +8,7 @@ import { CLIP, PHOTO, mediaController } from "../controllers/mediaController.js"
 import { stateController } from "../controllers/stateController.js";
 import { MAX_BYTES } from "../limits.js";
 import { toIso } from "../time.js";
-import { limitGuesses, signedIn } from "./guards.js";
+import { limitGuesses, limitUploads, signedIn } from "./guards.js";
 
 /** Every route of the API. docs/server.md describes them. */
 export const apiRoutes = (context) => {
@@ -27,6 +27,7 @@ export const apiRoutes = (context) => {
             ? access.triesSetupCode(request)
             : request.method === "POST" || Boolean(request.get("Setup-Code"))
     );
+    const uploads = limitUploads();
     const { alerts } = context;
 
     /** Sends what a controller returns, or 204 if that is nothing. */
@@ -39,8 +40,9 @@ export const apiRoutes = (context) => {
     /** The same in one transaction. Files whose rows it deleted go before the answer. */
     const atomic = (controller) =>
         answer(async (request) => {
+            const mark = context.media.discardMark();
             const body = context.db.transact(() => controller(request));
-            if (request.method !== "GET") await context.media.removeDiscarded();
+            await context.media.removeDiscarded(mark);
             return body;
         });
 
@@ -66,9 +68,9 @@ export const apiRoutes = (context) => {
         .get("/events/:id/neighbours", either, atomic(events.neighbours))
         .get("/events/:id", either, atomic(events.read))
         .delete("/events/:id", either, atomic(events.remove))
-        .put("/events/:id/photos/:index", sub, answer(media.upload(PHOTO)))
+        .put("/events/:id/photos/:index", sub, uploads, answer(media.upload(PHOTO)))
         .get("/events/:id/photos/:index", either, media.download(PHOTO))
-        .put("/events/:id/clip", sub, answer(media.upload(CLIP)))
+        .put("/events/:id/clip", sub, uploads, answer(media.upload(CLIP)))
         .get("/events/:id/clip", either, media.download(CLIP))
         .post("/journal", sub, atomic(journal.record))
         .get("/gaps", either, atomic(journal.listGaps))

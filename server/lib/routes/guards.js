@@ -1,7 +1,7 @@
 import { rateLimit } from "express-rate-limit";
 
 import { ApiError } from "../errors.js";
-import { MINUTE_MS, WRONG_CODES } from "../limits.js";
+import { MINUTE_MS, UPLOADS, WRONG_CODES } from "../limits.js";
 
 /** Middleware that puts the signed-in phone in `request.device`, if it has `role`. */
 export const signedIn =
@@ -35,3 +35,22 @@ export const limitGuesses = (isGuess) =>
             next(new ApiError("tooManyAttempts", message));
         }
     });
+
+/** Middleware that limits the uploads under way, and hangs up on one that has stalled. */
+export const limitUploads = () => {
+    const underWay = new Set();
+    return (request, response, next) => {
+        const own = [...underWay].filter(({ device }) => device.id === request.device.id);
+        if (own.length >= UPLOADS.perPhone || underWay.size >= UPLOADS.inAll) {
+            response.set("Retry-After", String(UPLOADS.stallMs / 1000));
+            throw new ApiError(
+                "tooManyUploads",
+                "Too many uploads are under way. Try again in a minute."
+            );
+        }
+        underWay.add(request);
+        response.once("close", () => underWay.delete(request));
+        request.setTimeout(UPLOADS.stallMs, () => request.destroy());
+        next();
+    };
+};
