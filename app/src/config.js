@@ -240,13 +240,41 @@ export const WATCHDOG = {
     // A lit room's noise never repeats, so this long with only these few pictures is stuck.
     frozenMs: 3 * SECOND,
     frozenPictures: 3,
+    // Live frames carry no encoder's noise, so they get longer.
+    liveFrozenMs: 6 * SECOND,
+    // The waits between restarts of a camera whose picture stays frozen. The last is repeated.
+    refreezeDelaysMs: [3 * SECOND, 10 * SECOND, MINUTE],
     retryMs: SECOND,
     closeTimeoutMs: 1500,
     // The longest that the microphone waits for the camera to take the audio session first.
     microphoneDelayMs: SECOND
 };
 
-export const STORAGE = { lowBytes: 500_000_000, fullBytes: 150_000_000 };
+export const STORAGE = {
+    // Under these amounts of free space: a warning, clips only of people, and no clips.
+    lowBytes: 500_000_000,
+    peopleOnlyBytes: 300_000_000,
+    fullBytes: 150_000_000,
+    // About what an event's photos take.
+    photosBytes: 400_000,
+    // Safari before 17 stops every write at this size, to ask a question.
+    safariAsksAtBytes: 2 ** 30,
+    // A quota that the browser enforced without stating it is tried again after this long.
+    learntQuotaMs: HOUR,
+    timeoutMs: 5 * SECOND,
+    // While armed, storage is tested this often, so that the banner is true between events too.
+    probeEveryMs: 3 * SECOND
+};
+
+/** Events that wait in memory while storage does not work. */
+export const WAITING = {
+    retryMs: 5 * SECOND,
+    // The first keep their footage, the next only that of their photos, and the rest their record.
+    mostWhole: 8,
+    mostWithPhotos: 32,
+    mostEvents: 500,
+    mostShots: 4
+};
 
 export const PHONE_TEST = { durationMs: 15 * SECOND };
 
@@ -268,6 +296,9 @@ export const AWAY = {
     // Shorter stretches without watching, as while a sensor restarts, are not listed.
     shortestGapMs: 5 * SECOND,
     mostGaps: 200,
+    // The countdown to resuming, by how many launches in a row ended within `steadyMs`.
+    resumeDelaysSec: [10, 10, 10, 30, 60, 120, 300],
+    steadyMs: MINUTE,
     saveWatchedUntilEveryMs: 10 * SECOND
 };
 
@@ -315,6 +346,8 @@ export const LOCATION = {
 
 // A page that is being reloaded needs this long to release the one-tab lock.
 export const LAUNCH = { otherTabWaitMs: 1500 };
+
+export const UPDATES = { checkEveryMs: HOUR };
 
 export const LOCK = {
     pinDigits: { min: 4, max: 12 },

@@ -56,6 +56,7 @@ export const test = base.extend({
                     viewport: UPRIGHT,
                     hasTouch: true,
                     locale: "en-GB",
+                    serviceWorkers: "block",
                     permissions: ["camera", "microphone"],
                     ...options
                 });

@@ -2,7 +2,14 @@ import { SECOND } from "@/config";
 import { isInBackground } from "@/device/appState";
 import { camera } from "@/device/camera";
 import { microphone } from "@/device/microphone";
-import { armed, disarmed, paused } from "@/state/monitorSlice";
+import {
+    armed,
+    disarmed,
+    heldPaused,
+    leavingChanged,
+    paused,
+    resumed
+} from "@/state/monitorSlice";
 import { sensorsChanged } from "@/state/sensorsSlice";
 
 let countdown = null;
@@ -18,9 +25,19 @@ export const maySense = async ({ ask }) => {
     return answers.some((answer) => answer !== "denied");
 };
 
+const requireSensing = async (options) => {
+    if (!(await maySense(options))) {
+        const message =
+            "Away mode needs the camera or the microphone, and both are denied.";
+        throw Object.assign(new Error(message), { denied: true });
+    }
+    if (isInBackground()) throw new Error("Away mode starts only while the app is open.");
+};
+
 const endCountdown = (dispatch) => {
     clearInterval(countdown);
     countdown = null;
+    dispatch(leavingChanged(false));
     dispatch(sensorsChanged({ leavingInSec: null }));
 };
 
@@ -31,6 +48,7 @@ const takeEffect = (dispatch, changedBy) => {
 
 const countDown = (dispatch, seconds) => {
     let leavingInSec = seconds;
+    dispatch(leavingChanged(true));
     dispatch(sensorsChanged({ leavingInSec }));
     countdown = setInterval(() => {
         if (--leavingInSec > 0) dispatch(sensorsChanged({ leavingInSec }));
@@ -46,12 +64,7 @@ export const arm = (changedBy) => async (dispatch, getState) => {
     const request = ++requests;
     const isManual = changedBy === "manual";
     // Nobody may be there to answer a question, unless the owner has just tapped.
-    if (!(await maySense({ ask: isManual }))) {
-        const message =
-            "Away mode needs the camera or the microphone, and both are denied.";
-        throw Object.assign(new Error(message), { denied: true });
-    }
-    if (isInBackground()) throw new Error("Away mode starts only while the app is open.");
+    await requireSensing({ ask: isManual });
 
     const { monitor, settings } = getState();
     if (request !== requests || monitor.state === "armed") return;
@@ -60,6 +73,13 @@ export const arm = (changedBy) => async (dispatch, getState) => {
     } else if (countdown === null) {
         countDown(dispatch, settings.leaveDelaySec);
     }
+};
+
+/** Resumes a paused phone that nobody has asked to. Rejects, with the reason, if it cannot watch. */
+export const resumeUnasked = () => async (dispatch, getState) => {
+    await requireSensing({ ask: false });
+    const { state, staysPaused } = getState().monitor;
+    if (state === "paused" && !staysPaused) dispatch(resumed());
 };
 
 /** Disarms this phone, or cancels the countdown. */
@@ -73,4 +93,10 @@ export const disarm = (changedBy) => (dispatch, getState) => {
 export const pause = () => (dispatch, getState) => {
     if (countdown !== null) takeEffect(dispatch, "manual");
     if (getState().monitor.state === "armed") dispatch(paused());
+};
+
+/** Keeps the phone paused until someone resumes it, even if it resumed while the lock was asking. */
+export const holdPaused = () => (dispatch, getState) => {
+    dispatch(pause());
+    if (getState().monitor.state === "paused") dispatch(heldPaused());
 };

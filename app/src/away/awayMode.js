@@ -1,7 +1,7 @@
 import { v4 as uuid } from "uuid";
 
 import { createEventRecorder } from "@/capture/eventRecorder";
-import { AWAY, RETENTION } from "@/config";
+import { AWAY, CAPTURE, RETENTION } from "@/config";
 import { appState, isInBackground } from "@/device/appState";
 import { brightness } from "@/device/brightness";
 import { camera } from "@/device/camera";
@@ -15,12 +15,27 @@ import { watched } from "@/state/monitorSlice";
 import { showError } from "@/utils/showError";
 
 import { maySense, pause } from "./arming";
+import { resumeAutomatically } from "./autoResume";
 import { logGaps } from "./gapLog";
 import { model } from "./model";
-import { selectArmedStatus } from "./monitoringStatus";
+import { selectArmedStatus, selectPhase } from "./monitoringStatus";
 import { createSensorRunner, sensorsUpdater } from "./sensorRunner";
+import { probeStorage } from "./storageProbe";
 
 const selectIsArmed = ({ monitor }) => monitor.state === "armed";
+
+/** How much of an event's cooldown is left, if it belongs to the present absence. */
+const cooldownLeftMs = ({ state, awaySince }, { detectedAt }) => {
+    const ageMs = Date.now() - Date.parse(detectedAt);
+    return state !== "idle" && detectedAt >= awaySince && ageMs >= 0
+        ? CAPTURE.cooldownMs - ageMs
+        : 0;
+};
+
+// Safari may ask again for a camera that was left unused during "Time to leave".
+const HOLD_GRANT = {};
+const selectHoldsGrant = (state) =>
+    state.sensors.grantMayLapse && selectPhase(state) === "leaving";
 
 const followLight = (isOn) =>
     (isOn ? brightness.raise() : brightness.restore()).catch(
@@ -47,7 +62,7 @@ export const startTrial = (observer) => {
 };
 
 /**
- * Makes the sensors follow `monitor.state`, pauses in the background, finishes the events that
+ * Makes the sensors follow `monitor.state`, pauses in the background and resumes, finishes the events that
  * the last launch left and purges expired ones. Returns the way to stop.
  */
 export const startAwayMode = (store) => {
@@ -62,9 +77,11 @@ export const startAwayMode = (store) => {
         newId: uuid,
         subDeviceId: store.getState().profile.id,
         wallTimeOf: (atMs) => Math.round(Date.now() - (performance.now() - atMs)),
+        cooldownLeftMs: (event) => cooldownLeftMs(store.getState().monitor, event),
         onHealth: show
     });
     const armedJob = { recorder };
+    let stopProbing;
 
     const checkStorage = async () => {
         await recorder.checkSpace();
@@ -83,19 +100,23 @@ export const startAwayMode = (store) => {
 
     const saveWatchedUntil = () => {
         const state = store.getState();
-        if (selectIsArmed(state) && selectArmedStatus(state).monitoring)
+        if (selectIsArmed(state) && selectArmedStatus(state).isDetecting)
             store.dispatch(watched());
     };
 
     const chooseJob = () => {
+        const state = store.getState();
         if (isInBackground()) runner.run(null);
-        else runner.run(selectIsArmed(store.getState()) ? armedJob : trial.get());
+        else if (selectIsArmed(state)) runner.run(armedJob);
+        else runner.run(trial.get() ?? (selectHoldsGrant(state) ? HOLD_GRANT : null));
     };
 
     const onArmedChange = (isArmed) => {
+        stopProbing?.();
         if (isArmed) {
+            stopProbing = probeStorage((storageFault) => show({ storageFault }));
             model.start();
-            recorder.clearFailure();
+            if (!store.getState().monitor.resumedAt) recorder.clearFailure();
             checkStorage().catch(showError("Free space could not be checked"));
         }
         chooseJob();
@@ -112,6 +133,8 @@ export const startAwayMode = (store) => {
     const unsubscribes = [
         appState.subscribe(onAppState),
         logGaps(store),
+        resumeAutomatically(store),
+        onStateChange(selectHoldsGrant, chooseJob),
         onStateChange(selectIsArmed, onArmedChange),
         onStateChange(({ settings }) => settings, runner.configure),
         onStateChange(({ sensors }) => sensors.isLighting, followLight),
@@ -124,6 +147,7 @@ export const startAwayMode = (store) => {
     ];
 
     followLight(false);
+    camera.grantLasts.then((lasts) => show({ grantMayLapse: !lasts }));
     camera.sweep();
     tidyUp();
     chooseJob();
@@ -131,6 +155,7 @@ export const startAwayMode = (store) => {
     return () => {
         unsubscribes.forEach((unsubscribe) => unsubscribe());
         timers.forEach(clearInterval);
+        stopProbing?.();
         runner.run(null);
         recorder.stop();
         model.stop();

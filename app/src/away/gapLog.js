@@ -10,8 +10,8 @@ import { selectArmedStatus } from "./monitoringStatus";
 const selectGapReason = (state) => {
     if (state.monitor.state === "idle") return null;
     if (state.monitor.state === "paused") return "background";
-    const { monitoring, troubles } = selectArmedStatus(state);
-    if (monitoring) return null;
+    const { isDetecting, troubles } = selectArmedStatus(state);
+    if (isDetecting) return null;
     return troubles.length > 0 ? "noSensor" : "starting";
 };
 

@@ -31,13 +31,17 @@ export const selectMotionStatus = (state) => {
 /** Sound's status in `sensors`. */
 export const selectSoundStatus = (state) => state.sensors.sound;
 
+/** Whether an event would be stored now. */
+export const selectIsStoring = ({ sensors }) =>
+    !sensors.storageFault && sensors.waitingCount === 0;
+
 /**
- * What an armed phone's banner says: `{ title, troubles, monitoring }`. A sensor is named only
- * while it could raise an event.
+ * What an armed phone's banner says: `{ title, troubles, isDetecting, monitoring }`. A sensor is
+ * named only while it could raise an event, and that event could be kept.
  */
 export const selectArmedStatus = createSelector(
-    [selectMotionStatus, selectSoundStatus],
-    (motion, sound) => {
+    [selectMotionStatus, selectSoundStatus, selectIsStoring],
+    (motion, sound, isStoring) => {
         const detecting = describeDetecting({ motion, sound });
         const troubles = [
             SENSOR_WORDING.motion[motion].trouble,
@@ -45,10 +49,12 @@ export const selectArmedStatus = createSelector(
         ].filter(Boolean);
         const idleTitle =
             troubles.length === 2 ? "Armed, but not detecting" : "Starting…";
+        const title = detecting ? `Monitoring – ${detecting}` : idleTitle;
         return {
-            title: detecting ? `Monitoring – ${detecting}` : idleTitle,
+            title: isStoring ? title : "Armed, but cannot store events",
             troubles,
-            monitoring: detecting !== null
+            isDetecting: detecting !== null,
+            monitoring: detecting !== null && isStoring
         };
     }
 );

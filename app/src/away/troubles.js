@@ -12,7 +12,7 @@ const CAMERA = {
     denied: "cameraDenied"
 };
 const MICROPHONE = { down: "microphoneStopped", denied: "microphoneDenied" };
-const SPACE = { low: "storageLow", full: "storageFull" };
+const SPACE = { low: "storageLow", peopleOnly: "storageLow", full: "storageFull" };
 const MODEL = { slow: "modelSlow", down: "modelDown" };
 
 /** "unplugged", "lowBattery" or null. */
@@ -37,7 +37,8 @@ export const selectTroubles = createSelector(
             SPACE[sensors.space],
             sensors.failure && "storageFailing",
             MODEL[sensors.model],
-            sensors.screenMayLock && "screenMayLock"
+            sensors.screenMayLock && "screenMayLock",
+            sensors.grantMayLapse && "grantMayLapse"
         ];
         return [...(isArmed ? whileArmed : []), isServerFull && "serverFull"].filter(
             Boolean

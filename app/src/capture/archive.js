@@ -44,9 +44,9 @@ export const fileNamesOf = ({ photos, laterPhotos = [], review, clip }) => {
 /**
  * The stored DetectionEvents and their media. Changes run one at a time, so a deleted event
  * cannot come back. A file is written before the record names it and removed after, so a kill
- * leaves at worst an orphan for `purge`.
+ * leaves at worst an orphan for `purge`. An event is hidden by `now`, and erased by `expiryNow`.
  */
-export const createArchive = ({ openCollection, files, now }) => {
+export const createArchive = ({ openCollection, files, now, expiryNow = now }) => {
     const events = openCollection("events", sortKeyOf, groupOf);
     const listeners = new Set();
     const removalHooks = new Set();
@@ -93,7 +93,9 @@ export const createArchive = ({ openCollection, files, now }) => {
 
     const eraseSomeExpired = async () => {
         const oldest = await rangeIn(ALL, { limit: EVENTS.pageSize });
-        const expired = oldest.filter((event) => !isLive(event));
+        const expired = oldest.filter(
+            ({ expiresAt }) => Date.parse(expiresAt) <= expiryNow()
+        );
         for (const event of expired) await erase("expired", event);
         return expired.length === EVENTS.pageSize;
     };

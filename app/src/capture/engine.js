@@ -33,6 +33,7 @@ export const createEngine = ({ settings, recorder, light, observer = {} }) => {
     const ring = createSegmentRing();
     let { lightInDark } = settings;
     let isDim = false;
+    let isStopped = false;
 
     const finish = (writer) => {
         collecting.delete(writer);
@@ -50,7 +51,7 @@ export const createEngine = ({ settings, recorder, light, observer = {} }) => {
         if (newest) finishThoseBy(newest.atMs + newest.durationMs);
     };
 
-    const fire = createCooldown((trigger) => {
+    const { fire, carryOn } = createCooldown((trigger) => {
         const writer = recorder.begin(trigger);
         collecting.add(writer);
         supply(writer, ring.segments());
@@ -105,6 +106,15 @@ export const createEngine = ({ settings, recorder, light, observer = {} }) => {
          */
         addSegment: (segment) => serially(takeSegment, segment).catch(onError),
 
+        /** Carries on the cooldown and the later photos of the event from before a pause. */
+        resume: async () => {
+            const writer = await recorder?.resume().catch(onError);
+            if (!writer) return;
+            if (isStopped) return writer.endShots();
+            carryOn(writer.t0, writer);
+            shots.follow(writer);
+        },
+
         /** Takes a live frame: `{ atMs, pixels, width, height }`. */
         addFrame,
 
@@ -140,6 +150,7 @@ export const createEngine = ({ settings, recorder, light, observer = {} }) => {
          * A phone has no time for `waitsForModel`, and keeps undecided movement as an event.
          */
         stop: async ({ waitsForModel = false } = {}) => {
+            isStopped = true;
             await serially(() => finishThoseBy(Infinity));
             await analysis.drained();
             await shots?.stop({ waitsForModel });

@@ -5,16 +5,19 @@ import { createEventReviewer } from "./eventReviewer.js";
 import { createEventWriter } from "./eventWriter.js";
 import { createPendingSegments } from "./pendingSegments.js";
 import { UNREVIEWED } from "./review.js";
+import { createWaitingRoom } from "./waitingRoom.js";
 
 const spaceFor = (freeBytes) => {
     if (freeBytes < STORAGE.fullBytes) return "full";
+    if (freeBytes < STORAGE.peopleOnlyBytes) return "peopleOnly";
     return freeBytes < STORAGE.lowBytes ? "low" : "ok";
 };
 
 /**
  * Turns triggers into stored events, and finishes those that a kill left. `wallTimeOf(atMs)`
  * dates a moment of the monotonic clock, and `still(bytes, timeMs)` reads a JPEG out of a
- * recording. `model` is a runner from modelRunner.js. `onHealth` gets `{ space }` or `{ failure }`.
+ * recording. `model` is a runner from modelRunner.js. `onHealth` gets `{ space }`, `{ failure }` or
+ * `{ waitingCount }`. `cooldownLeftMs(event)` is how much of its cooldown a resumed watch would owe.
  */
 export const createEventRecorder = ({
     archive,
@@ -25,9 +28,11 @@ export const createEventRecorder = ({
     newId,
     subDeviceId,
     wallTimeOf,
+    cooldownLeftMs = () => 0,
     onHealth
 }) => {
     const pendingSegments = createPendingSegments({ openCollection, files });
+    const waitingRoom = createWaitingRoom((waitingCount) => onHealth({ waitingCount }));
     const writingIds = new Set();
     let latestFailure = null;
     // A failure that lost part of an event stays on screen, even after later events are stored.
@@ -54,6 +59,7 @@ export const createEventRecorder = ({
         openCollection,
         files,
         model,
+        cooldownLeftMs,
         onFailure
     });
 
@@ -63,30 +69,49 @@ export const createEventRecorder = ({
             message: "A photo could not be read from the recording."
         });
 
-    const startWriter = (start) => {
-        writingIds.add(start.event.id);
-        return createEventWriter(start, {
+    const startWriter = (start) =>
+        createEventWriter(start, {
             archive,
             pendingSegments,
             reviewer,
             readStill,
             newId,
-            hasRoomForClips: async () => (await checkSpace()) !== "full",
+            checkSpace,
+            waitingRoom,
             onFailure,
             onOutcome,
             onFinished: () => writingIds.delete(start.event.id)
         });
+
+    /** A writer that takes times on the monotonic clock, where the event's trigger is at `t0`. */
+    const writerAt = (t0, start) => {
+        const { event } = start;
+        const writer = startWriter(start);
+        reviewer.begin(event);
+        const fromT0 = ({ atMs, motionScore, ...rest }) => ({
+            ...rest,
+            offsetMs: Math.round(atMs - t0)
+        });
+        return {
+            ...writer,
+            t0,
+            add: (segments) => writer.add(segments.map(fromT0)),
+            addShot: (moment, jpeg) => writer.addShot({ ...fromT0(moment), jpeg }),
+            describePhoto: (index, moment) =>
+                writer.addShot({ ...fromT0(moment), index }),
+            setElapsed: (elapsedMs) => reviewer.setElapsed(event.id, elapsedMs),
+            endShots: () =>
+                writer.afterShots(() => reviewer.setElapsed(event.id, Infinity))
+        };
     };
 
     const recoverOne = async (id) => {
         if (writingIds.has(id)) return;
         const event = await archive.get(id);
         if (!event) return pendingSegments.close(id);
-        await startWriter({
-            event,
-            segments: await pendingSegments.segmentsOf(id),
-            stored: true
-        }).finish();
+        const segments = await pendingSegments.segmentsOf(id);
+        writingIds.add(id);
+        await startWriter({ event, segments, stored: true }).finish();
     };
 
     return {
@@ -121,22 +146,18 @@ export const createEventRecorder = ({
                 clipStatus: "pending",
                 ...UNREVIEWED
             };
-            const writer = startWriter({ event });
-            reviewer.begin(event);
-            const fromT0 = ({ atMs, motionScore, ...rest }) => ({
-                ...rest,
-                offsetMs: Math.round(atMs - t0)
+            writingIds.add(event.id);
+            return writerAt(t0, { event });
+        },
+
+        /** Resolves to a writer of shots for the event whose cooldown a pause cut short, or null. */
+        resume: async () => {
+            const [event] = (await archive.page({ limit: 1 })).events;
+            if (!event?.review || cooldownLeftMs(event) <= 0) return null;
+            return writerAt(Date.parse(event.detectedAt) - wallTimeOf(0), {
+                event,
+                stored: true
             });
-            return {
-                ...writer,
-                t0,
-                add: (segments) => writer.add(segments.map(fromT0)),
-                addShot: (moment, jpeg) => writer.addShot({ ...fromT0(moment), jpeg }),
-                describePhoto: (index, moment) =>
-                    writer.addShot({ ...fromT0(moment), index }),
-                setElapsed: (elapsedMs) => reviewer.setElapsed(event.id, elapsedMs),
-                endShots: () => reviewer.setElapsed(event.id, Infinity)
-            };
         },
 
         /** Finishes every event that was left unfinished or unchecked. */

@@ -1,3 +1,4 @@
+import { CAPTURE } from "../config.js";
 import { boxAround } from "../detection/blocks.js";
 import { findMover } from "../detection/figures.js";
 import { runsAllowed, waitingShots, withFinding, withReviewEnded } from "./review.js";
@@ -7,13 +8,15 @@ const UNREADABLE = { label: null, score: 0, isUnreadable: true };
 /**
  * Shows the model the shots that wait in stored events, newest event first, and ends each
  * review. It works from the archive alone, so capture never waits for it, and what a kill or a
- * failed model left is finished later. `model` is a runner from modelRunner.js.
+ * failed model left is finished later. `model` is a runner from modelRunner.js. A review stays open
+ * for `cooldownLeftMs(event)`, since a watch that resumes by then may add shots.
  */
 export const createEventReviewer = ({
     archive,
     openCollection,
     files,
     model,
+    cooldownLeftMs,
     onFailure
 }) => {
     const stored = openCollection("unreviewed", ({ detectedAt }) => detectedAt);
@@ -44,7 +47,9 @@ export const createEventReviewer = ({
         const shot = waitingShots(event.review.shots).find(photoOf);
         if (!shot || event.review.runs >= runsAllowed(elapsedMs, model.runMs())) {
             const isOver = elapsedMs === Infinity && event.clipStatus !== "pending";
-            return isOver && end(id, event);
+            if (!isOver) return;
+            const leftMs = cooldownLeftMs(event);
+            return leftMs > 0 ? wakeAfter(review, leftMs) : end(id, event);
         }
         const finding = await findingIn(photoOf(shot), shot).catch(() => null);
         review.awaitsModel = !finding;
@@ -65,7 +70,10 @@ export const createEventReviewer = ({
     const work = async () => {
         for (let review = nextDue(); review; review = nextDue()) {
             review.isDue = false;
-            await advance(review.id, review).catch(onFailure);
+            await advance(review.id, review).catch((error) => {
+                onFailure(error);
+                wakeAfter(review, CAPTURE.retryDelaysMs.at(-1));
+            });
         }
         working = null;
     };
@@ -74,6 +82,11 @@ export const createEventReviewer = ({
         if (!review) return;
         review.isDue = true;
         working ??= Promise.resolve().then(work);
+    };
+
+    const wakeAfter = (review, delayMs) => {
+        clearTimeout(review.timer);
+        review.timer = setTimeout(() => wake(reviews.get(review.id)), delayMs);
     };
 
     const unsubscribes = [
@@ -85,8 +98,12 @@ export const createEventReviewer = ({
     ];
 
     return {
-        /** Takes on a new event. It has no review to do until it is in the archive. */
-        begin: ({ id, detectedAt }) => reviews.set(id, { id, detectedAt, elapsedMs: 0 }),
+        /** Takes on a new or resumed event. It has no review to do until it is in the archive. */
+        begin: ({ id, detectedAt }) =>
+            reviews.set(
+                id,
+                Object.assign(reviews.get(id) ?? {}, { id, detectedAt, elapsedMs: 0 })
+            ),
 
         /** Notes on disk, before its first shot, that an event has a review to finish. */
         remember: ({ id, detectedAt }) => stored.put({ id, detectedAt }),
@@ -113,6 +130,9 @@ export const createEventReviewer = ({
         /** Resolves when there is nothing more to do for now. */
         idle: () => working,
 
-        stop: () => unsubscribes.forEach((unsubscribe) => unsubscribe())
+        stop: () => {
+            unsubscribes.forEach((unsubscribe) => unsubscribe());
+            reviews.forEach(({ timer }) => clearTimeout(timer));
+        }
     };
 };

@@ -38,8 +38,14 @@ export const storeRecord = async (draft, { archive, pendingSegments }) => {
 
 /** Writes a segment to disk, so that a later launch can finish the event from it. */
 export const storeSegment = async (draft, { pendingSegments }, segment) => {
-    await pendingSegments.write(draft.event.id, segment);
+    if (draft.storesSegments) await pendingSegments.write(draft.event.id, segment);
     draft.storedSegments.add(segment);
+};
+
+/** Makes room for the photos, by keeping the event's segments in memory only. */
+export const freeSegmentSpace = (draft, { pendingSegments }) => {
+    draft.storesSegments = false;
+    return pendingSegments.removeSegments(draft.event.id);
 };
 
 /** The photos that are not stored yet and can be read from the footage by now. */
@@ -103,18 +109,34 @@ export const storeShot = async (draft, ports, { jpeg, ...shot }) => {
 };
 
 const makeClip = async (draft, ports) => {
-    if (draft.segments.length === 0) return { clipStatus: "noCamera" };
-    if (!(await ports.hasRoomForClips())) return { clipStatus: "noSpace" };
+    if (draft.segments.length === 0)
+        return { clipStatus: draft.isCutDown ? "failed" : "noCamera" };
+    const space = await ports.checkSpace();
+    if (space === "full") return { clipStatus: "noSpace" };
     const joined = await joinClip(draft.segments);
     if (!joined) return { clipStatus: "failed" };
     const { bytes, ...measured } = joined;
     const name = clipName(draft.event);
     const clip = { ...newAsset(draft, ports, name), ...measured, hasAudio: false };
-    return { clipStatus: "kept", clip, file: { name, bytes } };
+    return {
+        clipStatus: "kept",
+        clip,
+        file: { name, bytes },
+        needsPerson: space === "peopleOnly"
+    };
 };
 
-const settleClip = async (draft, { archive }, { clipStatus, clip = null, file }) => {
-    await archive.update(draft.event.id, () => ({ clipStatus, clip }), file);
+const settleClip = async (
+    draft,
+    { archive },
+    { clipStatus, clip = null, file, needsPerson }
+) => {
+    const withClip = ({ review }) => ({
+        clipStatus,
+        clip,
+        ...(needsPerson && review && { review: { ...review, clipNeedsPerson: true } })
+    });
+    await archive.update(draft.event.id, withClip, file);
     draft.isClipSettled = true;
 };
 

@@ -3,18 +3,24 @@ import { WATCHDOG } from "../config.js";
 const isSame = (a, b) => a.every((value, index) => value === b[index]);
 
 /**
- * Returns `isFrozen(frame)`: whether there has been no new picture, to the bit, for too long.
- * An encoder turns one stuck picture into a few that take turns, so a few are remembered.
+ * Returns `check(frame)`, which gives "moving", or after `frozenMs` with no new picture, to the
+ * bit, "restart" when the camera is due one and "frozen" between those. An encoder turns one stuck
+ * picture into a few that take turns, so a few are remembered.
  */
-export const createFreezeCheck = () => {
+export const createFreezeCheck = (frozenMs) => {
     let recent = [];
-    let newAtMs = 0;
+    let restartAtMs = 0;
+    let restarts = 0;
 
     return ({ pixels, atMs }) => {
         if (!recent.some((each) => isSame(each, pixels))) {
             recent = [...recent, pixels].slice(-WATCHDOG.frozenPictures);
-            newAtMs = atMs;
+            restartAtMs = atMs + frozenMs;
+            restarts = 0;
         }
-        return atMs - newAtMs >= WATCHDOG.frozenMs;
+        if (atMs < restartAtMs) return restarts > 0 ? "frozen" : "moving";
+        const delays = WATCHDOG.refreezeDelaysMs;
+        restartAtMs = atMs + delays[Math.min(restarts++, delays.length - 1)];
+        return "restart";
     };
 };

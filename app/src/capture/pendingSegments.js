@@ -16,13 +16,17 @@ export const createPendingSegments = ({ openCollection, files }) => {
         return { offsetMs, durationMs, bytes };
     };
 
+    const removeSegments = (id) => files.remove(`${WORK}/${id}`);
+
     return {
+        removeSegments,
+
         open: ({ id, detectedAt }) => unfinished.put({ id, detectedAt }),
 
         write: (id, segment) => files.write(nameOf(id, segment), segment.bytes),
 
         close: async (id) => {
-            await files.remove(`${WORK}/${id}`);
+            await removeSegments(id);
             await unfinished.remove(id);
         },
 

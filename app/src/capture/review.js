@@ -99,13 +99,20 @@ export const withFinding = (event, index, finding) =>
         hasUnreadable: event.review.hasUnreadable || Boolean(finding.isUnreadable)
     });
 
-/** Ends the review. An event that is too dark, or has a damaged shot, stays unchecked. */
+/**
+ * Ends the review. An event that is too dark, or has a damaged shot, stays unchecked. While space
+ * is short, one that surely shows nobody gives up its clip.
+ */
 export const withReviewEnded = (event) => {
-    const { shots, hasUnreadable } = event.review;
+    const { shots, hasUnreadable, clipNeedsPerson } = event.review;
     const couldSee = !hasUnreadable && shots.some(({ isDim }) => !isDim);
+    const isPerson = event.label === "person";
     return revised(event, {
-        checked: event.label === "person" || couldSee,
-        review: null
+        checked: isPerson || couldSee,
+        review: null,
+        ...(clipNeedsPerson &&
+            couldSee &&
+            !isPerson && { clip: null, clipStatus: "noSpace" })
     });
 };
 

@@ -17,7 +17,9 @@ export const startSensorSession = ({
     recorder,
     observer
 }) => {
-    const isFrozen = createFreezeCheck();
+    const checkFreeze = createFreezeCheck(
+        camera.hasLiveFrames ? WATCHDOG.liveFrozenMs : WATCHDOG.frozenMs
+    );
 
     const light = createScreenLight({ now, onLight: observer.onLight });
 
@@ -32,11 +34,16 @@ export const startSensorSession = ({
                 observer.onSegment?.(segment);
             },
             onMotion: (reading, frame) => {
-                // A dark picture can repeat exactly, and a live camera reports a freeze itself.
-                const canFreeze = !camera.hasLiveFrames && reading.view === "clear";
-                if (canFreeze && isFrozen(frame))
+                // A dark picture can repeat exactly.
+                const picture = reading.view === "clear" ? checkFreeze(frame) : "moving";
+                if (picture === "restart")
                     motion.fail("The picture is frozen.", frame.atMs);
-                else motion.beat("frame", frame.atMs, reading.ready);
+                else
+                    motion.beat(
+                        "frame",
+                        frame.atMs,
+                        reading.ready && picture === "moving"
+                    );
                 observer.onMotion(reading, frame);
             },
             onSound: (reading, buffer) => {
@@ -89,6 +96,7 @@ export const startSensorSession = ({
         engine.tick(now());
     }, WATCHDOG.tickMs);
 
+    engine.resume();
     motion.start();
 
     return {

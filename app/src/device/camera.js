@@ -110,6 +110,9 @@ const open = ({ now, onReady, onSegment, onFault }) => {
  */
 export const camera = {
     hasLiveFrames: false,
+
+    /** Resolves to whether access outlasts a restart and a long wait, with no new question. */
+    grantLasts: Promise.resolve(true),
     permission: permissionFrom(
         Camera.getCameraPermissionsAsync,
         Camera.requestCameraPermissionsAsync

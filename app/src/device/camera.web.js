@@ -5,7 +5,7 @@ import { FRAME, VIDEO } from "@/config";
 import { frameSizeFor, toGray } from "./gray";
 import { recordSegments } from "./segments";
 import { createVideo, stillAt } from "./stills";
-import { browserPermission, openStream } from "./userMedia";
+import { browserPermission, checkLastingGrant, openStream } from "./userMedia";
 
 const CONSTRAINTS = {
     video: {
@@ -61,6 +61,7 @@ const open = (feed) =>
 export const camera = {
     hasLiveFrames: true,
     permission: browserPermission("camera", CONSTRAINTS),
+    grantLasts: checkLastingGrant().catch(() => false),
     open,
     still: stillAt,
     sweep: () => {}

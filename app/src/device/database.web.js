@@ -1,4 +1,7 @@
-import { indexedDb } from "./indexedDb";
+import { transact } from "./indexedDb";
+
+const read = (work) => transact("records", "readonly", ({ store }) => work(store));
+const write = (work) => transact("records", "readwrite", ({ store }) => work(store));
 
 /** The browser's twin of `openCollection` in database.js. */
 export const openCollection = (collection, sortKeyOf, groupOf = () => "") => {
@@ -9,12 +12,9 @@ export const openCollection = (collection, sortKeyOf, groupOf = () => "") => {
             false,
             true
         );
-    const index = async () =>
-        (await indexedDb()).transaction("records").store.index("inGroups");
-
     return {
         get: async (id) =>
-            (await (await indexedDb()).get("records", [collection, id]))?.value ?? null,
+            (await read((store) => store.get([collection, id])))?.value ?? null,
         put: async (value) => {
             const row = {
                 collection,
@@ -23,9 +23,9 @@ export const openCollection = (collection, sortKeyOf, groupOf = () => "") => {
                 sortKey: sortKeyOf(value),
                 value
             };
-            await (await indexedDb()).put("records", row);
+            await write((store) => store.put(row));
         },
-        remove: async (id) => (await indexedDb()).delete("records", [collection, id]),
+        remove: (id) => write((store) => store.delete([collection, id])),
         range: async ({
             group = "",
             from = "",
@@ -35,16 +35,22 @@ export const openCollection = (collection, sortKeyOf, groupOf = () => "") => {
         } = {}) => {
             if (from >= before) return [];
             const direction = descending ? "prev" : "next";
-            const records = [];
-            let cursor = await (
-                await index()
-            ).openCursor(keys(group, from, before), direction);
-            while (cursor && records.push(cursor.value.value) < limit) {
-                cursor = await cursor.continue();
-            }
-            return records;
+            return read(async (store) => {
+                const records = [];
+                let cursor = await store
+                    .index("inGroups")
+                    .openCursor(keys(group, from, before), direction);
+                while (cursor && records.push(cursor.value.value) < limit) {
+                    cursor = await cursor.continue();
+                }
+                return records;
+            });
         },
         count: async ({ group = "", from = "", before = "~" } = {}) =>
-            from < before ? (await index()).count(keys(group, from, before)) : 0
+            from < before
+                ? read((store) =>
+                      store.index("inGroups").count(keys(group, from, before))
+                  )
+                : 0
     };
 };

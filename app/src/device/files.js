@@ -1,5 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+import { storageError } from "@/capture/storageErrors";
+import { STORAGE } from "@/config";
+
 // Names are relative, because iOS moves the app's container when the app is updated.
 const fileAt = (name) => new File(Paths.document, name);
 const folderAt = (name) => new Directory(Paths.document, name);
@@ -41,6 +44,12 @@ export const files = {
     },
 
     freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
+
+    /** Rejects if an event's photos could not be stored now. */
+    probe: async () => {
+        if ((await files.freeBytes()) < STORAGE.photosBytes)
+            throw storageError("noSpace");
+    },
 
     /** Resolves to whether the system promises not to evict these files. */
     protect: async () => true

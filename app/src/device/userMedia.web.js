@@ -2,6 +2,33 @@ const STATES = { granted: "granted", denied: "denied", prompt: "undetermined" };
 
 const stopTracks = (stream) => stream.getTracks().forEach((track) => track.stop());
 
+// By constraints, the request that the browser has yet to answer.
+const unanswered = new Map();
+
+/**
+ * Resolves to `{ stream, release }`. Callers share a request that is still unanswered, so that the
+ * browser's questions never pile up, and the stream stops when the last has released it.
+ */
+const borrowStream = async (constraints) => {
+    if (!unanswered.has(constraints)) {
+        const opening = navigator.mediaDevices
+            .getUserMedia(constraints)
+            .finally(() => unanswered.delete(constraints));
+        unanswered.set(constraints, { opening, users: new Set() });
+    }
+    const { opening, users } = unanswered.get(constraints);
+    const loan = {
+        release: () => users.delete(loan) && users.size === 0 && stopTracks(loan.stream)
+    };
+    users.add(loan);
+    return Object.assign(loan, { stream: await opening });
+};
+
+const storedState = async (name) => {
+    const status = await navigator.permissions?.query({ name }).catch(() => null);
+    return STATES[status?.state] ?? "undetermined";
+};
+
 /** Makes a sensor's `permission({ ask })`; see permission.js. */
 export const browserPermission = (name, constraints) => {
     // Safari before 16 cannot be asked, and later ones forget: remember this page's answer.
@@ -10,13 +37,13 @@ export const browserPermission = (name, constraints) => {
     return async ({ ask = false } = {}) => {
         // Browsers hide the sensors from a page that is not on https.
         if (!navigator.mediaDevices) return "denied";
-        const status = await navigator.permissions?.query({ name }).catch(() => null);
-        const known = STATES[status?.state] ?? "undetermined";
+        const known = await storedState(name);
         if (known !== "undetermined") return known;
-        if (ask && answer !== "granted") {
-            answer = await navigator.mediaDevices.getUserMedia(constraints).then(
-                (stream) => {
-                    stopTracks(stream);
+        // Even after a grant, which may have lapsed since.
+        if (ask) {
+            answer = await borrowStream(constraints).then(
+                ({ release }) => {
+                    release();
                     return "granted";
                 },
                 (error) => (error.name === "NotAllowedError" ? "denied" : "undetermined")
@@ -27,17 +54,28 @@ export const browserPermission = (name, constraints) => {
 };
 
 /**
+ * Resolves to whether the browser gives the camera with no question. Only what it says before this
+ * page has asked is proof: a lasting grant alone shows in the devices' names by then.
+ */
+export const checkLastingGrant = async () => {
+    const devices = (await navigator.mediaDevices?.enumerateDevices()) ?? [];
+    const isNamed = devices.some(({ kind, label }) => kind === "videoinput" && label);
+    return isNamed || (await storedState("camera")) !== "undetermined";
+};
+
+/**
  * Opens a media stream and hands it to `start(stream)`, which resolves to its own clean-up.
  * A track that the system mutes or ends, as for a call, is a fault. Returns `{ close() }`.
  */
 export const openStream = (constraints, onFault, start) => {
     let isOpen = true;
-    let stream;
+    let loan;
     let cleanUp;
 
     const begin = async () => {
-        stream = await navigator.mediaDevices.getUserMedia(constraints);
-        if (!isOpen) return stopTracks(stream);
+        loan = await borrowStream(constraints);
+        if (!isOpen) return loan.release();
+        const { stream } = loan;
         const [track] = stream.getTracks();
         track.onmute = track.onended = () =>
             onFault(new Error("The system interrupted it."));
@@ -52,7 +90,7 @@ export const openStream = (constraints, onFault, start) => {
             try {
                 await cleanUp?.();
             } finally {
-                if (stream) stopTracks(stream);
+                loan?.release();
             }
         }
     };

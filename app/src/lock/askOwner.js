@@ -35,9 +35,9 @@ export const selectLockIsOn = ({ settings, pin }, canAsk) =>
     settings.lockEvents && (USES_PIN ? pin.hash !== null : canAsk !== false);
 
 /** Resolves to whether away mode may be stopped here: the lock is off, or the owner passed it. */
-export const mayDisarm = async () => {
+export const mayDisarm = async (title = "Disarm away mode") => {
     const isGuarded =
         store.getState().monitor.state !== "idle" &&
         selectLockIsOn(store.getState(), await canCheckOwner());
-    return !isGuarded || askOwner("Disarm away mode");
+    return !isGuarded || askOwner(title);
 };

@@ -5,7 +5,7 @@ import { v4 as uuid } from "uuid";
 import { SYNC } from "@/config";
 
 import { gapClosed } from "./gapsSlice";
-import { armed, disarmed, paused } from "./monitorSlice";
+import { armed, disarmed, paused, resumed } from "./monitorSlice";
 import { settingsChanged } from "./settingsSlice";
 
 // The home's position never leaves the phone, and no phone can undo another's lock.
@@ -34,6 +34,9 @@ const initialState = {
     offline: false,
     quotaFull: false,
     cursor: "0",
+    // The server's run that gave the cursor, and the last one that began with data lost to a backup.
+    run: null,
+    restoredRun: null,
     unsentSettings: {},
     // The main phone's newest arm or disarm, and the newest detection it has announced.
     command: null,
@@ -109,6 +112,7 @@ export const connectionSlice = createSlice({
                 addToJournal(connection, { ...payload, type: "gap" })
             )
             .addCase(armed, noteMode("armed"))
+            .addCase(resumed, noteMode("armed"))
             .addCase(paused, noteMode("paused"))
             .addCase(disarmed, noteMode("idle"))
             .addCase(settingsChanged, (connection, { payload, meta }) => {

@@ -4,7 +4,7 @@ import { connectionSlice } from "./connectionSlice";
 import { gapsSlice } from "./gapsSlice";
 import { listeners } from "./listeners";
 import { lockSlice } from "./lockSlice";
-import { monitorSlice, paused } from "./monitorSlice";
+import { armed, monitorSlice, paused, relaunched } from "./monitorSlice";
 import { noticesSlice } from "./noticesSlice";
 import { createSaver, readSlices } from "./persistence";
 import { pinSlice } from "./pinSlice";
@@ -62,6 +62,8 @@ export const restoreState = () =>
         store.dispatch(restored(slices));
         // A kill may have come between storing the connection and storing the settings.
         store.dispatch(settingsChanged(store.getState().connection.unsentSettings));
+        if (store.getState().monitor.isLeaving) store.dispatch(armed("manual"));
+        if (store.getState().monitor.state !== "idle") store.dispatch(relaunched());
         // A new process is not watching, whatever the last one was doing.
         if (store.getState().monitor.state === "armed") store.dispatch(paused());
         store.subscribe(saveState);

@@ -1,5 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+import { AWAY } from "@/config";
+
 import { gapClosed } from "./gapsSlice";
 import { roleChosen } from "./profileSlice";
 
@@ -8,6 +10,8 @@ const stamped = (changedBy) => ({ payload: { changedBy, at: new Date().toISOStri
 const enter = (monitor, state, { changedBy, at }) => {
     monitor.state = state;
     monitor.changedAt = at;
+    monitor.isLeaving = false;
+    monitor.staysPaused = false;
     monitor.changedBy = changedBy ?? monitor.changedBy;
 };
 
@@ -19,11 +23,18 @@ const initialState = {
     awaySince: null,
     watchedUntil: null,
     unwatchedMs: 0,
-    lastAway: null
+    lastAway: null,
+    // Whether "Time to leave" is counting down.
+    isLeaving: false,
+    // Whether the owner has stopped a paused phone from resuming by itself.
+    staysPaused: false,
+    // When it last resumed by itself, and how many launches in a row have ended soon after that.
+    resumedAt: null,
+    briefLaunches: 0
 };
 
 /**
- * The sub phone's MonitorState. `armedAt` is the last arming or resuming, and `awaySince` the
+ * The sub phone's MonitorState. `armedAt` is the last arming or resuming that was asked for, and `awaySince` the
  * arming from idle, since when it has missed `unwatchedMs`. `watchedUntil` is the last moment known to be watched, so a relaunch can say
  * since when it was not. `lastAway` is the `{ from, until }` that the owner has yet to be told of.
  */
@@ -41,9 +52,33 @@ export const monitorSlice = createSlice({
                 if (monitor.state === "idle") monitor.unwatchedMs = 0;
                 monitor.lastAway = null;
                 enter(monitor, "armed", payload);
+                monitor.resumedAt = null;
+                monitor.briefLaunches = 0;
                 monitor.armedAt = payload.at;
                 monitor.watchedUntil = payload.at;
             }
+        },
+        resumed: {
+            prepare: () => stamped(null),
+            reducer: (monitor, { payload }) => {
+                enter(monitor, "armed", payload);
+                // Release 1.0.0 stored only `armedAt`.
+                monitor.awaySince ??= monitor.armedAt;
+                monitor.resumedAt = payload.at;
+                monitor.watchedUntil = payload.at;
+            }
+        },
+        leavingChanged: (monitor, { payload: isLeaving }) => {
+            monitor.isLeaving = isLeaving;
+        },
+        heldPaused: (monitor) => {
+            monitor.staysPaused = true;
+        },
+        relaunched: (monitor) => {
+            const lastedMs =
+                Date.parse(monitor.watchedUntil) - Date.parse(monitor.resumedAt);
+            monitor.briefLaunches =
+                lastedMs < AWAY.steadyMs ? monitor.briefLaunches + 1 : 0;
         },
         paused: {
             prepare: () => stamped(null),
@@ -79,5 +114,14 @@ export const monitorSlice = createSlice({
             )
 });
 
-export const { armed, paused, disarmed, lastAwayDismissed, watched } =
-    monitorSlice.actions;
+export const {
+    armed,
+    resumed,
+    leavingChanged,
+    heldPaused,
+    relaunched,
+    paused,
+    disarmed,
+    lastAwayDismissed,
+    watched
+} = monitorSlice.actions;

@@ -18,18 +18,27 @@ export const sensorsSlice = createSlice({
         isLighting: false,
         // The model that tells people from pets: "off", "loading", "ready", "slow" or "down".
         model: "off",
-        // "ok", "low", or "full" when clips are no longer kept.
+        // "ok", "low", "peopleOnly" when only people's clips are kept, or "full" when none are.
         space: "ok",
         // Whether the system may evict stored events, as a browser can.
         evictable: false,
         // Why the last event could not be stored whole, or null.
         failure: null,
+        // Why storage failed its last test, or null, and how many events wait for it in memory.
+        storageFault: null,
+        waitingCount: 0,
+        // Whether the browser may ask for the camera again, and whether it keeps no copy of the app.
+        grantMayLapse: false,
+        needsServerToStart: false,
         // The battery's `level` from 0 to 1, or null if unknown, and whether it is `unplugged`.
         battery: { level: null, unplugged: false },
         // Whether the system has refused to keep the screen on.
         screenMayLock: false,
         // Seconds left of "Time to leave", or null.
-        leavingInSec: null
+        leavingInSec: null,
+        // Seconds until a paused phone resumes by itself, or null, and why it last could not.
+        resumingInSec: null,
+        resumeFault: null
     },
     reducers: {
         sensorsChanged: (sensors, { payload }) => {

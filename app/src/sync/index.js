@@ -12,6 +12,7 @@ import { showError } from "@/utils/showError";
 
 import { codeInLink, readCode } from "./client/address";
 import { changeConnection, currentConnection } from "./client/connection";
+import { purgePastDeletes } from "./client/deletes";
 import { showSyncError } from "./client/errors";
 import { heartbeat } from "./client/heartbeat";
 import { notifier } from "./client/notifier";
@@ -28,7 +29,9 @@ const POLLS_PER_HEARTBEAT = SYNC.heartbeatEveryMs / SYNC.pollEveryMs;
 const showGeofenceError = showError("Auto switching failed");
 
 const purge = () =>
-    purgeRemoteEvents().catch(showError("Expired events were not removed"));
+    purgeRemoteEvents()
+        .then(purgePastDeletes)
+        .catch(showError("Expired events were not removed"));
 
 const keepInvitation = (link) => {
     const invitation = {

@@ -5,7 +5,7 @@ import { createCooldown } from "@/capture/cooldown";
 /** The events that triggers at these times make: for each, the times that it took in. */
 const eventsFrom = (times) => {
     const events = [];
-    const fire = createCooldown(({ atMs }) => {
+    const { fire } = createCooldown(({ atMs }) => {
         const event = [atMs];
         events.push(event);
         return { merge: (trigger) => event.push(trigger.atMs) };

@@ -11,7 +11,7 @@ import { countEvents, formatElapsed, formatMoment } from "@/utils/eventText";
 
 /** The time armed, or since when nothing has been watched, and today's count of events. */
 const BannerFigures = () => {
-    const { state, armedAt, watchedUntil } = useSelector(({ monitor }) => monitor);
+    const { state, awaySince, watchedUntil } = useSelector(({ monitor }) => monitor);
     const now = useNow(SECOND);
     // Worked out at each tick, so the count follows midnight, the clock and the time zone.
     const midnight = moment(now).startOf("day");
@@ -21,7 +21,7 @@ const BannerFigures = () => {
 
     const time =
         state === "armed"
-            ? formatElapsed(now - Date.parse(armedAt))
+            ? formatElapsed(now - Date.parse(awaySince))
             : `Since ${formatMoment(watchedUntil, now)}`;
     const today = count === undefined ? "" : ` · ${countEvents(count)} today`;
 

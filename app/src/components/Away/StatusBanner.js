@@ -1,17 +1,15 @@
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 
-import { arm } from "@/away/arming";
-import { selectArmedStatus, selectPhase } from "@/away/monitoringStatus";
-import Button from "@/components/Common/Button";
+import { selectArmedStatus, selectIsStoring, selectPhase } from "@/away/monitoringStatus";
 import Label from "@/components/Common/Label";
-import { showError } from "@/utils/showError";
 
 import Banner from "./Banner";
 import BannerFigures from "./BannerFigures";
+import PausedBanner from "./PausedBanner";
 
 /** Says what away mode is really doing, whenever it is anything but idle. */
 const StatusBanner = () => {
-    const dispatch = useDispatch();
+    const isStoring = useSelector(selectIsStoring);
     const phase = useSelector(selectPhase);
     const leavingInSec = useSelector((state) => state.sensors.leavingInSec);
     const { title, troubles, monitoring } = useSelector(selectArmedStatus);
@@ -24,20 +22,9 @@ const StatusBanner = () => {
             </Banner>
         );
     }
-    if (phase === "paused") {
-        const resume = () => dispatch(arm("manual")).catch(showError("Cannot resume"));
-        return (
-            <Banner
-                tone="warning"
-                title="Paused – not watching"
-                action={<Button kind="primary" label="Resume" onPress={resume} />}
-            >
-                <BannerFigures />
-            </Banner>
-        );
-    }
+    if (phase === "paused") return <PausedBanner />;
 
-    const quietTone = troubles.length > 0 ? "warning" : "muted";
+    const quietTone = troubles.length > 0 || !isStoring ? "warning" : "muted";
     return (
         <Banner tone={monitoring ? "monitoring" : quietTone} title={title}>
             {troubles.length > 0 && <Label tone="warning">{troubles.join(" · ")}</Label>}

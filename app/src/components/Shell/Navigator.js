@@ -6,6 +6,7 @@ import LockGate from "@/components/Lock/LockGate";
 import { guardedNameOf, selectIsAway } from "@/components/Lock/guardedAreas";
 import { LOCK } from "@/config";
 import { useAppState } from "@/hooks/useAppState";
+import { useOfflineCopy } from "@/hooks/useOfflineCopy";
 import { locked } from "@/state/lockSlice";
 import { selectRole } from "@/state/profileSlice";
 import { colors } from "@/theme";
@@ -20,6 +21,7 @@ const withLock = ({ route, children }) => (
 );
 
 const Navigator = () => {
+    useOfflineCopy();
     const dispatch = useDispatch();
     const role = useSelector(selectRole);
     const open = useSelector((state) => state.lock.open);

@@ -1,5 +1,7 @@
+import { openCollection } from "@/device/database";
+
 import { api } from "./api";
-import { currentConnection } from "./connection";
+import { actsAs, currentConnection, onServerClock } from "./connection";
 import { showSyncError } from "./errors";
 import { createJobQueue } from "./jobQueue";
 
@@ -10,8 +12,25 @@ export const deletes = createJobQueue({
     work: ({ id }, signal) => api.delete(`/events/${id}`, { signal })
 });
 
+// Kept until the events would have expired, since a restored server has forgotten them.
+const pastDeletes = openCollection("pastDeletes", ({ expiresAt }) => expiresAt);
+
+/** Queues every past delete again. */
+export const repeatDeletes = async () => {
+    for (const event of await pastDeletes.range()) await deletes.add(event);
+};
+
+/** Forgets the deletes of events that have expired. */
+export const purgePastDeletes = async () => {
+    const before = new Date(onServerClock()).toISOString();
+    for (const { id } of await pastDeletes.range({ before }))
+        await pastDeletes.remove(id);
+};
+
 /** Resolves once the delete is stored. The server hears of it as soon as it can. */
 export const deleteOnServer = async (event) => {
+    const { id, detectedAt, expiresAt } = event;
+    if (actsAs("main")) await pastDeletes.put({ id, detectedAt, expiresAt });
     await deletes.add(event);
     deletes.drain().catch(showSyncError);
 };

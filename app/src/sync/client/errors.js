@@ -12,7 +12,8 @@ const MESSAGES = {
 const OFFLINE = ["unreachable", "timeout", "internal", "wrongServer"];
 const SHOWN_BY_BADGE = [
     ...OFFLINE,
-    ...["signedOut", "stopped", "unauthorized", "notAdmitted", "unpaired", "quotaFull"]
+    ...["signedOut", "stopped", "unauthorized", "notAdmitted", "unpaired", "quotaFull"],
+    ...["storageUnavailable", "noSpace"]
 ];
 
 /** An error with a `code`, and a `message` for the owner. */
@@ -37,7 +38,7 @@ export const readable = (error) => {
     return syncError("refused", `The server refused the request (error ${status}).`);
 };
 
-/** A `catch` handler for background work. It leaves out what the offline badge shows. */
+/** A `catch` handler for background work. It leaves out what the offline badge or the banner shows. */
 export const showSyncError = (error) => {
     if (!SHOWN_BY_BADGE.includes(error.code)) showError("Sync failed")(error);
 };

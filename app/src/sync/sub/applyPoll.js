@@ -25,6 +25,7 @@ export const applyOnSub = async ({ state, changes }) => {
     const onServer = {
         mode: state.reportedState,
         ...state.sensors,
+        isStoring: state.isStoring,
         troubles: state.troubles.join()
     };
     const isCurrent = shallowEqual(onServer, selectReport(store.getState()));

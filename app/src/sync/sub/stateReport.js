@@ -1,4 +1,4 @@
-import { selectMotionStatus } from "@/away/monitoringStatus";
+import { selectIsStoring, selectMotionStatus } from "@/away/monitoringStatus";
 import { selectTroubles } from "@/away/troubles";
 import { store } from "@/state";
 import { modesReported } from "@/state/connectionSlice";
@@ -13,6 +13,7 @@ export const selectReport = (state) => {
         mode: state.monitor.state,
         motion: selectMotionStatus(state) === motion ? motion : "down",
         sound,
+        isStoring: selectIsStoring(state),
         troubles: selectTroubles(state).join()
     };
 };
@@ -21,10 +22,17 @@ export const selectReport = (state) => {
 export const stateReport = createReporter(
     () => {
         if (!actsAs("sub")) return null;
-        const { state, changedAt, changedBy } = store.getState().monitor;
-        const { motion, sound } = selectReport(store.getState());
+        const { state, changedAt, changedBy, resumedAt } = store.getState().monitor;
+        const { motion, sound, isStoring } = selectReport(store.getState());
         const troubles = selectTroubles(store.getState());
-        return { state, changedAt, changedBy, sensors: { motion, sound }, troubles };
+        return {
+            state,
+            changedAt,
+            changedBy: resumedAt && resumedAt === changedAt ? null : changedBy,
+            sensors: { motion, sound },
+            isStoring,
+            troubles
+        };
     },
     async (body, options) => {
         const sentAt = new Date().toISOString();

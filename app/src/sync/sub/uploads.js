@@ -20,7 +20,11 @@ const versionOf = ({ trigger, clipStatus, photos, revision }) =>
         .join(" ")
         .trim();
 
-const isUnsent = (event) => event.sentAs !== versionOf(event);
+const isUnchanged = (event) => event.sentAs === versionOf(event);
+
+// After a server is restored from a backup, every event is offered to it again.
+const isUnsent = (event) =>
+    !isUnchanged(event) || (event.sentAfter ?? null) !== currentConnection().restoredRun;
 
 const postEvent = async (event, signal) => {
     // Marked first, so that a delete follows the event even if this answer is lost.
@@ -42,6 +46,7 @@ const postEvent = async (event, signal) => {
             durationSec: clip.durationSec,
             preRollSec: clip.preRollSec
         },
+        isRepeat: isUnchanged(event),
         sentAt: new Date().toISOString()
     };
     return (await api.post("/events", body, { signal })).data.event;
@@ -70,9 +75,12 @@ const isStillKept = async (id, photo) => {
     return Boolean(event && findPhoto(event, photo));
 };
 
+const wasClipSent = ({ clip, sentAs }) =>
+    Boolean(clip?.cloudAssetId && sentAs?.startsWith(currentConnection().id));
+
 const sendPhotos = async (event, signal) => {
     if (!isUnsent(event)) return;
-    const sentAs = versionOf(event);
+    const sent = { sentAs: versionOf(event), sentAfter: currentConnection().restoredRun };
     let onServer = await postEvent(event, signal);
     // The cover goes first, in case the phone is about to be taken.
     const isCover = ({ index }) => index === event.cover;
@@ -90,17 +98,23 @@ const sendPhotos = async (event, signal) => {
     }
     // The server may ask for a person's clip at once, and the next poll could be too late.
     const { videoRequest } = onServer;
-    if (event.clip && videoRequest?.status === "pending") {
-        await queueClip(event, videoRequest.id);
+    const isLost = wasClipSent(event) && !onServer.clip?.url;
+    if (event.clip && (videoRequest?.status === "pending" || isLost)) {
+        await queueClip(event, videoRequest?.id);
         clips.drain().catch(showSyncError);
     }
-    await noteAssets(onServer, { sentAs });
+    await noteAssets(onServer, sent);
 };
 
 const sendClip = async (event, signal) => {
     await postEvent(event, signal);
+    // Short storage may have taken the clip since it was asked for.
+    if (!event.clip) return;
+    const query = wasClipSent(event) ? "?again=true" : "";
     const file = { name: event.clip.localUri, type: "video/mp4" };
-    await noteAssets((await upload(`/events/${event.id}/clip`, file, signal)).event);
+    await noteAssets(
+        (await upload(`/events/${event.id}/clip${query}`, file, signal)).event
+    );
 };
 
 const sendingQueue = (name, send) =>
