@@ -1,6 +1,5 @@
-import { readFileSync } from "node:fs";
-
 import { expect, test } from "./support/fixtures.js";
+import { medianMemory, memoryOf } from "./support/memory.js";
 import { button } from "./support/page.js";
 import { storedEvents, storedNames } from "./support/storage.js";
 import { expectWholeClip, provoke } from "./support/timedEvents.js";
@@ -9,32 +8,9 @@ import { IGNORING_TIME_CODE, timedRoom } from "./support/timedRoom.js";
 const DURATION_MS = 20 * 60_000;
 // Past the cooldown, and no multiple of a segment, so the triggers fall at every phase of one.
 const EVERY_MS = 32_250;
-const MB = 1e6;
 
-const median = (values) => values.toSorted((a, b) => a - b)[values.length >> 1];
 const range = (values, digits = 0) =>
     `${Math.min(...values).toFixed(digits)} to ${Math.max(...values).toFixed(digits)}`;
-
-/** The page's heap after a collection, and on Linux all that its process holds, in MB. */
-const memoryOf = async (page) => {
-    const session = await page.context().newCDPSession(page);
-    await session.send("HeapProfiler.collectGarbage");
-    const { usedSize } = await session.send("Runtime.getHeapUsage");
-    await session.detach();
-    if (process.platform !== "linux") return { heap: usedSize / MB, process: 0 };
-
-    const browser = await page.context().browser().newBrowserCDPSession();
-    const { processInfo } = await browser.send("SystemInfo.getProcessInfo");
-    await browser.detach();
-    const sizes = processInfo
-        .filter(({ type }) => type === "renderer")
-        .map(
-            ({ id }) =>
-                readFileSync(`/proc/${id}/status`, "utf8").match(/RssAnon:\s+(\d+)/)[1] *
-                1024
-        );
-    return { heap: usedSize / MB, process: Math.max(...sizes) / MB };
-};
 
 test("the browser build stays armed for 20 minutes with flat memory", async ({
     openPhone
@@ -67,10 +43,9 @@ test("the browser build stays armed for 20 minutes with flat memory", async ({
     const lateness = (name) =>
         range(runs.filter(({ act }) => act === name).map(({ lateMs }) => lateMs));
     // The first events warm the page up.
-    const [early, late] = [runs.slice(5, 12), runs.slice(-7)].map((some) => ({
-        heap: median(some.map(({ memory }) => memory.heap)),
-        process: median(some.map(({ memory }) => memory.process))
-    }));
+    const [early, late] = [runs.slice(5, 12), runs.slice(-7)].map((some) =>
+        medianMemory(some.map(({ memory }) => memory))
+    );
     const events = await storedEvents(page);
     console.table({
         "Triggers expected": runs.length,

@@ -14,7 +14,7 @@ export const IGNORING_TIME_CODE = {
 /**
  * Returns a `prepare` for `openPhone` that puts a drawn room behind getUserMedia. The page gets
  * `room.wave()`, `room.clap()`, `room.visit(base64Jpeg)`, which carries a photo across the room,
- * and `room.openedAt`, when the camera was last opened. While `room.isDark`, only the app's white
+ * and `room.openedAt`, when the camera was last opened. The picture stands still at `room.frozenAt`. While `room.isDark`, only the app's white
  * screen lights it.
  */
 export const timedRoom = (width, height) => (page) =>
@@ -32,7 +32,7 @@ export const timedRoom = (width, height) => (page) =>
             let waveUntil = 0;
             let visitor = null;
             setInterval(() => {
-                const now = Date.now();
+                const now = window.room.frozenAt ?? Date.now();
                 for (let i = 0; i < 10; i++)
                     box(i % 2 ? "#999" : "#bbb", (i * width) / 10, 0, width / 10, height);
                 if (now < waveUntil)

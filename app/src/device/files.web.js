@@ -30,9 +30,9 @@ export const files = {
     // Bytes, not a Blob: Safari refuses Blobs in private windows.
     write: (name, bytes) =>
         change(async (contents, sizes) => {
-            const [before = 0] = await Promise.all([
-                sizes.get(name),
+            const [, before = 0] = await Promise.all([
                 contents.put(bytes.slice(), name),
+                sizes.get(name),
                 sizes.put(bytes.length, name)
             ]);
             return bytes.length - before;

@@ -6,6 +6,7 @@ import { createArchive } from "@/capture/archive";
 import { createEngine } from "@/capture/engine";
 import { createEventRecorder } from "@/capture/eventRecorder";
 import { createScreenLight } from "@/capture/screenLight";
+import { storageError } from "@/capture/storageErrors";
 import { FRAME, SECOND, VIDEO } from "@/config";
 
 import { film, record, room, withShape } from "../detection/scenes";
@@ -57,10 +58,18 @@ const memoryStorage = () => {
     const collections = {};
     const inside = (folder) =>
         [...contents.keys()].filter((name) => name.startsWith(`${folder}/`));
+    const disk = { isStalled: false, freeBytes: Infinity };
+    const unlessStalled =
+        (work) =>
+        async (...args) => {
+            if (disk.isStalled) throw storageError("storageUnavailable");
+            return work(...args);
+        };
     return {
         contents,
+        disk,
         files: {
-            write: async (name, bytes) => contents.set(name, bytes),
+            write: unlessStalled((name, bytes) => contents.set(name, bytes)),
             read: async (name) => contents.get(name),
             list: async (folder) => [
                 ...new Set(
@@ -71,13 +80,13 @@ const memoryStorage = () => {
             ],
             remove: async (name) =>
                 [name, ...inside(name)].forEach((each) => contents.delete(each)),
-            freeBytes: async () => Infinity
+            freeBytes: async () => disk.freeBytes
         },
         openCollection: (name) => {
             const records = (collections[name] ??= new Map());
             return {
                 get: async (id) => records.get(id) ?? null,
-                put: async (value) => records.set(value.id, value),
+                put: unlessStalled((value) => records.set(value.id, value)),
                 remove: async (id) => records.delete(id),
                 range: async () => [...records.values()]
             };
@@ -193,11 +202,12 @@ export const armHome = ({ actors = [], bangs = [], light = 1, ...chosen }) => {
     return {
         model,
         lightings,
+        disk: storage.disk,
         fileCount: () => storage.contents.size,
 
-        runUntil: async (seconds) => {
+        runUntil: async (seconds, expectedFailures = []) => {
             while (nowMs < seconds * SECOND) await step();
-            expect(failures).toEqual([]);
+            expect([...new Set(failures.splice(0))]).toEqual(expectedFailures);
         },
 
         stop: engine.stop,

@@ -1,0 +1,59 @@
+/** What goes wrong for a page that is left alone. */
+
+/** Holds a write open on every store for `ms`, as Safari does while it asks about space. */
+export const stallStorage = (page, ms) =>
+    page.evaluate(
+        (forMs) =>
+            new Promise((resolve) => {
+                const opening = indexedDB.open("home-camera");
+                opening.onsuccess = () => {
+                    const db = opening.result;
+                    const transaction = db.transaction(
+                        [...db.objectStoreNames],
+                        "readwrite"
+                    );
+                    const untilMs = Date.now() + forMs;
+                    const keepBusy = () => {
+                        if (Date.now() < untilMs)
+                            transaction.objectStore("files").get("none").onsuccess =
+                                keepBusy;
+                    };
+                    transaction.oncomplete = () => resolve(db.close());
+                    keepBusy();
+                };
+            }),
+        ms
+    );
+
+/** A `prepare` step that gives the page `loseConnections()`, which kills them as Safari does: with no event. */
+export const allowLostConnections = (page) =>
+    page.addInitScript(() => {
+        const used = new Set();
+        const lost = new WeakSet();
+        const { transaction } = IDBDatabase.prototype;
+        IDBDatabase.prototype.transaction = function (...args) {
+            if (lost.has(this))
+                throw new DOMException(
+                    "Connection to Indexed Database server lost.",
+                    "UnknownError"
+                );
+            used.add(this);
+            return transaction.apply(this, args);
+        };
+        window.loseConnections = () => used.forEach((db) => lost.add(db));
+    });
+
+/** Hides the page for `ms`, as a glance at another app does. */
+export const hideFor = (page, ms) =>
+    page.evaluate(async (forMs) => {
+        const show = (value) => {
+            Object.defineProperty(document, "visibilityState", {
+                value,
+                configurable: true
+            });
+            document.dispatchEvent(new Event("visibilitychange"));
+        };
+        show("hidden");
+        await new Promise((resolve) => setTimeout(resolve, forMs));
+        show("visible");
+    }, ms);
