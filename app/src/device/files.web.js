@@ -6,6 +6,8 @@ import { quota, total } from "./quota";
 const PROBE = "probe";
 const BATCH = 100;
 
+let hasPassedProbe = false;
+
 const typeOf = (name) => (name.endsWith(".jpg") ? "image/jpeg" : "video/mp4");
 
 // "0" is the character after "/", so this is every name below the folder.
@@ -86,7 +88,8 @@ export const files = {
     // It takes every store, so that a write that hangs in any of them is noticed.
     probe: async () => {
         const isInDoubt =
-            quota.isTight() && (await quota.freeBytes()) < STORAGE.photosBytes;
+            !hasPassedProbe ||
+            (quota.isTight() && (await quota.freeBytes()) < STORAGE.photosBytes);
         const bytes = new Uint8Array(isInDoubt ? STORAGE.photosBytes : 1);
         await change(
             async (contents) => {
@@ -95,6 +98,7 @@ export const files = {
             },
             ["files", "sizes", "records"]
         );
+        hasPassedProbe = true;
     },
 
     protect: async () => (await navigator.storage?.persist?.()) ?? false
