@@ -22,7 +22,7 @@ export const DISK = {
     reserveStepBytes: MB / 2
 };
 export const RUNS_REMEMBERED = 1000;
-export const PURGE_BATCH = 100;
+export const PURGE_BATCH = 40;
 export const PAGE = {
     events: 30,
     mostEvents: 100,
