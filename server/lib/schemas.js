@@ -83,6 +83,8 @@ export const settingsBody = z
         radiusM: within(RADIUS_M),
         autoSwitch: z.boolean(),
         syncToMain: z.boolean(),
+        // Not a setting: how long ago the owner chose `syncToMain`.
+        sendingChosenAgoMs: z.int().min(0),
         fetchPeopleClips: z.boolean(),
         motionSens: z.enum(SENSITIVITIES),
         soundSens: z.enum(SENSITIVITIES),

@@ -19,7 +19,7 @@ const roleTaken = (role) =>
 const wrongSetupCode = () =>
     new ApiError(
         "badCode",
-        "That is not the setup code. The server prints a new one each time it starts."
+        "That is not the setup code. The server prints a new one each time it starts, and when a phone leaves."
     );
 
 const alreadyPaired = () =>

@@ -52,8 +52,15 @@ export const stateController = (context) => {
 
         readSettings: ({ device }) => ({ settings: accounts.settings(device.accountId) }),
 
-        mergeSettings: ({ device: { accountId, role }, body }) => {
-            const fields = settingsBody.parse(body);
+        mergeSettings: ({ device, body }) => {
+            const { accountId, role } = device;
+            const { sendingChosenAgoMs = 0, ...fields } = settingsBody.parse(body);
+            if (
+                "syncToMain" in fields &&
+                !accounts.chooseSending(device, fields.syncToMain, sendingChosenAgoMs)
+            ) {
+                delete fields.syncToMain;
+            }
             // Whoever holds the sub phone must not keep its clips from being fetched.
             if (role === "sub") delete fields.fetchPeopleClips;
             if (fields.syncToMain === false && accounts.settings(accountId).syncToMain) {

@@ -6,6 +6,11 @@ import { CLOCK_TOLERANCE_MS, PAIRING_CODE_LIFETIME_MS } from "../limits.js";
 import { hashCode, makeCode } from "../secrets.js";
 import { toIso } from "../time.js";
 
+const OFF_COLUMNS = { main: ["mainOffAt", "subOffAt"], sub: ["subOffAt", "mainOffAt"] };
+
+// A password stands before an "@", and a key after a "?".
+const mayHoldSecret = (url) => /[@?]/.test(url ?? "");
+
 /** Accounts, with their shared settings and their one pairing code. */
 export const accountModel = ({ db, now }) => {
     const settings = (id) =>
@@ -26,11 +31,27 @@ export const accountModel = ({ db, now }) => {
         mergeSettings: (id, fields) => {
             const before = settings(id);
             const merged = { ...before, ...fields };
+            if (mayHoldSecret(merged.feedUrl)) delete merged.feedUrl;
             if (merged.syncToMain && !before.syncToMain)
                 db.run("UPDATE accounts SET sendingSince = ? WHERE id = ?", now(), id);
             const sql = "UPDATE accounts SET settings = ? WHERE id = ?";
             db.run(sql, JSON.stringify(merged), id);
             return merged;
+        },
+
+        /**
+         * Notes that a phone turned sending on or off `agoMs` ago, and returns whether that stands.
+         * An "off" always does, and an "on" unless the other phone's "off" is newer.
+         */
+        chooseSending: ({ accountId, role }, isOn, agoMs) => {
+            const at = now() - agoMs;
+            const [own, other] = OFF_COLUMNS[role];
+            if (isOn) {
+                const sql = `SELECT 1 FROM accounts WHERE id = ? AND ${other} > ?`;
+                return !db.get(sql, accountId, at);
+            }
+            db.run(`UPDATE accounts SET ${own} = ? WHERE id = ?`, at, accountId);
+            return true;
         },
 
         /** The main phone may have turned sending off since the sub phone last polled. */

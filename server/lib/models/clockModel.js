@@ -21,6 +21,11 @@ export const clockModel = ({ db, now, monotonic }) => {
             byMs
         );
         db.run("UPDATE pairingCodes SET expiresAt = expiresAt + ?", byMs);
+        db.run(
+            "UPDATE accounts SET mainOffAt = mainOffAt + ?, subOffAt = subOffAt + ?",
+            byMs,
+            byMs
+        );
     };
 
     return {

@@ -110,6 +110,12 @@ export const MIGRATIONS = [
     CREATE INDEX eventsByLabel ON events (accountId, label, detectedAt);
 
     ALTER TABLE accounts ADD sendingSince INTEGER NOT NULL DEFAULT 0;
+    -- When each phone last turned sending off.
+    ALTER TABLE accounts ADD mainOffAt INTEGER;
+    ALTER TABLE accounts ADD subOffAt INTEGER;
+    -- A feed's address is not kept if it may hold a password or a key.
+    UPDATE accounts SET settings = json_remove(settings, '$.feedUrl')
+        WHERE settings ->> 'feedUrl' GLOB '*[@?]*';
 
     CREATE TABLE alerts (
         seq INTEGER PRIMARY KEY,
