@@ -12,6 +12,9 @@ import {
 } from "@/state/monitorSlice";
 import { sensorsChanged } from "@/state/sensorsSlice";
 
+// Someone is at this phone, and can read why it does not arm.
+const ASKED_HERE = ["manual", "siri"];
+
 let countdown = null;
 // Numbers each arm and disarm, so that one still waiting for a permission yields to a later one.
 let requests = 0;
@@ -64,7 +67,12 @@ export const arm = (changedBy) => async (dispatch, getState) => {
     const request = ++requests;
     const isManual = changedBy === "manual";
     // Nobody may be there to answer a question, unless the owner has just tapped.
-    await requireSensing({ ask: isManual });
+    await requireSensing({ ask: isManual }).catch((error) => {
+        if (!error.denied || !ASKED_HERE.includes(changedBy)) throw error;
+        dispatch(sensorsChanged({ armRefusal: error.message }));
+        throw Object.assign(error, { isShown: true });
+    });
+    dispatch(sensorsChanged({ armRefusal: null }));
 
     const { monitor, settings } = getState();
     if (request !== requests || monitor.state === "armed") return;
@@ -80,6 +88,7 @@ export const resumeUnasked = () => async (dispatch, getState) => {
     await requireSensing({ ask: false });
     const { state, staysPaused } = getState().monitor;
     if (state === "paused" && !staysPaused) dispatch(resumed());
+    dispatch(sensorsChanged({ armRefusal: null }));
 };
 
 /** Disarms this phone, or cancels the countdown. */

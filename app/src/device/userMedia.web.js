@@ -29,12 +29,22 @@ const storedState = async (name) => {
     return STATES[status?.state] ?? "undetermined";
 };
 
-/** Makes a sensor's `permission({ ask })`; see permission.js. */
+const describeFault = (sensor, { name, message }) => {
+    if (name === "NotFoundError") return `This browser finds no ${sensor}.`;
+    return ["NotReadableError", "AbortError"].includes(name)
+        ? `The ${sensor} is busy. Close the app or tab that is using it, then try again.`
+        : `The ${sensor} did not open: ${message || name}`;
+};
+
+/**
+ * Makes a sensor's `permission({ ask, onFault })`; see permission.js. A browser asks by opening the
+ * sensor, and `onFault(error)` hears why that failed if it was not the owner's refusal.
+ */
 export const browserPermission = (name, constraints) => {
     // Safari before 16 cannot be asked, and later ones forget: remember this page's answer.
     let answer = "undetermined";
 
-    return async ({ ask = false } = {}) => {
+    return async ({ ask = false, onFault } = {}) => {
         // Browsers hide the sensors from a page that is not on https.
         if (!navigator.mediaDevices) return "denied";
         const known = await storedState(name);
@@ -46,7 +56,11 @@ export const browserPermission = (name, constraints) => {
                     release();
                     return "granted";
                 },
-                (error) => (error.name === "NotAllowedError" ? "denied" : "undetermined")
+                (error) => {
+                    if (error.name === "NotAllowedError") return "denied";
+                    onFault?.(new Error(describeFault(name, error)));
+                    return "undetermined";
+                }
             );
         }
         return answer;

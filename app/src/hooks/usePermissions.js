@@ -11,8 +11,8 @@ const read = ({ name, permission }, options) =>
     });
 
 /**
- * For a list of `{ name, permission }`, returns their statuses by name, and `ask(entry)`, which
- * resolves to the owner's answer. They are read again on return from the system's Settings.
+ * For a list of `{ name, permission }`, returns their statuses by name, and `ask(entry, options)`,
+ * which resolves to the owner's answer. They are read again on return from the system's Settings.
  */
 export const usePermissions = (entries) => {
     const queryClient = useQueryClient();
@@ -24,8 +24,8 @@ export const usePermissions = (entries) => {
         }))
     });
 
-    const ask = async (entry) => {
-        const status = await read(entry, { ask: true });
+    const ask = async (entry, options) => {
+        const status = await read(entry, { ...options, ask: true });
         queryClient.setQueryData(keyOf(entry), status);
         return status;
     };

@@ -38,7 +38,9 @@ export const sensorsSlice = createSlice({
         leavingInSec: null,
         // Seconds until a paused phone resumes by itself, or null, and why it last could not.
         resumingInSec: null,
-        resumeFault: null
+        resumeFault: null,
+        // Why the owner's Arm or Resume was refused, until they have read it, or null.
+        armRefusal: null
     },
     reducers: {
         sensorsChanged: (sensors, { payload }) => {

@@ -10,11 +10,13 @@ export const OPEN_SETTINGS = openSystemSettings && {
 
 /**
  * Returns a `catch` handler that tells the owner what failed and why. An error that is `denied`
- * a permission also offers the system's settings.
+ * a permission also offers the system's settings, one with its own `title` gets that, and one that
+ * `isShown` on the screen already gets no toast.
  */
 export const showError = (title) => (error) => {
+    if (error.isShown) return;
     const offer = error.denied && OPEN_SETTINGS;
-    toast.error(title, {
+    toast.error(error.title ?? title, {
         id: title,
         description: error.message,
         action: offer ? { label: offer.label, onClick: offer.onPress } : undefined

@@ -161,6 +161,20 @@ test("a refused photo library is not reported as saved", async () => {
     expect(screen.queryByText("Saved to Photos")).toBeNull();
 });
 
+test("Save to Photos reports a failure, and then copies the photo", async () => {
+    const app = await withEvents(() => [eventFrom(HOUR)]);
+    const { Asset, photoLibrary } = require("expo-media-library");
+    jest.spyOn(Asset, "create").mockRejectedValueOnce(new Error("Photos is full."));
+    await app.press(/^Motion, /);
+    await app.press("Save to Photos");
+    expect(screen.getByText("Photos is full.")).toBeOnTheScreen();
+    expect(photoLibrary.assets).toEqual([]);
+
+    await app.press("Save to Photos");
+    expect(screen.getByText("Saved to Photos")).toBeOnTheScreen();
+    expect(photoLibrary.assets).toMatchObject([{ mediaType: "image" }]);
+});
+
 test("a list that cannot be read says why, and can be tried again", async () => {
     const app = await renderApp({ role: "sub" });
     jest.spyOn(app.archive, "page").mockRejectedValueOnce(new Error("The disk refused."));

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useSelector, useStore } from "react-redux";
 
 import { startAwayMode } from "@/away/awayMode";
+import { startLeftoverExpiry } from "@/away/leftovers";
 import { selectPhase } from "@/away/monitoringStatus";
 import { useBattery } from "@/device/battery";
 import { ModelHost, modelThread } from "@/device/modelThread";
@@ -13,18 +14,23 @@ import { sensorsChanged } from "@/state/sensorsSlice";
 
 import FloatingPreview from "./FloatingPreview";
 import { SlotContext } from "./PreviewSlot";
+import RefusalDialog from "./RefusalDialog";
 
 /** Runs away mode and holds the camera above all screens, so that no navigation stops them. */
 const SensorHost = ({ children }) => {
     const store = useStore();
     const isSub = useSelector(selectRole) === "sub";
+    const isMain = useSelector(selectRole) === "main";
     const phase = useSelector(selectPhase);
     const isLighting = useSelector((state) => state.sensors.isLighting);
     const pathname = usePathname();
     const [keepAwake] = useSetting("keepAwake");
     const [slot, setSlot] = useState(null);
 
-    useEffect(() => startAwayMode(store), [store]);
+    useEffect(
+        () => (isMain ? startLeftoverExpiry() : startAwayMode(store)),
+        [store, isMain]
+    );
     useEffect(() => {
         if (isSub) modelThread.prepare();
     }, [isSub]);
@@ -50,6 +56,7 @@ const SensorHost = ({ children }) => {
             {children}
             {isSub && <FloatingPreview slot={isLighting ? null : slot} />}
             <ModelHost />
+            <RefusalDialog />
         </SlotContext>
     );
 };

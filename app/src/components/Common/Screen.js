@@ -1,19 +1,19 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
 
 import { COLUMN_WIDTH, colors, space } from "@/theme";
 import { goBack } from "@/utils/navigation";
 
 import IconButton from "./IconButton";
 import Label from "./Label";
+import ScreenArea from "./ScreenArea";
 
 /**
  * A titled page in one column. `onBack={null}` hides the way back, `actions` go beside the
  * title, and `scroll={false}` is for a page with a list of its own.
  */
 const Screen = ({ title, onBack = goBack, actions, scroll = true, children }) => (
-    <SafeAreaView style={styles.screen}>
+    <ScreenArea style={styles.screen}>
         <View style={[styles.column, styles.header]}>
             {onBack && (
                 <IconButton
@@ -39,7 +39,7 @@ const Screen = ({ title, onBack = goBack, actions, scroll = true, children }) =>
         ) : (
             <View style={[styles.column, styles.fill]}>{children}</View>
         )}
-    </SafeAreaView>
+    </ScreenArea>
 );
 
 const styles = StyleSheet.create({

@@ -14,6 +14,7 @@ import MediaBox from "./MediaBox";
 import Neighbours from "./Neighbours";
 import PhotoArea from "./PhotoArea";
 import SaveButton from "./SaveButton";
+import { useClipStatus } from "./useClipStatus";
 
 // Of the window's height, so that the buttons under a tall picture stay in view.
 const TALLEST = 0.5;
@@ -25,6 +26,7 @@ const NO_PHOTOS = {
 
 const EventDetail = ({ event, now }) => {
     const sideways = useSideways();
+    const clipStatus = useClipStatus(event);
     const { height } = useWindowDimensions();
     // Photos and clip share a shape, which is known once the first photo has loaded.
     const [aspectRatio, setAspectRatio] = useState(16 / 9);
@@ -69,15 +71,14 @@ const EventDetail = ({ event, now }) => {
                     ) : (
                         <MediaBox
                             message={
-                                NO_PHOTOS[event.clipStatus] ??
-                                "This event has no photos here."
+                                NO_PHOTOS[clipStatus] ?? "This event has no photos here."
                             }
                         />
                     )}
                 </View>
                 {!isCoverLater && later}
                 <View style={area}>
-                    <ClipArea event={event} shape={shape} />
+                    <ClipArea event={{ ...event, clipStatus }} shape={shape} />
                 </View>
             </View>
             {assets.length > 0 && (

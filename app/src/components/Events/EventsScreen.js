@@ -130,7 +130,7 @@ const EventsScreen = () => {
                 onViewableItemsChanged={onViewable}
                 ListHeaderComponent={
                     <View style={styles.warnings}>
-                        <StorageWarnings />
+                        {role === "sub" && <StorageWarnings />}
                     </View>
                 }
                 ListFooterComponent={

@@ -2,12 +2,12 @@ import { useLocalSearchParams } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
 import { ResumableZoom, fitContainer } from "react-native-zoom-toolkit";
 
 import IconButton from "@/components/Common/IconButton";
 import Label from "@/components/Common/Label";
 import Placeholder from "@/components/Common/Placeholder";
+import ScreenArea from "@/components/Common/ScreenArea";
 import { useEvent } from "@/hooks/useEvent";
 import { RADIUS, colors, space } from "@/theme";
 import { allPhotosOf, takenAt } from "@/utils/eventPhotos";
@@ -45,7 +45,7 @@ const PhotoScreen = () => {
                 </ResumableZoom>
             )}
             {!photo && !isPending && <Placeholder title="This photo is gone" />}
-            <SafeAreaView style={styles.overlay}>
+            <ScreenArea style={styles.overlay}>
                 <IconButton
                     icon={X}
                     label="Close"
@@ -57,7 +57,7 @@ const PhotoScreen = () => {
                         {formatSecond(takenAt(event, photo))}
                     </Label>
                 )}
-            </SafeAreaView>
+            </ScreenArea>
         </View>
     );
 };

@@ -4,9 +4,9 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import { toast } from "sonner-native";
 
 import Button from "@/components/Common/Button";
+import ConfirmedButton from "@/components/Common/ConfirmedButton";
 import Label from "@/components/Common/Label";
 import Screen from "@/components/Common/Screen";
 import Stepper from "@/components/Common/Stepper";
@@ -23,6 +23,13 @@ const HOME_ZOOM = 14;
 // A crosshair is placed to within a few points, and the home must lie inside the radius.
 const AIM_POINTS = 5;
 
+const REMOVAL = {
+    kind: "danger",
+    title: "Remove the home location?",
+    message: "This phone forgets where home is, and auto switching turns off.",
+    confirmLabel: "Remove it"
+};
+
 const HomeLocation = () => {
     const dispatch = useDispatch();
     const { latitude, longitude, radiusM } = useSelector((state) => state.settings);
@@ -32,10 +39,10 @@ const HomeLocation = () => {
     const sideways = width > height;
     const isCloseEnough = metresPerPoint(view) * AIM_POINTS <= radiusM;
 
-    const save = ({ latitude, longitude }) => {
+    const save = ({ latitude, longitude }) =>
         dispatch(settingsChanged({ latitude, longitude }));
-        toast.success("Home location saved");
-    };
+    const remove = () =>
+        dispatch(settingsChanged({ latitude: null, longitude: null, autoSwitch: false }));
     const locating = useMutation({
         mutationFn: () => currentPosition(),
         onError: showError("Your position was not found"),
@@ -53,7 +60,7 @@ const HomeLocation = () => {
                     style={sideways ? styles.beside : styles.below}
                     contentContainerStyle={styles.controls}
                 >
-                    <Label size="small" tone="muted">
+                    <Label role="status" size="small" tone={home ? "text" : "muted"}>
                         {home
                             ? `Home is at ${formatPlace(home)}. It never leaves this phone.`
                             : "The map has no streets, so it is easiest to set this at home. It never leaves this phone."}
@@ -82,6 +89,15 @@ const HomeLocation = () => {
                         value={radiusM}
                         onChange={(next) => dispatch(settingsChanged({ radiusM: next }))}
                     />
+                    {home && (
+                        <ConfirmedButton
+                            label="Remove home"
+                            kind="danger"
+                            question={REMOVAL}
+                            action={remove}
+                            failure="The home is not removed"
+                        />
+                    )}
                 </ScrollView>
             </View>
         </Screen>

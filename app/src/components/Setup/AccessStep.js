@@ -1,7 +1,9 @@
+import { useState } from "react";
 import { View } from "react-native";
 
 import Button from "@/components/Common/Button";
 import Label from "@/components/Common/Label";
+import Warning from "@/components/Common/Warning";
 import LockRow from "@/components/Lock/LockRow";
 import { usePermissions } from "@/hooks/usePermissions";
 
@@ -23,8 +25,11 @@ const AccessStep = ({ role, onBack, onDone }) => {
             ({ name, optional }) => !optional && statuses[name] === status
         );
     const unasked = needed("undetermined");
+    const [faults, setFaults] = useState([]);
+    const onFault = ({ message }) => setFaults((earlier) => [...earlier, message]);
     const askForAll = async () => {
-        for (const entry of unasked) await ask(entry);
+        setFaults([]);
+        for (const entry of unasked) await ask(entry, { onFault });
     };
 
     const buttons = (
@@ -57,6 +62,7 @@ const AccessStep = ({ role, onBack, onDone }) => {
                 })}
             </View>
             {role === "sub" && <LockRow role={role} />}
+            {faults.length > 0 && <Warning>{faults.join(" ")}</Warning>}
             <AccessWarning refused={needed("denied")} />
         </Step>
     );
