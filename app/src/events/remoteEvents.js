@@ -3,7 +3,7 @@ import { v4 as uuid } from "uuid";
 import { EVENTS, SYNC } from "@/config";
 import { api } from "@/sync/client/api";
 import { actsAs, onServerClock } from "@/sync/client/connection";
-import { deleteOnServer, deletes } from "@/sync/client/deletes";
+import { deleteOnServer, deletedIds } from "@/sync/client/deletes";
 import { PERSISTED, queryClient } from "@/utils/queryClient";
 
 import {
@@ -26,8 +26,7 @@ const isGone = ({ id, expiresMs }) =>
 
 const isLive = ({ id, expiresAt }) => !isGone({ id, expiresMs: Date.parse(expiresAt) });
 
-const recallDeletes = async () =>
-    (await deletes.jobs()).forEach(({ id }) => deleted.add(id));
+const recallDeletes = async () => (await deletedIds()).forEach((id) => deleted.add(id));
 
 const filterOf = (view) => (view === "people" ? { only: view } : {});
 

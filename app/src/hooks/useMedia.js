@@ -1,10 +1,13 @@
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
+
+import { mayLoadLater, onServerAnswering } from "@/events/failedLoads";
 
 import { useEventSource } from "./useEventSource";
 
 /**
  * Opens an event's photo or clip for as long as it is shown. Returns `{ uri, error, retry }`,
- * with neither of the first two while it opens or when there is no `asset`.
+ * with neither of the first two while it opens or when there is no `asset`. One that failed for want of
+ * the server is opened again when the server is back.
  */
 export const useMedia = (event, asset) => {
     const source = useEventSource();
@@ -30,5 +33,11 @@ export const useMedia = (event, asset) => {
     }, [key]);
 
     const { uri, error } = result.key === key ? result : {};
-    return { uri, error, retry: () => setAttempt(attempt + 1) };
+    const retry = useCallback(() => setAttempt((count) => count + 1), []);
+    useEffect(
+        () => (mayLoadLater(error) ? onServerAnswering(retry) : undefined),
+        [error, retry]
+    );
+
+    return { uri, error, retry };
 };

@@ -38,6 +38,13 @@ const initialState = {
     run: null,
     restoredRun: null,
     unsentSettings: {},
+    // When the owner switched sending on this phone, in ms, or null if the server's word did.
+    sendingChosenAt: null,
+    // The addresses of servers that have yet to hear that this phone disconnected.
+    untoldServers: [],
+    // Requests whose answer was lost: a command's `{ id, type, at }`, and an unpairing.
+    unconfirmedCommand: null,
+    isUnpairUnconfirmed: false,
     // The main phone's newest arm or disarm, and the newest detection it has announced.
     command: null,
     announcedUntil: "",
@@ -72,7 +79,11 @@ export const connectionSlice = createSlice({
     name: "connection",
     initialState,
     reducers: {
-        connectionReset: (connection, { payload }) => ({ ...initialState, ...payload }),
+        connectionReset: ({ untoldServers }, { payload }) => ({
+            ...initialState,
+            untoldServers,
+            ...payload
+        }),
         connectionChanged: (connection, { payload }) => {
             Object.assign(connection, payload);
         },
@@ -123,7 +134,8 @@ export const connectionSlice = createSlice({
             }),
     selectors: {
         selectSignedIn: (connection) => connection.id !== null,
-        selectPaired: (connection) => connection.partnerId !== null
+        selectPaired: (connection) => connection.partnerId !== null,
+        selectIsOffUnsent: (connection) => connection.unsentSettings.syncToMain === false
     }
 });
 
@@ -136,7 +148,8 @@ export const {
     journalSent,
     commandSeen
 } = connectionSlice.actions;
-export const { selectSignedIn, selectPaired } = connectionSlice.selectors;
+export const { selectSignedIn, selectPaired, selectIsOffUnsent } =
+    connectionSlice.selectors;
 
 /** Whether this phone has this role, by its own choice and on the server. */
 export const selectActsAs = ({ profile, connection }, role) =>

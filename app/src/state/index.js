@@ -51,7 +51,7 @@ export const store = configureStore({
     middleware: (defaults) => defaults().prepend(listeners.middleware)
 });
 
-/** Resolves once every change so far is stored. Changes are also saved without it. */
+/** Resolves to whether every change so far is stored. Changes are also saved without it. */
 export const saveState = createSaver(durableNames, store.getState);
 
 let restoring;

@@ -25,7 +25,7 @@ export const readSlices = async (names) => {
 };
 
 /**
- * Returns `save()`, which writes the slices that changed and resolves when they are stored.
+ * Returns `save()`, which writes the slices that changed and resolves to whether they are stored.
  * A failed write is shown, and tried again by the next call.
  */
 export const createSaver = (names, getState) => {
@@ -38,7 +38,10 @@ export const createSaver = (names, getState) => {
             stored[name] = state[name];
         }
     };
+    const tell = (error) => {
+        showError("Your changes are not saved")(error);
+        return false;
+    };
     let queue = Promise.resolve();
-    return () =>
-        (queue = queue.then(writeChanges).catch(showError("Your changes are not saved")));
+    return () => (queue = queue.then(writeChanges).then(() => true, tell));
 };

@@ -16,6 +16,7 @@ import { purgePastDeletes } from "./client/deletes";
 import { showSyncError } from "./client/errors";
 import { heartbeat } from "./client/heartbeat";
 import { notifier } from "./client/notifier";
+import { noteSendingChange } from "./client/settings";
 import { describeTrouble } from "./client/wording";
 import { keepGeofence, resetGeofence, selectActiveHome } from "./main/geofence";
 import { sendJournal } from "./sub/journal";
@@ -73,6 +74,7 @@ export const startSync = () => {
         appState.subscribe(onAppState),
         followArchive(),
         guardDeletes(),
+        onStateChange(({ settings }) => settings.syncToMain, noteSendingChange),
         onStateChange(({ connection }) => connection.offline, reportOnline),
         onStateChange(
             ({ connection, profile }) => [connection.id, connection.role, profile.role],

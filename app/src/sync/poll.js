@@ -20,14 +20,14 @@ export const poll = async () => {
     // The id differs if this phone joined a pairing and never received the answer.
     changeConnection({ id: data.accountId });
     setPartner(data.devices.find(({ id }) => id !== deviceId)?.id ?? null);
-    if (data.wasRestored) await makeUpForRestore(data.run);
+    if (data.wasRestored) await makeUpForRestore(data);
     takeSettings(data.settings);
     if (actsAs("main")) await applyOnMain(data);
     if (actsAs("sub")) await applyOnSub(data);
 
     // What the changes caused is stored before the cursor moves past them.
-    await saveState();
-    if (currentConnection().id !== data.accountId) return;
+    const isSaved = await saveState();
+    if (!isSaved || currentConnection().id !== data.accountId) return;
     changeConnection({ cursor: data.cursor, run: data.run });
     if (data.more) await poll();
 };

@@ -1,3 +1,4 @@
+import { retryFailedLoads } from "@/events/failedLoads";
 import { store } from "@/state";
 import { selectPaired } from "@/state/connectionSlice";
 import { coalesce } from "@/sync/client/coalesce";
@@ -6,12 +7,14 @@ import { deletes } from "@/sync/client/deletes";
 import { showSyncError } from "@/sync/client/errors";
 import { acceptInvitation } from "@/sync/client/session";
 import { pushSettings } from "@/sync/client/settings";
+import { tellUntoldServers } from "@/sync/client/untoldServers";
 import { keepGeofence } from "@/sync/main/geofence";
 import { runCommands } from "@/sync/sub/runCommands";
 import { stateReport } from "@/sync/sub/stateReport";
 import { hurryUploads, sendUploads } from "@/sync/sub/uploads";
 
 import { heartbeat } from "./client/heartbeat";
+import { settleLostAnswers } from "./lostAnswers";
 import { poll } from "./poll";
 import { sendJournal } from "./sub/journal";
 import { eraseHidden } from "./sub/ownDeletes";
@@ -23,7 +26,10 @@ const exchange = async () => {
     await stateReport.send();
     await heartbeat.send();
     await pushSettings();
+    const beforePoll = currentConnection();
     await poll();
+    retryFailedLoads();
+    await settleLostAnswers(beforePoll);
     if (actsAs("sub") && selectPaired(store.getState())) await runCommands();
     await sendJournal();
 };
@@ -36,6 +42,7 @@ const catchUp = async () => {
 
 /** One cycle of reports, polls and commands. It never rejects, and does not wait for uploads. */
 export const syncNow = coalesce(async () => {
+    tellUntoldServers();
     await acceptInvitation();
     if (store.getState().profile.role === "sub") eraseHidden().catch(showSyncError);
     if (!currentConnection().id) return;

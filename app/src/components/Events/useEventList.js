@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useDispatch, useStore } from "react-redux";
 
 import { EVENTS } from "@/config";
@@ -59,9 +59,15 @@ export const useEventList = (view, now) => {
     const isShort =
         rowCount < EVENTS.rowsToFill && data?.pages.length < EVENTS.pagesAtOnce;
     const mayLoad = hasMore && !query.isFetching && !query.isError;
+    // So is a page that failed, once the list loads again.
+    const owesPage = useRef(false);
+    const { isFetchNextPageError } = query;
     useEffect(() => {
-        if (isShort && mayLoad) fetchNextPage();
-    }, [isShort, mayLoad, data, fetchNextPage]);
+        owesPage.current ||= isFetchNextPageError;
+        if (!mayLoad || !(isShort || owesPage.current)) return;
+        owesPage.current = false;
+        fetchNextPage();
+    }, [isShort, mayLoad, isFetchNextPageError, data, fetchNextPage]);
 
     return {
         query,

@@ -10,7 +10,9 @@ import { showError } from "@/utils/showError";
 /** Why this phone cannot use its server now, with the way out. Nothing when all is well. */
 const ConnectionWarning = () => {
     const trouble = useSelector(describeTrouble, shallowEqual);
-    const { id, prompt, offline } = useSelector((state) => state.connection);
+    const { id, prompt, offline, untoldServers } = useSelector(
+        (state) => state.connection
+    );
     const mustSignIn = Boolean(id && prompt);
     const { mutate, isPending } = useMutation({
         mutationFn: () => (mustSignIn ? signInAgain().then(syncNow) : syncNow()),
@@ -22,6 +24,14 @@ const ConnectionWarning = () => {
         return (
             <Warning action={mustSignIn && action("Sign in again")}>
                 {trouble.body}
+            </Warning>
+        );
+    }
+    if (!id && untoldServers.length > 0) {
+        return (
+            <Warning>
+                The server has not heard yet that this phone disconnected. This phone
+                keeps trying while the app is open.
             </Warning>
         );
     }

@@ -23,7 +23,7 @@ const DisconnectSection = () => {
                 kind="danger"
                 question={QUESTION}
                 action={disconnect}
-                failure="Disconnected, but the server was not told"
+                failure="Disconnected, but the server has not heard yet"
             />
         </Section>
     );

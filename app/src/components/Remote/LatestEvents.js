@@ -7,6 +7,7 @@ import Warning from "@/components/Common/Warning";
 import { MINUTE } from "@/config";
 import { summaryQuery } from "@/events/remoteEvents";
 import { useNow } from "@/hooks/useNow";
+import { selectIsOffUnsent } from "@/state/connectionSlice";
 import { countEvents, formatSpan } from "@/utils/eventText";
 import { eventHref } from "@/utils/navigation";
 
@@ -23,6 +24,7 @@ const describeNews = ({ newCount, newPeopleCount }) => {
 const LatestEvents = () => {
     const seen = useSelector((state) => state.seen);
     const sending = useSelector((state) => state.settings.syncToMain);
+    const isOffUnsent = useSelector(selectIsOffUnsent);
     const now = useNow(MINUTE);
     const { data: summary } = useQuery({
         ...summaryQuery(seen.until),
@@ -35,7 +37,8 @@ const LatestEvents = () => {
         ) ?? [];
     const hints = [
         summary ? describeNews(summary) : "Photos and clips of the last 7 days",
-        !sending && "Sending is off, so new events stay on the sub phone"
+        isOffUnsent && "The server has not heard yet that sending is off",
+        !sending && !isOffUnsent && "Sending is off, so new events stay on the sub phone"
     ];
 
     return (

@@ -4,6 +4,8 @@ import { useSelector } from "react-redux";
 import ConfirmedButton from "@/components/Common/ConfirmedButton";
 import Label from "@/components/Common/Label";
 import Section from "@/components/Common/Section";
+import Warning from "@/components/Common/Warning";
+import { useQuickPolls } from "@/hooks/useQuickPolls";
 import { selectRole } from "@/state/profileSlice";
 import { readCode } from "@/sync/client/address";
 import { unpair } from "@/sync/client/session";
@@ -14,12 +16,20 @@ import SendingRow from "./SendingRow";
 const PairedSection = () => {
     const isSub = useSelector(selectRole) === "sub";
     const [typed, setTyped] = useState("");
+    const isUnconfirmed = useSelector((state) => state.connection.isUnpairUnconfirmed);
+    useQuickPolls(isUnconfirmed);
     const other = isSub ? "main phone" : "sub phone";
     const setupCode = isSub ? readCode(typed) : undefined;
 
     return (
         <Section title="Pairing">
             <Label size="heading">{`Paired with the ${other}`}</Label>
+            {isUnconfirmed && (
+                <Warning>
+                    Unpair may or may not have reached the server. This phone keeps
+                    asking.
+                </Warning>
+            )}
             <SendingRow />
             {isSub && (
                 <CodeField

@@ -29,9 +29,11 @@ const SubPhonePanel = () => {
     });
 
     const status = describeSubPhone(known, connection, now);
-    const progress = describeCommand(connection.command, known, now);
+    const progress = describeCommand(connection, now);
     useQuickPolls(
-        connection.command?.status === "pending" || known?.reason === "starting"
+        connection.command?.status === "pending" ||
+            Boolean(connection.unconfirmedCommand) ||
+            known?.reason === "starting"
     );
     const mainAction = known?.state === "armed" ? "disarm" : "arm";
 

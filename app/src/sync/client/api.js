@@ -37,11 +37,18 @@ const checkAnswer = (response) => {
     return response;
 };
 
-/** Posts to a route that needs no token, at any address. */
-export const postUnsigned = (address, path, body) =>
+/** A request to any address, apart from the connection and its token. */
+export const requestAt = (address, config) =>
     axios
-        .post(path, body, { ...OPTIONS, baseURL: address })
+        .request({ ...OPTIONS, ...config, baseURL: address })
         .then(checkAnswer, (error) => Promise.reject(readable(error)));
+
+/** Posts to a route that needs no token, at any address. */
+export const postUnsigned = (address, url, data) =>
+    requestAt(address, { method: "post", url, data });
+
+/** Whether an error says that the server has no place for this phone any more. */
+export const meansSignedOut = ({ code }) => code in SIGNED_OUT_BY;
 
 /** Sends this phone's secret to a sign-in route and stores the token. Gives `{ id, role }`. */
 export const requestToken = async (address, path, fields) => {

@@ -15,6 +15,12 @@ export const deletes = createJobQueue({
 // Kept until the events would have expired, since a restored server has forgotten them.
 const pastDeletes = openCollection("pastDeletes", ({ expiresAt }) => expiresAt);
 
+/** The ids of the events that this phone has deleted, whether or not the server has heard. */
+export const deletedIds = async () => [
+    ...(await deletes.jobs()).keys(),
+    ...(await pastDeletes.range()).map(({ id }) => id)
+];
+
 /** Queues every past delete again. */
 export const repeatDeletes = async () => {
     for (const event of await pastDeletes.range()) await deletes.add(event);

@@ -23,6 +23,18 @@ export const syncError = (code, message = MESSAGES[code]) =>
 /** Whether an error means that the server is out of reach or out of order. */
 export const meansOffline = ({ code }) => OFFLINE.includes(code);
 
+/** The error for a request that got no answer, and so may or may not have been carried out. */
+export const unconfirmedError = (error) =>
+    Object.assign(
+        syncError(
+            error.code,
+            "The server did not answer. You will be told the result when it does."
+        ),
+        {
+            title: "The result is not known yet"
+        }
+    );
+
 /** Turns a failure of axios into a `syncError`, with the server's own code if it sent one. */
 export const readable = (error) => {
     if (!error.isAxiosError) return error;

@@ -12,7 +12,8 @@ import {
     withdrawConsent
 } from "./connection";
 import { credentialsFor } from "./credentials";
-import { meansOffline } from "./errors";
+import { meansOffline, syncError, unconfirmedError } from "./errors";
+import { noteUntold, tellOfDisconnect } from "./untoldServers";
 
 // Each role always sends its own consent setting, so that a server cannot switch it on.
 const CONSENT = { sub: "syncToMain", main: "autoSwitch" };
@@ -29,6 +30,8 @@ const chosenSettings = (role) => {
 };
 
 const enter = async (address, path, fields) => {
+    // Or the server would let this phone back in by its secret, whatever the code.
+    await tellOfDisconnect(address);
     const { id, role } = await requestToken(address, path, fields);
     if (id === currentConnection().id && address === currentConnection().address) return;
     withdrawConsent();
@@ -42,10 +45,16 @@ const enter = async (address, path, fields) => {
 export const join = (address, code) => enter(address, "/pairing/join", { code });
 
 /** Signs in with the server's setup code, or with a pairing code, which also pairs. */
-export const connect = (address, code) =>
-    code.length === CODE_LENGTH.pairing
-        ? join(address, code)
-        : enter(address, "/auth/session", { setupCode: code });
+export const connect = async (address, code) => {
+    const { pairing, setup } = CODE_LENGTH;
+    if (code.length === pairing) return join(address, code);
+    if (code.length === setup)
+        return enter(address, "/auth/session", { setupCode: code });
+    throw syncError(
+        "badCode",
+        `A pairing code has ${pairing} letters and digits, and the setup code has ${setup}. This has ${code.length}.`
+    );
+};
 
 /** Uses the link that opened the app, once a role is chosen and the server answers. */
 export const acceptInvitation = async () => {
@@ -83,14 +92,29 @@ export const setPartner = (partnerId) => {
 
 /** Removes the other phone, which may be lost or stolen. The sub phone needs the `setupCode`. */
 export const unpair = async (setupCode) => {
-    await api.delete(`/devices/${currentConnection().partnerId}`, {
-        headers: { "Setup-Code": setupCode }
-    });
+    try {
+        await api.delete(`/devices/${currentConnection().partnerId}`, {
+            headers: { "Setup-Code": setupCode }
+        });
+    } catch (error) {
+        if (!meansOffline(error)) throw error;
+        changeConnection({ isUnpairUnconfirmed: true });
+        throw unconfirmedError(error);
+    }
+    changeConnection({ isUnpairUnconfirmed: false });
     setPartner(null);
 };
 
-/** Takes this phone off the server, and signs it out even if the server cannot be told. */
+/** Takes this phone off the server, and signs it out. A server that is out of reach is told later. */
 export const disconnect = async (prompt) => {
-    const { deviceId } = await credentialsFor(currentConnection().address);
-    await api.delete(`/devices/${deviceId}`).finally(() => dropConnection(prompt));
+    const { address } = currentConnection();
+    const { deviceId } = await credentialsFor(address);
+    try {
+        await api.delete(`/devices/${deviceId}`);
+    } catch (error) {
+        noteUntold(address);
+        throw error;
+    } finally {
+        dropConnection(prompt);
+    }
 };

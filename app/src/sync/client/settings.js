@@ -4,11 +4,33 @@ import { settingsChanged } from "@/state/settingsSlice";
 import { showError } from "@/utils/showError";
 
 import { api } from "./api";
-import { currentConnection } from "./connection";
+import { changeConnection, currentConnection } from "./connection";
+import { notifier } from "./notifier";
+
+/** Notes when sending was switched, if it was on this phone. Call it at each change. */
+export const noteSendingChange = () => {
+    const isOwn = "syncToMain" in currentConnection().unsentSettings;
+    changeConnection({ sendingChosenAt: isOwn ? Date.now() : null });
+};
+
+// The server lets no "on" beat a newer "off". Of unknown age, an "on" counts as old and an
+// "off" as new.
+const withAge = (fields) => {
+    if (!("syncToMain" in fields)) return fields;
+    const now = Date.now();
+    const chosenAt = currentConnection().sendingChosenAt ?? (fields.syncToMain ? 0 : now);
+    return { ...fields, sendingChosenAgoMs: Math.max(0, now - chosenAt) };
+};
 
 const send = async (fields) => {
     try {
-        await api.put("/settings", fields);
+        const { data } = await api.put("/settings", withAge(fields));
+        if (fields.syncToMain && !data.settings.syncToMain) {
+            await notifier.notify(
+                "Sending stays off",
+                "It was turned off on the other phone. Turn it on again if you want it."
+            );
+        }
     } catch (error) {
         if (error.code !== "invalid") throw error;
         // One refused value must not hold back the rest, now or for ever.

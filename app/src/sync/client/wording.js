@@ -15,6 +15,30 @@ export const describePending = ({ type }) => ({
     body: "The sub phone has not answered yet. The command fails after 10 minutes."
 });
 
+/** The `{ title, body }` for a command whose answer was lost. */
+export const describeUnconfirmed = ({ type }) => ({
+    title: `${COMMAND_NAMES[type]} command is not confirmed`,
+    body: "It may or may not have reached the server. This phone keeps asking."
+});
+
+/** The `{ title, body }` for such a command, once it is known whether it `hasArrived`. */
+export const describeArrival = ({ type }, hasArrived) =>
+    hasArrived
+        ? {
+              title: `${COMMAND_NAMES[type]} command was sent`,
+              body: "It did reach the server."
+          }
+        : { title: `${COMMAND_NAMES[type]} command was not sent`, body: GOALS[type] };
+
+/** The `{ title, body }` for an unpairing whose answer was lost, once the result is known. */
+export const describeUnpairing = (isStillPaired) =>
+    isStillPaired
+        ? {
+              title: "The phones are still paired",
+              body: "Unpair did not reach the server. Try again."
+          }
+        : { title: "The phones are unpaired", body: "Unpair did reach the server." };
+
 /** The `{ title, body }` for a failed command. */
 export const describeFailure = ({ type, failure, detail }) =>
     failure === "expired"

@@ -3,7 +3,8 @@ import { v4 as uuid } from "uuid";
 import { commandSeen, selectPaired } from "@/state/connectionSlice";
 import { presenceSettled } from "@/state/presenceSlice";
 import { api } from "@/sync/client/api";
-import { syncError } from "@/sync/client/errors";
+import { changeConnection } from "@/sync/client/connection";
+import { meansOffline, syncError, unconfirmedError } from "@/sync/client/errors";
 
 import { announcePending } from "./announce";
 
@@ -17,6 +18,7 @@ export const postCommand = (body) => async (dispatch, getState) => {
     }
     const { data } = await api.post("/commands", body);
     dispatch(commandSeen(data.command));
+    changeConnection({ unconfirmedCommand: null });
     // This command replaces any older one that the geofence failed to send.
     dispatch(presenceSettled());
     const { state, appForeground } = data.state;
@@ -25,9 +27,16 @@ export const postCommand = (body) => async (dispatch, getState) => {
 
 /** A thunk that sends "arm" or "disarm" from the main phone, and resolves to the command. */
 export const issueCommand = (type, changedBy) => async (dispatch) => {
+    const id = uuid();
     const { command, isListening } = await dispatch(
-        postCommand({ id: uuid(), type, changedBy })
-    );
+        postCommand({ id, type, changedBy })
+    ).catch((error) => {
+        if (!meansOffline(error)) throw error;
+        changeConnection({
+            unconfirmedCommand: { id, type, at: new Date().toISOString() }
+        });
+        throw unconfirmedError(error);
+    });
     if (!isListening) await announcePending(command);
     return command;
 };

@@ -56,9 +56,12 @@ const sendCrossing = async ({ id, kind }, isRetry) => {
         title: `Away mode did not ${verb}`,
         body: "The server could not be reached. Open Home Camera to try again."
     };
+    // The command matters more than this safeguard, and goes without it if need be.
     const callOff = isRetry
         ? null
-        : await raiseNotification(failure, LOCATION.failureNoticeDelayMs / SECOND);
+        : await raiseNotification(failure, LOCATION.failureNoticeDelayMs / SECOND).catch(
+              () => null
+          );
     try {
         const command = { id, type, changedBy: "geofence" };
         const { isListening } = await store.dispatch(postCommand(command));
@@ -98,16 +101,19 @@ const forgetPresence = async () => {
     await saveState();
 };
 
+const turnOff = (reason) => {
+    store.dispatch(settingsChanged({ autoSwitch: false }));
+    return notifier.notify("Auto switching was turned off", reason);
+};
+
 const register = async () => {
     if (!activeHome()) return forgetPresence();
     if ((await locationPermission()) === "granted") {
-        return geofence.start(circlesAround(activeHome()));
+        return geofence
+            .start(circlesAround(activeHome()))
+            .catch(({ message }) => turnOff(message));
     }
-    store.dispatch(settingsChanged({ autoSwitch: false }));
-    await notifier.notify(
-        "Auto switching was turned off",
-        "It needs location access set to Always, with Precise Location on."
-    );
+    await turnOff("It needs location access set to Always, with Precise Location on.");
 };
 
 /**

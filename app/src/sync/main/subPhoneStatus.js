@@ -2,7 +2,11 @@ import { PAUSE_REASONS, describeSubPhoneTrouble } from "home-camera-server/wordi
 
 import { describeDetecting } from "@/away/sensorWording";
 import { DAY, SYNC } from "@/config";
-import { describeFailure, describePending } from "@/sync/client/wording";
+import {
+    describeFailure,
+    describePending,
+    describeUnconfirmed
+} from "@/sync/client/wording";
 
 const NAMES = { idle: "Idle", armed: "Armed", paused: "Paused", offline: "Offline" };
 const GOALS = { arm: "armed", disarm: "idle" };
@@ -38,13 +42,18 @@ export const describeSubPhone = (known, { offline, prompt }, now) => {
     };
 };
 
-/** The `{ title, body, tone }` for the last arm or disarm, or null if it no longer matters. */
-export const describeCommand = (command, known, now) => {
+/** Whether the sub phone, by its `state` or its changes of `modes`, has since done what a command asked. */
+export const isGoalReached = ({ type, issuedAt }, state, modes) =>
+    state?.state === GOALS[type] ||
+    modes.some((mode) => mode.state === GOALS[type] && mode.changedAt > issuedAt);
+
+/** The `{ title, body, tone }` for the connection's last arm or disarm, or null if it no longer matters. */
+export const describeCommand = ({ command, unconfirmedCommand }, now) => {
+    if (unconfirmedCommand)
+        return { ...describeUnconfirmed(unconfirmedCommand), tone: "warning" };
     if (!command || now - Date.parse(command.issuedAt) > DAY) return null;
     if (command.status === "pending")
         return { ...describePending(command), tone: "warning" };
-    const isMoot =
-        command.failure === "superseded" || known?.state === GOALS[command.type];
-    if (command.status === "done" || isMoot) return null;
+    if (command.status === "done" || command.failure === "superseded") return null;
     return { ...describeFailure(command), tone: "danger" };
 };
