@@ -161,6 +161,8 @@ describe("while away mode is on", () => {
         await app.setAppState("background");
         await app.setAppState("active");
         faceId().error = null;
+        // Or resuming by itself would leave Events first.
+        await app.press("Stay paused");
         await app.open("/events");
         expect(showsEvent()).toBe(true);
 
