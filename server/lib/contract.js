@@ -67,3 +67,6 @@ export const DEFAULT_HOME_SETTINGS = {
     feedUrl: null,
     lockEvents: false
 };
+
+/** The shared settings in which the main phone's choice counts. */
+export const MAIN_PHONES_SETTINGS = ["autoSwitch", "radiusM", "fetchPeopleClips"];

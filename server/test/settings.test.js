@@ -78,3 +78,12 @@ test("a password that release 1.0.0 stored is removed", async (t) => {
     await server.stop();
     assert.ok(!holds(server, "hunter2"));
 });
+
+test("an ordinary query or handle in a feed's address is kept", async (t) => {
+    const { sub } = await servePair(t);
+    for (const feedUrl of [
+        "https://news.example/?feed=rss2",
+        "https://social.example/@news.rss"
+    ])
+        assert.deepEqual((await sub.put("/settings", { feedUrl })).settings, { feedUrl });
+});

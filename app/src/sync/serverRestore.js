@@ -1,11 +1,11 @@
+import { MAIN_PHONES_SETTINGS } from "home-camera-server/contract";
+
 import { store } from "@/state";
 import { SHARED_SETTINGS } from "@/state/connectionSlice";
 
 import { actsAs, changeConnection, currentConnection } from "./client/connection";
 import { repeatDeletes } from "./client/deletes";
 import { stopUploads } from "./sub/uploads";
-
-const MAIN_PHONES_SETTINGS = ["autoSwitch", "radiusM", "fetchPeopleClips"];
 
 // A phone's copy of the other's settings may be older than the backup. Both resend sending, so
 // that an "off" which either has heard of holds.

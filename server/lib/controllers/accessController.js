@@ -1,3 +1,4 @@
+import { MAIN_PHONES_SETTINGS } from "../contract.js";
 import { ApiError } from "../errors.js";
 import {
     heartbeatBody,
@@ -7,8 +8,6 @@ import {
     setupCodeBody
 } from "../schemas.js";
 import { hashSecret } from "../secrets.js";
-
-const MAIN_PHONES_SETTINGS = ["autoSwitch", "radiusM", "fetchPeopleClips"];
 
 const roleTaken = (role) =>
     new ApiError(

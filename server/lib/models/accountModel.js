@@ -8,8 +8,9 @@ import { toIso } from "../time.js";
 
 const OFF_COLUMNS = { main: ["mainOffAt", "subOffAt"], sub: ["subOffAt", "mainOffAt"] };
 
-// A password stands before an "@", and a key after a "?".
-const mayHoldSecret = (url) => /[@?]/.test(url ?? "");
+// A password stands before the host's "@", and a key in the query.
+const mayHoldSecret = (url) =>
+    /^([^/]*\/\/)?[^/]*@|\?.*(key|token|secret|pass|auth)/i.test(url ?? "");
 
 /** Accounts, with their shared settings and their one pairing code. */
 export const accountModel = ({ db, now }) => {

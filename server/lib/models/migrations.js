@@ -115,7 +115,10 @@ export const MIGRATIONS = [
     ALTER TABLE accounts ADD subOffAt INTEGER;
     -- A feed's address is not kept if it may hold a password or a key.
     UPDATE accounts SET settings = json_remove(settings, '$.feedUrl')
-        WHERE settings ->> 'feedUrl' GLOB '*[@?]*';
+        WHERE EXISTS (
+            SELECT 1 FROM json_each('["%//%:%@%", "%?%key%", "%?%token%", "%?%secret%", "%?%pass%", "%?%auth%"]')
+            WHERE settings ->> 'feedUrl' LIKE value
+        );
 
     CREATE TABLE alerts (
         seq INTEGER PRIMARY KEY,

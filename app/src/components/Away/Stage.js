@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
 
+import ScreenArea from "@/components/Common/ScreenArea";
 import { useSideways } from "@/hooks/useSideways";
 import { colors, space } from "@/theme";
 
@@ -12,7 +12,7 @@ const Stage = ({ header, picture, footer, compact, children }) => {
     const sideways = useSideways();
     const beside = [styles.beside, compact && styles.narrow];
     return (
-        <SafeAreaView style={styles.screen}>
+        <ScreenArea style={styles.screen}>
             {header}
             <View style={[styles.stage, sideways && styles.row]}>
                 <View style={styles.picture}>{picture}</View>
@@ -23,7 +23,7 @@ const Stage = ({ header, picture, footer, compact, children }) => {
                     {footer}
                 </View>
             </View>
-        </SafeAreaView>
+        </ScreenArea>
     );
 };
 
