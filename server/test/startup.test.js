@@ -152,7 +152,7 @@ test("each bad setting is named", () => {
         [{ QUOTA_MB: "5 GB" }, /QUOTA_MB must be/],
         [{ TLS_KEY: "key.pem" }, /TLS_KEY needs TLS_CERT/],
         [{ WEATHER_URL: "localhost/now" }, /WEATHER_URL must be/],
-        [{ WEATHER_URL: "http://localhost/now" }, /needs WEATHER_TEMP_PATH/]
+        [{ WEATHER_TEMP_PATH: "temp" }, /needs WEATHER_URL/]
     ]) {
         assert.throws(() => readConfig(env), message);
     }

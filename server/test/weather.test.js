@@ -8,7 +8,9 @@ import { refused, servePair } from "./support.js";
 
 const reading = (temp, wmo) => JSON.stringify({ now: { temp }, list: [{ wmo }] });
 
-const withSource = async (t) => {
+const PATHS = { WEATHER_TEMP_PATH: "now.temp", WEATHER_CODE_PATH: "list[0].wmo" };
+
+const withSource = async (t, paths = PATHS) => {
     const source = { status: 200, body: reading(-3.5, 71), asked: [] };
     const site = createServer((request, response) => {
         source.asked.push(request.url);
@@ -19,8 +21,7 @@ const withSource = async (t) => {
     t.after(() => site.close().closeAllConnections());
     const env = {
         WEATHER_URL: `http://127.0.0.1:${site.address().port}/now?key=hush`,
-        WEATHER_TEMP_PATH: "now.temp",
-        WEATHER_CODE_PATH: "list[0].wmo"
+        ...paths
     };
     return { source, ...(await servePair(t, { env })) };
 };
@@ -57,12 +58,48 @@ test("each failure of the source is named, without its URL, and is not cached", 
         [null, "", /could not be read \(ECONNRESET\)\.$/],
         [200, "<html></html>", /not answer with JSON\.$/],
         [200, reading(null, 1), /WEATHER_TEMP_PATH/],
-        [200, reading(288.4, 1), /°C/],
-        [200, reading(20, 800), /WMO code/]
+        [200, reading(288.4, 1), /°C/]
     ]) {
         Object.assign(source, { status, body });
         await refused(sub.get("/weather"), 502, "weatherFailed", message);
     }
     source.body = reading(20, 3);
     assert.equal((await sub.get("/weather")).code, 3);
+});
+
+test("a code that is not WMO is left out, and the temperature stays", async (t) => {
+    const { source, server, sub } = await withSource(t);
+    for (const code of [800, "partlycloudy_day", null, 2.5]) {
+        source.body = reading(20, code);
+        server.advanceClock(10 * MINUTE_MS);
+        const answer = await sub.get("/weather");
+        assert.deepEqual([answer.tempC, "code" in answer], [20, false]);
+    }
+});
+
+test("with no paths set, the only likely fields are used", async (t) => {
+    const { source, server, sub } = await withSource(t, {});
+    const ask = (answer) => {
+        source.body = JSON.stringify(answer);
+        server.advanceClock(10 * MINUTE_MS);
+        return sub.get("/weather");
+    };
+    const read = (answer) => ask(answer).then(({ tempC, code }) => [tempC, code]);
+
+    const withUnits = {
+        current_units: { temperature_2m: "°C", weather_code: "wmo code" },
+        current: { temperature_2m: 7.4, weather_code: 61 },
+        hourly: { temperature_2m: [6, 7], weather_code: [3, 61] }
+    };
+    assert.deepEqual(await read(withUnits), [7.4, 61]);
+    const withRange = {
+        main: { temp: 12, temp_min: 9 },
+        weather: [{ id: 800 }],
+        code: 0
+    };
+    assert.deepEqual(await read(withRange), [12, undefined]);
+
+    const twoRooms = { garden: { temp: 3 }, hall: { temp: 19 } };
+    await refused(ask(twoRooms), 502, "weatherFailed", /several.*such as garden\.temp/);
+    await refused(ask({ value: 3 }), 502, "weatherFailed", /Set WEATHER_TEMP_PATH/);
 });

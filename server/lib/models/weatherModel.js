@@ -3,10 +3,10 @@ import axios from "axios";
 import { ApiError } from "../errors.js";
 import { WEATHER } from "../limits.js";
 import { toIso } from "../time.js";
+import { likelyPaths, numberAt } from "./weatherFields.js";
 
 const NOT_SET =
-    "No weather source is set. Put WEATHER_URL, WEATHER_TEMP_PATH and " +
-    "WEATHER_CODE_PATH in the server's .env, then restart it.";
+    "No weather source is set. Put WEATHER_URL in the server's .env, then restart it.";
 
 const failure = (cause) => new ApiError("weatherFailed", `The weather source ${cause}.`);
 
@@ -26,26 +26,31 @@ const download = async (url) => {
     }
 };
 
-/** The number at a path such as `current.temp` or `list[0].temp`; NaN if there is none. */
-const numberAt = (data, path) => {
-    const value = path.match(/[^.[\]]+/g)?.reduce((node, key) => node?.[key], data);
-    const isNumeric =
-        typeof value === "number" || (typeof value === "string" && value.trim());
-    return isNumeric ? Number(value) : NaN;
+const onlyTemperature = (paths) => {
+    if (paths.length === 1) return paths[0];
+    throw failure(
+        paths.length === 0
+            ? "has no field named like a temperature. Set WEATHER_TEMP_PATH"
+            : `has several temperatures. Set WEATHER_TEMP_PATH to one, such as ${paths[0]}`
+    );
 };
 
-const read = async ({ url, tempPath, codePath }) => {
-    const data = await download(url);
+const read = async (source) => {
+    const data = await download(source.url);
     if (typeof data !== "object") throw failure("did not answer with JSON");
+    const { temperatures, codes } = likelyPaths(data);
+
+    const tempPath = source.tempPath ?? onlyTemperature(temperatures);
     const tempC = numberAt(data, tempPath);
-    const code = numberAt(data, codePath);
     if (!(tempC > -100 && tempC < 65)) {
         throw failure(`has no temperature in °C at WEATHER_TEMP_PATH (${tempPath})`);
     }
-    if (!(Number.isInteger(code) && code >= 0 && code <= 99)) {
-        throw failure(`has no WMO code at WEATHER_CODE_PATH (${codePath})`);
-    }
-    return { tempC, code };
+    const codePath = source.codePath ?? (codes.length === 1 ? codes[0] : undefined);
+    const code = numberAt(data, codePath);
+    // The code is left out rather than null, which a phone would read as 0, "Clear".
+    return Number.isInteger(code) && code >= 0 && code <= 99
+        ? { tempC, code }
+        : { tempC };
 };
 
 /** The reading from the owner's source. Phones that ask together share one fetch. */

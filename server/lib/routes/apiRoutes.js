@@ -3,6 +3,7 @@ import { Router, json } from "express";
 import { accessController } from "../controllers/accessController.js";
 import { commandController } from "../controllers/commandController.js";
 import { eventController } from "../controllers/eventController.js";
+import { feedController } from "../controllers/feedController.js";
 import { journalController } from "../controllers/journalController.js";
 import { CLIP, PHOTO, mediaController } from "../controllers/mediaController.js";
 import { stateController } from "../controllers/stateController.js";
@@ -16,6 +17,7 @@ export const apiRoutes = (context) => {
     const state = stateController(context);
     const commands = commandController(context);
     const events = eventController(context);
+    const feeds = feedController(context);
     const journal = journalController(context);
     const media = mediaController(context);
 
@@ -80,5 +82,6 @@ export const apiRoutes = (context) => {
             answer(({ device }) => alerts.status(device.accountId))
         )
         .post("/alerts/test", either, answer(alerts.sendTest))
+        .post("/feed", either, answer(feeds.relay))
         .get("/weather", either, answer(context.weather.current));
 };

@@ -19,10 +19,12 @@ const HOME = PACKAGE.split(sep).includes("node_modules")
 export const ENV_FILE = join(HOME, ".env");
 
 const PATHS = ["DATA_DIR", "TLS_CERT", "TLS_KEY"];
-const TOGETHER = [
-    ["TLS_CERT", "TLS_KEY"],
-    ["WEATHER_URL", "WEATHER_TEMP_PATH", "WEATHER_CODE_PATH"]
-];
+const NEEDS = {
+    TLS_CERT: "TLS_KEY",
+    TLS_KEY: "TLS_CERT",
+    WEATHER_TEMP_PATH: "WEATHER_URL",
+    WEATHER_CODE_PATH: "WEATHER_URL"
+};
 
 const wholeNumber = (min, max, error) =>
     z
@@ -37,6 +39,17 @@ const mailAddress = z.email({
     pattern: z.regexes.html5Email,
     error: "must be one mail address"
 });
+
+const ipList = z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(
+        z.array(
+            z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+                error: "must be IP addresses or ranges, such as 192.168.1.5, 10.0.0.0/24"
+            })
+        )
+    );
 
 const schema = z
     .object({
@@ -55,6 +68,7 @@ const schema = z
         }),
         WEATHER_TEMP_PATH: z.string(),
         WEATHER_CODE_PATH: z.string(),
+        FEED_ALLOWED_IPS: ipList,
         NOTIFY_URL: z
             .url({
                 protocol: /^(http|smtp)s?$/,
@@ -103,10 +117,10 @@ export const readConfig = (env, { lan = false, saved } = {}) => {
         const [{ path, message }] = error.issues;
         throw new StartError(`${path[0]} ${message}.`);
     }
-    for (const names of TOGETHER) {
-        const given = names.find((name) => name in data);
-        const missing = names.find((name) => !(name in data));
-        if (given && missing) throw new StartError(`${given} needs ${missing} as well.`);
+    for (const [name, needed] of Object.entries(NEEDS)) {
+        if (name in data && !(needed in data)) {
+            throw new StartError(`${name} needs ${needed} as well.`);
+        }
     }
     const sendsMail = /^smtp/i.test(data.NOTIFY_URL);
     if (sendsMail !== "NOTIFY_TO" in data) {
@@ -130,6 +144,7 @@ export const readConfig = (env, { lan = false, saved } = {}) => {
             to: data.NOTIFY_TO,
             from: data.NOTIFY_FROM
         },
+        feedAllowedIps: data.FEED_ALLOWED_IPS ?? [],
         weather: data.WEATHER_URL && {
             url: data.WEATHER_URL,
             tempPath: data.WEATHER_TEMP_PATH,
