@@ -7,4 +7,15 @@ execFileSync(process.execPath, [require.resolve("./model/build.js")], {
     stdio: "inherit"
 });
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// feedsmith's own file would stop the feed parser from loading on iOS 15.
+config.resolver.resolveRequest = (context, name, platform) =>
+    /\/trousse\/dist\/urls\.[cm]js$/.test(name)
+        ? {
+              type: "sourceFile",
+              filePath: require.resolve("./src/utils/feed/feedsmithUrls.js")
+          }
+        : context.resolveRequest(context, name, platform);
+
+module.exports = config;

@@ -6,8 +6,7 @@ import { test as base } from "./fixtures.js";
 /**
  * `site` is another web site, on loopback. `site.answer(path, body, { status, headers })` sets
  * what it serves, and `site.requests` lists the paths asked for, and `site.titles` the alerts.
- * The real server takes its
- * weather from /weather there.
+ * The real server takes its weather from /weather there, and may fetch feeds from it.
  */
 export const test = base.extend({
     // Playwright needs the pattern even where it is empty.
@@ -41,12 +40,17 @@ export const test = base.extend({
         use({
             WEATHER_URL: `${site.origin}/weather`,
             WEATHER_TEMP_PATH: "temp",
-            WEATHER_CODE_PATH: "code"
+            WEATHER_CODE_PATH: "code",
+            FEED_ALLOWED_IPS: "127.0.0.1"
         })
 });
 
 /** A `prepare` that starts the page's clock at `time`, and lets the test move it. */
 export const clockAt = (time) => (page) => page.clock.install({ time });
+
+/** Stops a clock that `clockAt` started. */
+export const stopClock = async (page) =>
+    page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
 
 /** The dashboard card with this title, while it is the one shown. */
 export const card = (page, name) => page.getByRole("region", { name, exact: true });
@@ -64,3 +68,20 @@ export const drag = async (target, dx, dy) => {
 /** A slice of the app's state, as it is stored. */
 export const stored = (page, name) =>
     page.evaluate((key) => JSON.parse(localStorage.getItem(key)).value, `state/${name}`);
+
+/** An RSS feed with one item. */
+export const feedOf = (title) =>
+    `<rss version="2.0"><channel><title>News</title><item><title>${title}</title></item></channel></rss>`;
+
+/** Taps the middle of `target` twice, with the page's clock stopped so that it is a double tap. */
+export const doubleTap = async (target) => {
+    const page = target.page();
+    await target.tap({ trial: true });
+    const { x, y, width, height } = await target.boundingBox();
+    await stopClock(page);
+    for (const stray of [0, 5]) {
+        await page.touchscreen.tap(x + width / 2 + stray, y + height / 2);
+        await page.clock.runFor(150);
+    }
+    await page.clock.resume();
+};

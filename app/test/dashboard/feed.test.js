@@ -150,6 +150,8 @@ describe("typed addresses", () => {
         "news",
         "ftp://news.example/rss",
         "javascript:go()",
+        "192.168.1.999/feed",
+        "https://news.example:99999/rss",
         "https://"
     ])("%j is refused", (typed) =>
         expect(() => readFeedAddress(typed)).toThrow(/not a web address/)

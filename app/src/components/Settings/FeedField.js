@@ -1,33 +1,35 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { useState } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useDispatch } from "react-redux";
 
 import Button from "@/components/Common/Button";
 import Field from "@/components/Common/Field";
-import { headlinesQuery, useHeadlines } from "@/hooks/useHeadlines";
-import { useSetting } from "@/hooks/useSetting";
+import { useHeadlines } from "@/hooks/useHeadlines";
 import { space } from "@/theme";
-import { readFeedAddress } from "@/utils/feed/address";
+import { showError } from "@/utils/showError";
+
+import { saveFeed } from "./saveFeed";
 
 /** A new address replaces the old one only once it has been read, so a slip costs nothing. */
 const FeedField = () => {
-    const queries = useQueryClient();
-    const [url, setUrl] = useSetting("feedUrl");
+    const dispatch = useDispatch();
     const [typed, setTyped] = useState(null);
-    const { headlines, error: lastError } = useHeadlines(false);
+    const { url, headlines, error: lastError } = useHeadlines(false);
 
     const saving = useMutation({
-        mutationFn: async (text) => {
-            if (!text.trim()) return null;
-            const address = readFeedAddress(text);
-            await queries.fetchQuery(headlinesQuery(address));
-            return address;
-        },
-        onSuccess: (address, text) => {
-            setUrl(address);
-            setTyped((current) => (current === text ? null : current));
-        }
+        mutationFn: (text) => dispatch(saveFeed(text)),
+        onSuccess: (isSaved, text) =>
+            isSaved && setTyped((current) => (current === text ? null : current))
     });
+
+    // Leaving saves too, and then there is no field to show a failure under.
+    const saveOnLeaving = useEffectEvent(() => {
+        if (typed === null) return;
+        dispatch(saveFeed(typed)).catch(showError("The feed was not saved"));
+    });
+    useEffect(() => () => saveOnLeaving(), []);
+
     const text = typed ?? url ?? "";
     const save = () => saving.mutate(text);
     const latest = typed === null && headlines?.[0];

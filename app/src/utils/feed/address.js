@@ -6,6 +6,17 @@ const SCHEME = /^[a-z][a-z+.-]*:(?!\d)\/*/i;
 const HOST =
     /^(?:[^\s/?#@]+@)?([^\s/?#@:[\]<>%^|\\]+|\[[\da-f:]+\])(?::\d{1,5})?(?:[/?#]|$)/i;
 
+const NOT_AN_ADDRESS = "That is not a web address. Use one like example.com/feed.xml.";
+
+// Safari before 17 has no URL.canParse.
+const isUrl = (text) => {
+    try {
+        return Boolean(new URL(text));
+    } catch {
+        return false;
+    }
+};
+
 /** A typed feed address as a whole URL. Throws an Error for the owner if it is none. */
 export const readFeedAddress = (typed) => {
     // Browsers and podcast pages write feed://host/path and feed:https://host/path.
@@ -15,8 +26,10 @@ export const readFeedAddress = (typed) => {
     const host = rest.match(HOST)?.[1] ?? "";
 
     if (!/^(https?:\/*)?$/.test(scheme) || !/[.:]|^localhost$/i.test(host)) {
-        throw new Error("That is not a web address. Use one like example.com/feed.xml.");
+        throw new Error(NOT_AN_ADDRESS);
     }
+    // Only a URL parser knows that a number such as 192.168.1.999 is no host.
+    if (!isUrl(`http://${rest}`)) throw new Error(NOT_AN_ADDRESS);
     const isPlain = scheme ? scheme.startsWith("http:") : isHomeAddress(`http://${host}`);
     const url = `${isPlain ? "http" : "https"}://${rest.replaceAll(" ", "%20")}`;
     if (url.length > FEED_URL_MAX_LENGTH) {

@@ -8,42 +8,54 @@ const TOO_LARGE = `The feed is over ${DASHBOARD.feedMaxBytes / 1e6} MB.`;
 const FEED_TYPES =
     "application/rss+xml, application/atom+xml, application/xml, */*;q=0.1";
 
-const describe = ({ code, response }, url) => {
+// Null when no answer reached the app, which is also how a browser reports a site without CORS.
+const describe = ({ code, response }) => {
     if (response?.status === 404) return "There is no feed at that address (404).";
     if (response) return `The feed's site answered with error ${response.status}.`;
     if (code === "ECONNABORTED") return `The feed took over ${TIMEOUT_SEC} s to arrive.`;
-    return whyUnreachable(url);
+    return null;
 };
 
-/** The headlines at `url`. Rejects with an Error that names the cause for the owner. */
-export const downloadHeadlines = async (url, signal) => {
+const download = async (url, { signal, relay }) => {
     const stop = new AbortController();
     signal?.addEventListener("abort", () => stop.abort());
-    let bytes = 0;
-    const isTooLarge = () => bytes > DASHBOARD.feedMaxBytes;
+    let size = 0;
+    const isTooLarge = () => size > DASHBOARD.feedMaxBytes;
 
-    const { data, headers } = await axios
-        .get(url, {
+    try {
+        const { data, headers } = await axios.get(url, {
             responseType: "arraybuffer",
             headers: { Accept: FEED_TYPES },
             timeout: DASHBOARD.feedTimeoutMs,
             signal: stop.signal,
             // axios enforces maxContentLength only in Node.
             onDownloadProgress: ({ loaded, total = 0 }) => {
-                bytes = Math.max(loaded, total);
+                size = Math.max(loaded, total);
                 if (isTooLarge()) stop.abort();
             }
-        })
-        .catch(async (cause) => {
-            if (signal?.aborted) throw cause;
-            throw new Error(isTooLarge() ? TOO_LARGE : await describe(cause, url), {
-                cause
-            });
         });
+        return { bytes: new Uint8Array(data), contentType: headers["content-type"] };
+    } catch (cause) {
+        if (signal?.aborted) throw cause;
+        const reason = isTooLarge() ? TOO_LARGE : describe(cause);
+        if (reason) throw new Error(reason, { cause });
+        if (relay) return relay(url, signal);
+        const error = new Error(await whyUnreachable(url), { cause });
+        throw Object.assign(error, { wantedRelay: true });
+    }
+};
 
-    bytes = data.byteLength;
-    if (isTooLarge()) throw new Error(TOO_LARGE);
+/**
+ * The headlines at `url`, at least one. `relay(url, signal)` is asked for a feed that cannot be
+ * reached directly. Rejects with an Error that names the cause for the owner, and has
+ * `wantedRelay` if a relay would have been asked.
+ */
+export const downloadHeadlines = async (url, { signal, relay }) => {
+    const { bytes, contentType } = await download(url, { signal, relay });
+    if (bytes.length > DASHBOARD.feedMaxBytes) throw new Error(TOO_LARGE);
     // The parser is large, and many owners have no feed.
     const { parseHeadlines } = await import("./parse");
-    return parseHeadlines(new Uint8Array(data), headers["content-type"]);
+    const headlines = parseHeadlines(bytes, contentType);
+    if (headlines.length === 0) throw new Error("The feed has no items with a title.");
+    return headlines;
 };
