@@ -1,4 +1,4 @@
-import { card, clockAt, drag, stored, test } from "./support/dashboard.js";
+import { card, clockAt, doubleTap, drag, stored, test } from "./support/dashboard.js";
 import { expect } from "./support/fixtures.js";
 import { button } from "./support/page.js";
 
@@ -89,6 +89,30 @@ test("tasks are edited, ticked and restored, and survive a restart", async ({
         "RecyclingTomorrow"
     ]);
     await expect(page.getByRole("checkbox", { name: "Recycling" })).toBeChecked();
+});
+
+test("a double tap counts once, in setup and in the task list", async ({ openPhone }) => {
+    const page = await openPhone({ prepare: clockAt("2027-01-06T12:00:00Z") });
+    await doubleTap(button(page, "Main phone"));
+    await expect(button(page, "I will tell them")).toBeVisible();
+    await button(page, "Back").click();
+    await button(page, "Sub phone").click();
+    await doubleTap(button(page, "I will tell them"));
+    await button(page, "Finish setup").click();
+
+    await button(page, "Tasks").click();
+    await addTask(page, "Bins");
+    await page.getByLabel("New task").fill("Milk");
+    await doubleTap(button(page, "Add"));
+    await expect(page.getByRole("checkbox")).toHaveCount(2);
+    await expect(page.getByText("Type a title.")).toBeHidden();
+
+    await doubleTap(page.getByRole("checkbox", { name: "Milk" }));
+    await expect(page.getByRole("checkbox", { checked: true })).toHaveAccessibleName(
+        "Milk"
+    );
+    await page.getByRole("checkbox", { name: "Bins" }).tap();
+    await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(2);
 });
 
 test("with 1,000 tasks only a few screens of rows are drawn", async ({ openPhone }) => {

@@ -4,8 +4,14 @@ import { colors } from "@/theme";
 
 import Touchable from "./Touchable";
 
-const IconButton = ({ icon: Icon, busy, disabled, style, ...props }) => (
-    <Touchable disabled={disabled || busy} style={[styles.button, style]} {...props}>
+/** Most step or zoom, so quick taps all count unless `repeats` is false. */
+const IconButton = ({ icon: Icon, busy, disabled, repeats = true, style, ...props }) => (
+    <Touchable
+        repeats={repeats}
+        disabled={disabled || busy}
+        style={[styles.button, style]}
+        {...props}
+    >
         <Icon size={24} color={colors.text} />
     </Touchable>
 );

@@ -10,8 +10,10 @@ import ScreenLight from "@/components/Away/ScreenLight";
 import SensorHost from "@/components/Away/SensorHost";
 import StatusBanner from "@/components/Away/StatusBanner";
 import Placeholder from "@/components/Common/Placeholder";
+import TapShield from "@/components/Common/TapShield";
 import PinHost from "@/components/Lock/PinHost";
 import SyncHost from "@/components/Remote/SyncHost";
+import ShortcutHost from "@/components/Shortcuts/ShortcutHost";
 import { useLaunch } from "@/hooks/useLaunch";
 import { store } from "@/state";
 import { FONT, TOUCH, colors } from "@/theme";
@@ -28,10 +30,9 @@ const TOAST = {
 };
 
 const AppRoot = () => {
-    const { ready, error } = useLaunch();
+    const { ready, notice } = useLaunch();
 
-    if (error)
-        return <Placeholder title="Home Camera cannot start" hint={error.message} />;
+    if (notice) return <Placeholder {...notice} />;
     if (!ready) return null;
 
     return (
@@ -51,8 +52,10 @@ const AppRoot = () => {
                         </SafeAreaProvider>
                     </SensorHost>
                     <SyncHost />
+                    <ShortcutHost />
                     <PinHost />
                     <Toaster theme="dark" position="bottom-center" toastOptions={TOAST} />
+                    <TapShield />
                 </PersistQueryClientProvider>
             </Provider>
         </GestureHandlerRootView>

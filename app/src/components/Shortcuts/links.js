@@ -10,3 +10,9 @@ export const linkFor = (command, secret) =>
 /** Whether a link's parameters are one of this install's links. */
 export const isOwnLink = ({ command, secret }, ownSecret) =>
     secret === ownSecret && Object.keys(PHRASES).includes(command);
+
+/** What is said of a link that is not one of this install's. */
+export const FOREIGN_LINK = {
+    title: "This link is not from this phone",
+    hint: "Nothing was changed. Copy the link again from Settings, under Siri and Shortcuts."
+};

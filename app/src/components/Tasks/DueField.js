@@ -12,7 +12,12 @@ const DueField = ({ due, onChange }) =>
     due ? (
         <View style={styles.field}>
             <DayPicker label="Due date" day={due} onChange={onChange} />
-            <IconButton icon={X} label="Remove due date" onPress={() => onChange(null)} />
+            <IconButton
+                icon={X}
+                label="Remove due date"
+                repeats={false}
+                onPress={() => onChange(null)}
+            />
         </View>
     ) : (
         <Button

@@ -50,7 +50,12 @@ const TaskForm = ({ task, onSave, onCancel, onDelete }) => {
                 <View style={styles.buttons}>
                     {task && (
                         <>
-                            <IconButton icon={Trash} label="Delete" onPress={onDelete} />
+                            <IconButton
+                                icon={Trash}
+                                label="Delete"
+                                repeats={false}
+                                onPress={onDelete}
+                            />
                             <Button label="Cancel" onPress={onCancel} />
                         </>
                     )}

@@ -42,6 +42,7 @@ const TaskSummary = ({
                 aria-label={title}
                 aria-checked={done}
                 isChecked={done}
+                TouchableComponent={Touchable}
                 useBuiltInState={false}
                 disableText
                 fillColor={colors.muted}
