@@ -26,7 +26,19 @@ test("the rotation stays in its range, and the card choice applies at once", asy
 
     await page.getByRole("switch", { name: "Weather" }).click();
     await button(page, "Back").click();
-    await expect(card(page, "Today")).toBeVisible();
+    await expect(card(page, "To-dos")).toBeVisible();
+});
+
+test("the calendar card is off in a browser until it is turned on", async ({
+    openPhone
+}) => {
+    const page = await openPhone({ role: "sub", settings: { cards: ["calendar"] } });
+    await button(page, "Settings").click();
+    const calendar = page.getByRole("switch", { name: "Today's events" });
+    await expect(calendar).not.toBeChecked();
+    await calendar.click();
+    await button(page, "Back").click();
+    await expect(card(page, "Today")).toContainText("No calendar in a browser");
 });
 
 test("a new role goes through setup, shows its own settings and loses no task", async ({

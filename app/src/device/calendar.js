@@ -13,6 +13,9 @@ const UNTITLED = "Untitled";
 // As the Swift side spells it. The library's own EventStatus.CANCELED never matches.
 const CANCELLED = "cancelled";
 
+/** Whether this platform has a calendar that the app could read. */
+export const HAS_CALENDAR = true;
+
 /** "granted" when both Calendar and Reminders are allowed. Each works without the other. */
 export const calendarPermission = async ({ ask } = {}) => {
     const statuses = [

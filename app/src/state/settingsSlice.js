@@ -8,6 +8,7 @@ export const settingsSlice = createSlice({
         ...DEFAULT_HOME_SETTINGS,
         leaveDelaySec: 0,
         lightInDark: true,
+        calendarInBrowser: false,
         ignoredCells: { sideways: [], upright: [] }
     },
     reducers: {

@@ -152,8 +152,8 @@ test("today's reminders join the open tasks, even with the calendar denied", asy
 test("the calendar is optional: the card never asks, and Settings does", async () => {
     eventStore.reset();
     show(card(CalendarCard, "01-06T12:00"));
-    await screen.findByText(/No calendar is connected/);
-    expect(screen.getByText("No events today")).toBeOnTheScreen();
+    await screen.findByText("No calendar access");
+    expect(screen.queryByText("No events today")).toBeNull();
     expect(await calendarPermission()).toBe("undetermined");
 
     eventStore.answer = "denied";

@@ -21,13 +21,13 @@ test("the cards turn on the iPhone, and hold when tapped", async () => {
     await app.perform(() =>
         fireEvent(screen.getByTestId("deck"), "layout", { nativeEvent: { layout } })
     );
-    expect(screen.getByText("Weather unavailable – retrying")).toBeOnTheScreen();
+    expect(screen.getByText("No weather source")).toBeOnTheScreen();
     await phone.advance(11 * SECOND);
-    expect(screen.getByText("No events today")).toBeOnTheScreen();
+    expect(screen.getByText("No calendar access")).toBeOnTheScreen();
 
     await app.perform(() => fireEvent.press(screen.getByRole("timer")));
     await phone.advance(29 * SECOND);
-    expect(screen.getByText("No events today")).toBeOnTheScreen();
+    expect(screen.getByText("No calendar access")).toBeOnTheScreen();
     await phone.advance(2 * SECOND);
     await phone.advance(11 * SECOND);
     expect(screen.getByText("Nothing to do")).toBeOnTheScreen();

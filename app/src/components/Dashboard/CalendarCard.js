@@ -1,9 +1,14 @@
+import { HAS_CALENDAR } from "@/device/calendar";
 import { useAgenda } from "@/hooks/useAgenda";
 import { dayOf, formatTime } from "@/utils/time";
 
 import Card from "./Card";
 import Entry, { ENTRY_HEIGHT } from "./Entry";
 import { moreThan, rowsThatFit } from "./rows";
+
+const UNREADABLE = HAS_CALENDAR
+    ? { message: "No calendar access", note: "Allow it in Settings." }
+    : { message: "No calendar in a browser", note: "The iPhone app can read it." };
 
 const timeOf = ({ allDay, startsAt, endsAt }, today) => {
     if (allDay) return "All day";
@@ -17,10 +22,9 @@ const CalendarCard = ({ inView, now, height }) => {
 
     if (error)
         return <Card title="Today" message="Calendar unavailable" note={error.message} />;
-    if (!events?.length) {
-        const note = events === null && "No calendar is connected. See Settings.";
-        return <Card title="Today" message="No events today" note={note} />;
-    }
+    if (events === undefined) return <Card title="Today" message="Loading…" />;
+    if (events === null) return <Card title="Today" {...UNREADABLE} />;
+    if (events.length === 0) return <Card title="Today" message="No events today" />;
 
     const rows = rowsThatFit(height, ENTRY_HEIGHT);
     const isOver = ({ endsAt }) => Date.parse(endsAt) < now;

@@ -11,7 +11,7 @@ const Card = ({ title, message, note, children }) => (
         </Label>
         {message ? <Label size="title">{message}</Label> : children}
         {Boolean(note) && (
-            <Label size="small" tone="muted" numberOfLines={message ? 4 : 1}>
+            <Label size="small" tone="muted">
                 {note}
             </Label>
         )}

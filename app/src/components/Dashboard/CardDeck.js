@@ -1,17 +1,15 @@
-import { CARDS } from "home-camera-server/contract";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useSetting } from "@/hooks/useSetting";
+import { useCards } from "@/hooks/useCards";
 import { COLUMN_WIDTH } from "@/theme";
 
 import Rotation from "./Rotation";
 
 /** Gives the chosen cards the room that the clock leaves. */
 const CardDeck = (props) => {
-    const [chosen] = useSetting("cards");
+    const [cards] = useCards();
     const [size, setSize] = useState(null);
-    const cards = CARDS.filter((card) => chosen.includes(card));
 
     // A browser reports a covered screen as having no size.
     const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);

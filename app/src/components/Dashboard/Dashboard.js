@@ -11,10 +11,15 @@ import { space } from "@/theme";
 
 import AwaySummary from "./AwaySummary";
 import CardDeck from "./CardDeck";
+import NightShade from "./NightShade";
 import Sky from "./Sky";
 import TimeOfDay from "./TimeOfDay";
 import Toolbar from "./Toolbar";
+import { useForgetOldData } from "./useForgetOldData";
 import { usePause } from "./usePause";
+
+// A small phone on its side, under a browser's bars.
+const LOW_HEIGHT = 360;
 
 // Against burn-in, everything creeps round a small circle, a step too short to notice.
 const driftAt = (now) => {
@@ -32,20 +37,30 @@ const Dashboard = () => {
     const lastAway = useSelector((state) => state.monitor.lastAway);
     const [paused, pause] = usePause();
     const { width, height } = useWindowDimensions();
+    const hour = new Date(now).getHours();
     const sideways = width > height;
     const clockSize = Math.round(Math.min(width, height) * (sideways ? 0.25 : 0.27));
+    useForgetOldData(now);
 
     return (
         <Pressable accessible={false} tabIndex={-1} onPress={pause} style={styles.screen}>
             {inView && <StatusBar hidden style="light" />}
-            <Sky hour={new Date(now).getHours()} />
+            <Sky hour={hour} />
             <SafeAreaView style={styles.fill}>
-                <View style={[styles.page, { transform: driftAt(now) }]}>
+                <View
+                    style={[
+                        styles.page,
+                        height < LOW_HEIGHT && styles.low,
+                        { transform: driftAt(now) }
+                    ]}
+                >
                     <View>
-                        <Toolbar />
-                        <View style={styles.badge}>
-                            <OfflineBadge />
-                        </View>
+                        <Toolbar withBadge={sideways} />
+                        {!sideways && (
+                            <View style={styles.badge}>
+                                <OfflineBadge />
+                            </View>
+                        )}
                     </View>
                     <View
                         style={[styles.body, sideways ? styles.sideways : styles.upright]}
@@ -59,6 +74,7 @@ const Dashboard = () => {
                     </View>
                 </View>
             </SafeAreaView>
+            <NightShade hour={hour} lifted={paused} />
         </Pressable>
     );
 };
@@ -72,6 +88,7 @@ const styles = StyleSheet.create({
         padding: space.lg,
         paddingHorizontal: space.lg + space.sm
     },
+    low: { gap: space.sm, paddingVertical: space.md },
     badge: { alignItems: "flex-end" },
     body: { flex: 1, gap: space.lg },
     upright: { marginTop: space.lg },

@@ -6,6 +6,7 @@ import Card from "./Card";
 import { rowsThatFit } from "./rows";
 
 const LINES = 2;
+const ERROR_LINES = 3;
 
 const HeadlinesCard = ({ inView, height }) => {
     const { url, headlines, error } = useHeadlines(inView);
@@ -21,7 +22,8 @@ const HeadlinesCard = ({ inView, height }) => {
             />
         );
     }
-    const rows = rowsThatFit(height, LINES * type.body.lineHeight);
+    const room = error ? height - (ERROR_LINES - 1) * type.small.lineHeight : height;
+    const rows = rowsThatFit(room, LINES * type.body.lineHeight);
     return (
         <Card title="Headlines" note={error?.message}>
             {headlines.slice(0, rows).map(({ title }, index) => (

@@ -10,6 +10,7 @@ import { useDispatch } from "react-redux";
 import { arm } from "@/away/arming";
 import Button from "@/components/Common/Button";
 import IconButton from "@/components/Common/IconButton";
+import OfflineBadge from "@/components/Remote/OfflineBadge";
 import { space } from "@/theme";
 import { showError } from "@/utils/showError";
 
@@ -19,7 +20,8 @@ const LINKS = [
     { icon: Settings, label: "Settings", href: "/settings" }
 ];
 
-const Toolbar = () => {
+/** `withBadge` makes room in the row for the offline badge. */
+const Toolbar = ({ withBadge }) => {
     const dispatch = useDispatch();
     const start = () =>
         dispatch(arm("manual")).catch(showError("Away mode did not start"));
@@ -32,8 +34,14 @@ const Toolbar = () => {
                 onPress={start}
                 style={styles.arm}
             />
+            {withBadge && <OfflineBadge />}
             {LINKS.map(({ href, ...link }) => (
-                <IconButton key={href} {...link} onPress={() => router.navigate(href)} />
+                <IconButton
+                    key={href}
+                    {...link}
+                    repeats={false}
+                    onPress={() => router.navigate(href)}
+                />
             ))}
         </View>
     );

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Section from "@/components/Common/Section";
 import Stepper from "@/components/Common/Stepper";
 import SwitchRow from "@/components/Common/SwitchRow";
+import { useCards } from "@/hooks/useCards";
 import { useSetting } from "@/hooks/useSetting";
 
 import CalendarAccess from "./CalendarAccess";
@@ -20,10 +21,8 @@ const ROWS = {
 };
 
 const DashboardSection = () => {
-    const [cards, setCards] = useSetting("cards");
+    const [cards, choose] = useCards();
     const [rotateSec, setRotateSec] = useSetting("rotateSec");
-    const choose = (card, on) =>
-        setCards(CARDS.filter((each) => (each === card ? on : cards.includes(each))));
 
     return (
         <Section title="Dashboard">
