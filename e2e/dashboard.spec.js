@@ -253,7 +253,7 @@ test("the dashboard dims at night, and a tap brightens it for a while", async ({
     });
     const shade = page.getByTestId("night-shade");
     await expect(shade).toHaveCSS("opacity", "0.6");
-    await page.getByRole("region").tap();
+    await page.getByTestId("deck").tap();
     await expect(shade).toHaveCSS("opacity", "0");
     await page.clock.fastForward(31_000);
     await expect(shade).toHaveCSS("opacity", "0.6");
