@@ -59,11 +59,11 @@ test("a new role goes through setup, shows its own settings and loses no task", 
 
     await button(page, "Settings").click();
     await expect(page.getByLabel("Headline feed URL")).toBeVisible();
-    await expect(button(page, "Home location")).toBeHidden();
+    await expect(page.getByRole("switch", { name: "Auto switching" })).toBeHidden();
     await becomes("Main phone");
 
     await button(page, "Settings").click();
-    await expect(button(page, "Home location")).toBeVisible();
+    await expect(page.getByRole("switch", { name: "Auto switching" })).toBeVisible();
     await expect(page.getByLabel("Headline feed URL")).toBeHidden();
     await expect(button(page, "Siri and Shortcuts")).toBeHidden();
     await becomes("Sub phone");
@@ -141,7 +141,8 @@ test("the home is set by position or on a map that loads only when opened", asyn
     });
     await button(page, "Settings").click();
     expect(scripts.join()).not.toContain("Countries");
-    await button(page, "Home location").click();
+    // A browser does not offer this screen, but it is the only place where the map can be driven.
+    await page.goto(new URL("/home-location", page.url()).href);
     await expect(page.getByTestId("land")).toHaveAttribute("d", /^M/);
     expect(scripts.join()).toContain("Countries");
     await expect(button(page, "Zoom in to set by map")).toBeDisabled();

@@ -4,6 +4,7 @@ import { RADIUS, colors, space } from "@/theme";
 
 import Button from "./Button";
 import Label from "./Label";
+import TapShield from "./TapShield";
 
 // Without this an iPhone turns a modal upright, whichever way it stands.
 const ORIENTATIONS = ["portrait", "landscape"];
@@ -43,6 +44,7 @@ const Dialog = ({
                 </View>
             </View>
         </ScrollView>
+        <TapShield />
     </Modal>
 );
 

@@ -19,6 +19,7 @@ const Screen = ({ title, onBack = goBack, actions, scroll = true, children }) =>
                 <IconButton
                     icon={ChevronLeft}
                     label="Back"
+                    repeats={false}
                     onPress={() => onBack()}
                     style={styles.back}
                 />
