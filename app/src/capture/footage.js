@@ -1,6 +1,7 @@
 import { BufferSource, EncodedPacketSink, Input, MP4, QTFF } from "mediabunny";
 
 import { SECOND } from "../config.js";
+import { editListEnd } from "./editList.js";
 
 const withVideoTrack = async (bytes, read) => {
     const input = new Input({ source: new BufferSource(bytes), formats: [MP4, QTFF] });
@@ -28,7 +29,7 @@ const isWhole = (data, lengthSize) => {
 /** How long a recording's picture lasts, in ms. Rejects if it is damaged or empty. */
 export const durationOf = (bytes) =>
     withVideoTrack(bytes, async (track) => {
-        const seconds = await track.computeDuration();
+        const seconds = Math.min(await track.computeDuration(), editListEnd(bytes));
         if (!(seconds > 0)) throw new Error("The recording is empty.");
         return Math.round(seconds * SECOND);
     });
@@ -53,6 +54,9 @@ export const readFootage = (bytes) =>
                 throw new Error("The recording is damaged.");
             packets.push(packet);
         }
+        // A hidden frame stays if one that is shown is decoded after it, and may depend on it.
+        const end = editListEnd(bytes);
+        while (packets.at(-1)?.timestamp >= end) packets.pop();
         if (packets[0]?.type !== "key")
             throw new Error("The recording has no key frame.");
 
