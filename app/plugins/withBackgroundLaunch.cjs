@@ -1,6 +1,4 @@
-const { withAppDelegate } = require("expo/config-plugins");
-
-const ANCHOR = "    reactNativeFactory = factory\n";
+const atLaunch = require("./atLaunch.cjs");
 
 // expo-task-manager keeps its registered tasks under this key.
 const START = `
@@ -16,13 +14,4 @@ const START = `
  * With scenes, Expo starts JavaScript only when a window connects, and a launch for the
  * geofence has none. This starts it at launch on a phone that has a geofence.
  */
-module.exports = (config) =>
-    withAppDelegate(config, (next) => {
-        const { contents } = next.modResults;
-        if (contents.includes(START)) return next;
-        if (!contents.includes(ANCHOR)) {
-            throw new Error("AppDelegate.swift no longer makes a React Native factory.");
-        }
-        next.modResults.contents = contents.replace(ANCHOR, ANCHOR + START);
-        return next;
-    });
+module.exports = atLaunch(START);

@@ -109,3 +109,32 @@ test("a launch for the geofence starts JavaScript without a window", () => {
     assert.match(source, /"EXTaskService"[^}]*initializeReactHost\(/);
     assert.doesNotMatch(source, /startReactNative\(/);
 });
+
+test("every launch keeps the app's documents out of the phone's backups", () => {
+    const source = readFileSync(
+        join(scratch, "ios/HomeCamera/AppDelegate.swift"),
+        "utf8"
+    );
+    assert.match(
+        source,
+        /didFinishLaunchingWithOptions[^}]*\.documentDirectory[^}]*isExcludedFromBackup = true\s+try documents\.setResourceValues/
+    );
+});
+
+test("expo-audio is built from source that refuses a microphone with no format", () => {
+    const { modules, configuration } = JSON.parse(
+        execFileSync(
+            "npx",
+            ["expo-modules-autolinking", "resolve", "--platform", "apple", "--json"],
+            { cwd: APP }
+        )
+    );
+    assert.deepEqual(configuration.buildFromSource, ["expo-audio"]);
+    const { pods } = modules.find(({ packageName }) => packageName === "expo-audio");
+    const source = readFileSync(join(pods[0].podspecDir, "AudioStream.swift"), "utf8");
+    assert.match(
+        source,
+        /outputFormat\(forBus: 0\)\s+guard hardwareFormat\.sampleRate > 0/
+    );
+    assert.equal(source.match(/guard hardwareFormat/g).length, 1);
+});
