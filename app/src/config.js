@@ -10,7 +10,15 @@ export const DAY = 24 * HOUR;
  * Analysed frames: 64×48 gray, or 48×64 when the phone stands upright. The owner ignores areas by
  * the cell, and the place of a movement is noted by the smaller block.
  */
-export const FRAME = { long: 64, short: 48, intervalMs: 200, cellSize: 8, blockSize: 4 };
+export const FRAME = {
+    long: 64,
+    short: 48,
+    intervalMs: 200,
+    cellSize: 8,
+    blockSize: 4,
+    // An iPhone decodes at this size first, so that each analysed pixel averages several.
+    decodedLong: 256
+};
 
 /** Motion detection. Steps are gray levels of 255; shares are fractions of the frame. */
 export const MOTION = {
@@ -154,7 +162,9 @@ export const AUDIO = {
     bufferMs: 100,
     reanchorEveryMs: 500,
     // expo-audio records with no gain, so that a quiet room could pass for digital silence.
-    iphoneGainDb: 20
+    iphoneGainDb: 20,
+    // A video player needs up to 70 ms to switch the audio session, and the microphone waits this long.
+    handOverMs: 300
 };
 
 export const CAPTURE = {
@@ -174,9 +184,12 @@ export const CAPTURE = {
     retryDelaysMs: [5 * SECOND, 30 * SECOND],
     // Segments that may wait for analysis. Each one waiting thins the frames further.
     longestBacklog: 2,
-    // How long reading one picture from a segment may take.
-    frameTimeoutMs: 2 * SECOND,
-    photoTimeoutMs: 5 * SECOND
+    // How long these may take: decoding a batch of pictures, all of a segment's frames, and a photo.
+    decodeTimeoutMs: 4500,
+    framesTimeoutMs: 6 * SECOND,
+    photoTimeoutMs: 5 * SECOND,
+    // A decoder that hangs this often in a row is not asked for a while, so that saving goes on.
+    stuckDecoder: { hangs: 2, restMs: 5 * SECOND }
 };
 
 /** Choosing the moments of a movement that are worth a picture. Sizes are in analysed pixels. */
@@ -245,6 +258,8 @@ export const WATCHDOG = {
     // The waits between restarts of a camera whose picture stays frozen. The last is repeated.
     refreezeDelaysMs: [3 * SECOND, 10 * SECOND, MINUTE],
     retryMs: SECOND,
+    // The waits between restarts of a microphone that stays down, as in a call. The last is repeated.
+    microphoneBackOffMs: [0, SECOND, 2 * SECOND, 4 * SECOND, 5 * SECOND],
     closeTimeoutMs: 1500,
     // The longest that the microphone waits for the camera to take the audio session first.
     microphoneDelayMs: SECOND
@@ -276,7 +291,13 @@ export const WAITING = {
     mostShots: 4
 };
 
-export const PHONE_TEST = { durationMs: 15 * SECOND };
+export const PHONE_TEST = {
+    // What the owner is asked to do, and for how long. An iPhone finds the wave during the last.
+    stepsMs: { settle: 4 * SECOND, wave: 5 * SECOND, clap: 6 * SECOND },
+    // A sensor whose last sample is older than this at the end has stopped.
+    quietMs: { camera: 5 * SECOND, microphone: SECOND },
+    leastFramesPerSecond: 2
+};
 
 export const RETENTION = { lifetimeMs: RETENTION_MS, purgeEveryMs: HOUR };
 

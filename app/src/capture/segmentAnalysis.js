@@ -1,10 +1,16 @@
 import pLimit from "p-limit";
-import pTimeout, { TimeoutError } from "p-timeout";
+import pTimeout from "p-timeout";
 
 import { CAPTURE, FRAME } from "../config.js";
 
+const offsetsIn = (durationMs, stepMs) => {
+    const lastMs = durationMs - FRAME.intervalMs / 2;
+    const length = Math.floor(lastMs / stepMs) + 1;
+    return Array.from({ length }, (_, index) => index * stepMs);
+};
+
 /**
- * Reads frames out of finished segments, for a camera that has no live ones. The further it
+ * Reads each finished segment's frames in one batch, for a camera that has no live ones. The further it
  * falls behind the fewer it reads, and past the longest backlog it skips a segment.
  */
 export const createSegmentAnalysis = ({ onFrame, onError }) => {
@@ -12,27 +18,26 @@ export const createSegmentAnalysis = ({ onFrame, onError }) => {
     let latest = Promise.resolve();
 
     const readFrames = async ({ atMs, durationMs, frames }) => {
-        let offsetMs = 0;
-        const lastMs = durationMs - FRAME.intervalMs / 2;
-        while (offsetMs <= lastMs && serially.pendingCount <= CAPTURE.longestBacklog) {
-            try {
-                const frame = await pTimeout(frames.at(offsetMs), {
-                    milliseconds: CAPTURE.frameTimeoutMs
-                });
-                onFrame({ ...frame, atMs: atMs + offsetMs });
-            } catch (error) {
-                onError(error);
-                if (error instanceof TimeoutError) break;
-            }
-            offsetMs +=
-                FRAME.intervalMs *
-                (1 + Math.min(serially.pendingCount, CAPTURE.longestBacklog));
+        let isOver = false;
+        try {
+            const waiting = serially.pendingCount;
+            const offsetsMs = offsetsIn(durationMs, FRAME.intervalMs * (1 + waiting));
+            if (waiting > CAPTURE.longestBacklog || offsetsMs.length === 0) return;
+            const reading = frames.read(offsetsMs, (frame, offsetMs) => {
+                if (!isOver) onFrame({ ...frame, atMs: atMs + offsetMs });
+            });
+            await pTimeout(reading, {
+                milliseconds: CAPTURE.framesTimeoutMs,
+                message: "The recording's frames were not read in time."
+            });
+        } finally {
+            isOver = true;
+            frames.discard();
         }
-        frames.discard();
     };
 
     return {
-        /** Takes `{ atMs, durationMs, frames: { at(offsetMs), discard() } }`. */
+        /** Takes `{ atMs, durationMs, frames: { read(offsetsMs, onFrame), discard() } }`. */
         add: (segment) => {
             latest = serially(readFrames, segment).catch(onError);
         },

@@ -80,6 +80,7 @@ export const startSensorSession = ({
     const sound = createWatchdog({
         signs: ["sound"],
         permission: microphone.permission,
+        backOffMs: WATCHDOG.microphoneBackOffMs,
         open: (onFault) => {
             const timeOf = createAudioClock();
             const onBuffer = (buffer) =>

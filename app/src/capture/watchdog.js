@@ -4,18 +4,27 @@ import { WATCHDOG } from "../config.js";
  * Keeps one sensor running and reports its real status. The sensor is "on" only while each of
  * its `signs` of life (keys of `WATCHDOG.quietMs`) keeps coming; otherwise it is restarted.
  * `open(onFault)` starts it and returns `{ close() }`, which must not hang.
- * `onStatus(status, reason)` hears of
- * "starting", "on", "down" and "denied".
+ * `backOffMs` has the least waits before restarts in a row, the last of which is repeated.
+ * `onStatus(status, reason)` hears of "starting", "on", "down" and "denied".
  */
-export const createWatchdog = ({ signs, permission, open, now, onStatus }) => {
+export const createWatchdog = ({
+    signs,
+    permission,
+    open,
+    backOffMs = [0],
+    now,
+    onStatus
+}) => {
     let status;
     let run = null;
     // When to start the sensor next; null while it runs, or is being started or closed.
     let startAtMs = null;
     let closing = Promise.resolve();
     let isStopped = false;
+    let restartsInRow = 0;
 
     const report = (next, reason = null) => {
+        if (next === "on") restartsInRow = 0;
         if (next !== status && !isStopped) onStatus((status = next), reason);
     };
 
@@ -29,8 +38,9 @@ export const createWatchdog = ({ signs, permission, open, now, onStatus }) => {
 
     const restart = async (reason, delayMs) => {
         report("down", reason);
+        const leastMs = backOffMs[Math.min(restartsInRow++, backOffMs.length - 1)];
         if (run) await close();
-        startAtMs = now() + delayMs;
+        startAtMs = now() + Math.max(delayMs, leastMs);
     };
 
     const start = async () => {

@@ -7,7 +7,7 @@ import { SECOND, VIDEO, WATCHDOG } from "@/config";
 
 import { permissionFrom } from "./permission";
 import { createSignal } from "./signal";
-import { STILL_FOLDERS, discard, frameAt, stillAt } from "./stills";
+import { STILL_FOLDERS, discard, prepareReaders, readFrames, stillAt } from "./stills";
 
 // The bitrate applies only if the codec is named.
 const RECORDING = { maxDuration: VIDEO.segmentMs / SECOND, codec: "avc1" };
@@ -32,7 +32,7 @@ const sweep = (folders) => {
 const framesIn = (file) => {
     awaitingAnalysis.add(file.name);
     return {
-        at: (offsetMs) => frameAt(file.uri, offsetMs),
+        read: (offsetsMs, onFrame) => readFrames(file, offsetsMs, onFrame),
         discard: () => {
             awaitingAnalysis.delete(file.name);
             discard(file.uri);
@@ -74,6 +74,7 @@ const open = ({ now, onReady, onSegment, onFault }) => {
         }
     };
 
+    prepareReaders();
     sweep(["Camera"]);
     mount.set({
         key,
@@ -139,6 +140,7 @@ export const CameraPreview = ({ style }) => {
             videoQuality={VIDEO.quality}
             videoBitrate={VIDEO.bitsPerSecond}
             videoStabilizationMode="off"
+            responsiveOrientationWhenOrientationLocked
             onCameraReady={onReady}
             onMountError={onError}
         />

@@ -7,6 +7,7 @@ import pTimeout from "p-timeout";
 
 import { AUDIO, WATCHDOG } from "@/config";
 
+import { audioSession } from "./audioSession";
 import { permissionFrom } from "./permission";
 
 // With every channel interleaved, if the hardware's format could not be converted.
@@ -30,10 +31,15 @@ const open = ({ onBuffer, onFault }) => {
                 gainDb: AUDIO.iphoneGainDb
             })
     );
-    const starting = stream.start().catch(onFault);
+    let isClosed = false;
+    const starting = audioSession
+        .settled()
+        .then(() => isClosed || stream.start())
+        .catch(onFault);
 
     return {
         close: async () => {
+            isClosed = true;
             subscription.remove();
             // `stop` does nothing to a stream that is still starting.
             const stopped = starting.then(() => {

@@ -1,17 +1,28 @@
 import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { getThumbnailAsync } from "expo-video-thumbnails";
 import decodeJpeg from "jpeg-js/lib/decoder";
 import { v4 as uuid } from "uuid";
 
-import { VIDEO } from "@/config";
+import { FRAME, VIDEO } from "@/config";
 
 import { frameSizeFor, toGray } from "./gray";
+import { createMovieReader } from "./movieReader";
 
 const COPIES = "Recordings";
+const FRAME_BOUNDS = { maxWidth: FRAME.decodedLong, maxHeight: FRAME.decodedLong };
+const FULL_SIZE = {};
 
-/** The folders in Caches that this module and its two libraries write into. */
-export const STILL_FOLDERS = [COPIES, "VideoThumbnails", "ImageManipulator"];
+/** The folders in Caches that hold stills. Releases up to 1.1.0 wrote into the last. */
+export const STILL_FOLDERS = [COPIES, "ImageManipulator", "VideoThumbnails"];
+
+let readers;
+
+/**
+ * Makes the readers, once. That cuts a running microphone, so call it before one starts. Photos
+ * have their own, so that they never wait for analysis.
+ */
+export const prepareReaders = () =>
+    (readers ??= { frames: createMovieReader(), photos: createMovieReader() });
 
 /** Deletes a temporary file, unless iOS or a sweep has. */
 export const discard = (uri) => {
@@ -27,37 +38,39 @@ const withFile = async (made, read) => {
     }
 };
 
-const bytesOf = ({ uri }) => new File(uri).bytes();
-
-const withThumbnail = async (uri, timeMs, read) => {
-    const options = { time: Math.round(timeMs), quality: VIDEO.photoQuality };
-    return withFile(await getThumbnailAsync(uri, options), read);
-};
-
-// Native code shrinks the picture, because JavaScript would need 200 ms to decode it whole.
-const shrink = async (thumbnail) => {
-    const context = ImageManipulator.manipulate(thumbnail.uri);
+// A native picture reaches JavaScript only by way of a file.
+const toJpeg = async (picture, { size, compress }) => {
+    const context = ImageManipulator.manipulate(picture);
     let image;
     try {
-        image = await context.resize(frameSizeFor(thumbnail)).renderAsync();
-        return await withFile(
-            await image.saveAsync({ format: SaveFormat.JPEG, compress: 1 }),
-            bytesOf
-        );
+        if (size) context.resize(size);
+        image = await context.renderAsync();
+        const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress });
+        return await withFile(saved, ({ uri }) => new File(uri).bytes());
     } finally {
         image?.release();
         context.release();
     }
 };
 
-/** The gray frame that is on show `timeMs` into the recording at `uri`. */
-export const frameAt = async (uri, timeMs) =>
-    toGray(decodeJpeg(await withThumbnail(uri, timeMs, shrink), { useTArray: true }));
+/** Calls `onFrame(frame, timeMs)` with the gray frame on show at each of these rising times. */
+export const readFrames = (file, timesMs, onFrame) =>
+    prepareReaders().frames(file, timesMs, FRAME_BOUNDS, async (pictures) => {
+        for (const [index, picture] of pictures.entries()) {
+            const jpeg = await toJpeg(picture, {
+                size: frameSizeFor(picture),
+                compress: 1
+            });
+            onFrame(toGray(decodeJpeg(jpeg, { useTArray: true })), timesMs[index]);
+        }
+    });
 
-/** The same moment of a recording in memory, as the bytes of a full-size, upright JPEG. */
+/** One moment of a recording in memory, as the bytes of a full-size, upright JPEG. */
 export const stillAt = (bytes, timeMs) =>
     withFile(new File(Paths.cache, COPIES, `${uuid()}.mov`), (copy) => {
         copy.parentDirectory.create({ idempotent: true });
         copy.write(bytes);
-        return withThumbnail(copy.uri, timeMs, bytesOf);
+        return prepareReaders().photos(copy, [timeMs], FULL_SIZE, ([picture]) =>
+            toJpeg(picture, { compress: VIDEO.photoQuality })
+        );
     });

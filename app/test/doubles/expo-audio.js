@@ -1,4 +1,4 @@
-// Follows ios/AudioStream.swift and ios/AudioModule.swift.
+// Follows ios/AudioStream.swift and ios/AudioModule.swift, with plugins/withAudioFormatGuard.cjs.
 import { listen } from "../support/phone/room.js";
 import {
     announce,
@@ -49,6 +49,11 @@ class AudioStream {
             if (this.isStreaming || this.released) return;
             if (system.onCall || system.appState === "background") {
                 throw new Error("Session activation failed");
+            }
+            // Without the guard, the app would crash here.
+            if (performance.now() < system.sessionSwitchEndsMs) {
+                announce("audio.noFormat");
+                throw new Error("The microphone is in use elsewhere.");
             }
             this.sampleRate = this.options.sampleRate;
             this.channels = this.options.channels;

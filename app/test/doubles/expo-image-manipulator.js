@@ -1,41 +1,18 @@
 // Follows ios/ImageManipulator{Module,Context,Utils}.swift.
-import { existsSync, readFileSync } from "node:fs";
-import { fileURLToPath } from "node:url";
-
 import { saveImage } from "../support/phone/disk.js";
 import { filterImage } from "../support/phone/ffmpeg.js";
-import { nativeCallAsync, ownProcess } from "../support/phone/system.js";
+import { SharedImage } from "../support/phone/sharedImage.js";
+import { nativeCallAsync } from "../support/phone/system.js";
 
 export const SaveFormat = { JPEG: "jpeg" };
 
-/** Native memory that JavaScript's collector does not see. `phone.held()` counts these. */
-class SharedObject {
-    constructor() {
-        ownProcess.imageReferences.add(this);
-    }
-
-    release() {
-        ownProcess.imageReferences.delete(this);
-    }
-
-    checkHeld() {
-        if (ownProcess.imageReferences.has(this)) return;
-        throw new Error("Unable to find the native shared object");
-    }
-}
-
-class ImageRef extends SharedObject {
-    constructor(image) {
-        super();
-        Object.assign(this, image);
-    }
-
+class ImageRef extends SharedImage {
     /** Writes a file even when only base64 is wanted. */
-    saveAsync({ base64 = false } = {}) {
+    saveAsync({ base64 = false, compress = 1 } = {}) {
         return nativeCallAsync("image.save", null, () => {
             this.checkHeld();
             const { jpeg, width, height } = this;
-            const uri = saveImage("ImageManipulator", jpeg);
+            const uri = saveImage("ImageManipulator", this, compress);
             return {
                 uri,
                 width,
@@ -46,12 +23,12 @@ class ImageRef extends SharedObject {
     }
 }
 
-class Context extends SharedObject {
+class Context extends SharedImage {
     filters = [];
 
     constructor(source) {
-        super();
-        this.source = source;
+        source.checkHeld();
+        super({ source });
     }
 
     resize({ width = -1, height = -1 }) {
@@ -60,14 +37,13 @@ class Context extends SharedObject {
         return this;
     }
 
-    /** The source is read in the background, so it must stay until this settles. */
     renderAsync() {
-        return nativeCallAsync("image.render", this.source, () => {
+        return nativeCallAsync("image.render", null, () => {
             this.checkHeld();
-            const path = fileURLToPath(this.source);
-            if (!existsSync(path))
-                throw new Error(`File '${this.source}' is not readable`);
-            return new ImageRef(filterImage(readFileSync(path), this.filters));
+            const { source, filters } = this;
+            return new ImageRef(
+                filters.length > 0 ? filterImage(source.jpeg, filters) : source
+            );
         });
     }
 }

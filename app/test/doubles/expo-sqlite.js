@@ -65,6 +65,8 @@ export const openDatabaseAsync = (name) =>
                     if (system.freeBytes < PAGE_BYTES && !sql.startsWith("DELETE")) {
                         throw new Error("Error code 13: database or disk is full");
                     }
+                    // The row's page and those of its two indexes.
+                    system.bytesWritten.other += 3 * PAGE_BYTES;
                     const result = inSandbox(() => prepared(sql).run(bound(params)));
                     return {
                         changes: result.changes,

@@ -12,7 +12,7 @@ import {
 
 const QUICK = { "camera.start": 80, "camera.finish": 20 };
 // Half a second between segments, and the last frame of each is read 2.4 s after its end.
-const SLOW = { "camera.start": 450, "camera.finish": 50, thumbnail: 235 };
+const SLOW = { "camera.start": 450, "camera.finish": 50, "video.frame": 225 };
 
 describe.each([
     ["short gaps", QUICK, [0, 400, 900, 1300, 1700, 2050]],

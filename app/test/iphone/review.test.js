@@ -39,7 +39,7 @@ test("a visitor in the cooldown is pictured and named, and purged with the event
     await app.disarm();
     await phone.advance(5000);
     await expectTidy(app);
-    phone.setWallClock(Date.parse(event.expiresAt));
+    phone.suspend(Date.parse(event.expiresAt) - Date.now());
     await Promise.all([app.archive.purge(), phone.advance(1000)]);
     expect(phone.files()).toEqual([]);
 });
@@ -82,6 +82,8 @@ test("what a model that cannot load left unchecked is checked at the next launch
     const app = await relaunchApp();
     await phone.advance(10_000);
     expectPersonOnCover(await onlyEvent(app));
+    await app.disarm();
+    await phone.advance(5000);
     await expectTidy(app);
 });
 
@@ -104,7 +106,10 @@ test.each([1, 2, 3, 4, 5, 6])(
         expect(phone.settings.process.alive).toBe(false);
 
         const app = await relaunchApp();
-        await phone.advance(10_000);
+        // The review stays open until the cooldown ends.
+        await phone.advance(30_000);
+        await app.disarm();
+        await phone.advance(5000);
         const event = await onlyEvent(app);
         expect(event.review).toBeNull();
         expect(phone.files()).toEqual(expect.arrayContaining(filesOf(event)));

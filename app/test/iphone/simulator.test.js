@@ -1,10 +1,10 @@
 // The other tests are worth only as much as these traps and this time code are real.
 import { render } from "@testing-library/react-native";
 import { AudioModule } from "expo-audio";
-import { CameraView } from "expo-camera";
+import { Camera, CameraView } from "expo-camera";
 import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
-import { getThumbnailAsync } from "expo-video-thumbnails";
+import { createVideoPlayer } from "expo-video";
 import jpeg from "jpeg-js";
 import { createRef } from "react";
 
@@ -26,8 +26,17 @@ const record = async (camera) => {
     return new File((await recording).uri);
 };
 
-const frameOf = async (movie, time) =>
-    new File((await getThumbnailAsync(movie.uri, { time })).uri);
+const soon = async (promise) => {
+    await phone.advance(100);
+    return promise;
+};
+
+const frameOf = async (movie, timeMs) => {
+    const [picture] = await soon(
+        createVideoPlayer(movie.uri).generateThumbnailsAsync([timeMs / 1000])
+    );
+    return picture;
+};
 
 beforeEach(() => phone.switchOn());
 
@@ -44,7 +53,7 @@ test.each([
     const movie = await record(camera);
 
     const photoAt = async (time) =>
-        inspectPhoto(await (await frameOf(movie, time)).bytes(), startMs);
+        inspectPhoto((await frameOf(movie, time)).jpeg, startMs);
     expect(await photoAt(500)).toMatchObject({
         width,
         hand: false,
@@ -79,8 +88,9 @@ test("a second recording never settles while one runs", async () => {
 
 test("a still room has grain, and its time code is no motion", async () => {
     const movie = await record(await mountCamera());
+    const heldBefore = phone.held().images;
     const shrink = async (time) => {
-        const context = ImageManipulator.manipulate((await frameOf(movie, time)).uri);
+        const context = ImageManipulator.manipulate(await frameOf(movie, time));
         const image = await context.resize({ width: 48, height: 64 }).renderAsync();
         const { uri } = await image.saveAsync();
         return jpeg.decode(await new File(uri).bytes()).data;
@@ -90,7 +100,38 @@ test("a still room has grain, and its time code is no motion", async () => {
 
     expect(change).toBeGreaterThan(0);
     expect(change).toBeLessThan(10);
-    expect(phone.held().images).toBe(4);
+    expect(phone.held().images - heldBefore).toBe(6);
+});
+
+test("a player gives nothing, or the last file, until it says that it has the new one", async () => {
+    const camera = await mountCamera();
+    room.wave({ inMs: 2200, forMs: 3000 });
+    const movies = [await record(camera), await record(camera)];
+    const player = createVideoPlayer(null);
+    const handsRightAfter = async ({ uri }) => {
+        const pictures = await soon(
+            player.replaceAsync(uri).then(() => player.generateThumbnailsAsync([1]))
+        );
+        return pictures.map((picture) => inspectPhoto(picture.jpeg, 0).hand);
+    };
+
+    expect(await handsRightAfter(movies[0])).toEqual([]);
+    expect(await handsRightAfter(movies[1])).toEqual([false]);
+    expect(await handsRightAfter(movies[1])).toEqual([true]);
+});
+
+test("a slow file read holds up another module's permission check", async () => {
+    phone.settings.latency["file.read"] = 500;
+    const file = new File(Paths.document, "slow");
+    file.write("text");
+    const answered = jest.fn();
+    file.bytes();
+    Camera.getCameraPermissionsAsync().then(answered);
+
+    await phone.advance(499);
+    expect(answered).not.toHaveBeenCalled();
+    await phone.advance(2);
+    expect(answered).toHaveBeenCalled();
 });
 
 test("after a call a stream says that it streams, and only a stop revives it", async () => {

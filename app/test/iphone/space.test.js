@@ -132,17 +132,39 @@ describe("a failed write", () => {
         }
     });
 
-    test("that costs an event stays on show until the phone is armed again", async () => {
+    test("of the record keeps the event in memory, however long it takes", async () => {
         const app = await armedApp();
         const mend = phone.observe(
             (name, detail) => isSaveStep(name, detail) && failWrite()
+        );
+        await clapAndWait();
+        await phone.advance(120_000);
+        expect(await app.events()).toEqual([]);
+        expect(app.sensors()).toMatchObject({
+            waitingCount: 1,
+            failure: "Input/output error"
+        });
+
+        mend();
+        await phone.advance(6000);
+        expect(filesOf(await onlyEvent(app))).toHaveLength(4);
+        expect(app.sensors()).toMatchObject({ waitingCount: 0, failure: null });
+    });
+
+    test("that costs a clip stays on show until the phone is armed again", async () => {
+        const app = await armedApp();
+        const mend = phone.observe(
+            (name, detail) =>
+                name === "file.write" && detail.includes(".mp4") && failWrite()
         );
         await clapAndWait();
         await phone.advance(40_000);
         mend();
         await clapAndWait();
 
-        expectWholeEvent(await onlyEvent(app));
+        const [first, second] = await app.events();
+        expect(first.clipStatus).toBe("failed");
+        expectWholeEvent(second);
         expect(app.sensors().failure).toBe("Input/output error");
         await app.disarm();
         await app.arm();
@@ -216,7 +238,7 @@ describe("the purge", () => {
 
     test("removes an event within the hour after its week, and not before", async () => {
         const { app, event } = await recordOne();
-        phone.setWallClock(Date.parse(event.expiresAt) - 1.5 * HOUR);
+        phone.suspend(Date.parse(event.expiresAt) - 1.5 * HOUR - Date.now());
         await phone.advance(HOUR);
         expect(phone.files()).toHaveLength(4);
         await phone.advance(HOUR);

@@ -120,7 +120,7 @@ test("a reset of the media services is mended for both sensors in 10 s", async (
     await expectItDetects(app, "motion");
 });
 
-test.each(["thumbnail", "image.render", "image.save"])(
+test.each(["video.load", "video.decode", "image.render", "image.save"])(
     "a camera whose %s call keeps failing is not called on",
     async (call) => {
         const app = await armedApp();

@@ -6,14 +6,18 @@ import { useSelector } from "react-redux";
 
 import { selectPhase } from "@/away/monitoringStatus";
 import Warning from "@/components/Common/Warning";
+import { audioSession } from "@/device/audioSession";
 
-// Muted, so that a browser lets it start by itself and the owner's music keeps playing.
-const mute = (player) => {
+// A browser starts only a muted video by itself. On an iPhone even that stops the owner's music,
+// unless it mixes with other apps.
+const silence = (player) => {
+    audioSession.noteTaken();
+    player.audioMixingMode = "mixWithOthers";
     player.muted = true;
 };
 
 const ClipPlayer = ({ uri }) => {
-    const player = useVideoPlayer(uri, mute);
+    const player = useVideoPlayer(uri, silence);
     const { status } = useEvent(player, "statusChange", { status: player.status });
     // Full screen lies above the whole app, where it would hide the banner and outlast the lock.
     const enable = useSelector(
@@ -21,7 +25,10 @@ const ClipPlayer = ({ uri }) => {
     );
 
     useEffect(() => {
+        const subscription = player.addListener("playingChange", audioSession.noteTaken);
+        audioSession.noteTaken();
         player.play();
+        return () => subscription.remove();
     }, [player]);
 
     if (status === "error") return <Warning>This clip cannot be played here.</Warning>;

@@ -15,6 +15,8 @@ const OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.gr
 const FADE = { animation: "fade" };
 // A swipe on a zoomed photo moves the photo.
 const FULL_SCREEN = { ...FADE, gestureEnabled: false };
+// From iOS 26 a swipe anywhere goes back. These screens have swipes of their own.
+const BACK_FROM_EDGE = { fullScreenGestureEnabled: false };
 
 const withLock = ({ route, children }) => (
     <LockGate area={route.name.split("/")[0]}>{children}</LockGate>
@@ -57,10 +59,10 @@ const Navigator = () => {
             </Stack.Protected>
             <Stack.Protected guard={role !== null}>
                 <Stack.Screen name="events/index" />
-                <Stack.Screen name="events/[id]" />
+                <Stack.Screen name="events/[id]" options={BACK_FROM_EDGE} />
                 <Stack.Screen name="events/photo" options={FULL_SCREEN} />
                 <Stack.Screen name="settings" />
-                <Stack.Screen name="home-location" />
+                <Stack.Screen name="home-location" options={BACK_FROM_EDGE} />
                 <Stack.Screen name="pairing" />
                 <Stack.Screen name="shortcuts" />
                 <Stack.Screen name="shortcut" />

@@ -79,9 +79,13 @@ export const FAULTS = {
             failing(
                 run,
                 run.between(100, 3000),
-                (name) => name === "thumbnail",
+                (name) => name === "video.decode",
                 "Cannot Decode"
             )
+    },
+    "decode hangs": {
+        blinds: ["motion"],
+        strike: () => (phone.settings.hungDecodes = 1)
     },
     "slow analysis": {
         strike: (run) =>
@@ -89,8 +93,8 @@ export const FAULTS = {
                 run,
                 12_000,
                 phone.settings.latency,
-                "thumbnail",
-                run.between(250, 450)
+                "video.frame",
+                run.between(250, 400)
             )
     },
     "long gaps": {

@@ -4,7 +4,13 @@ import { outsideAct } from "../../support/phone/clock.js";
 import { phone } from "../../support/phone/index.js";
 
 /** Guesses at an iPhone 8. The writes take time, so that other work can come between them. */
-const LATENCY = { thumbnail: 60, "sqlite.write": 4, "file.move": 2 };
+const LATENCY = {
+    "image.render": 3,
+    "image.save": 4,
+    "file.read": 1,
+    "file.move": 2,
+    "sqlite.write": 4
+};
 
 /** The errors that the app has shown as toasts since it was installed. */
 export const toasts = [];

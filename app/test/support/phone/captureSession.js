@@ -68,6 +68,9 @@ export class CaptureSession {
 
     record({ maxDuration = Infinity, codec = "hvc1" }) {
         const { mode, mute = false, mirror = false } = this.view.props;
+        const knowsOrientation =
+            system.reportsOrientation ||
+            this.view.props.responsiveOrientationWhenOrientationLocked;
         if (!this.started || mode !== "video") {
             throw new Error("Camera is not ready yet. Wait for 'onCameraReady' callback");
         }
@@ -81,7 +84,8 @@ export class CaptureSession {
                 longestMs: maxDuration * 1000,
                 fault: system.recordingFaults.shift(),
                 format: {
-                    rotation: ROTATIONS[system.orientation],
+                    rotation:
+                        ROTATIONS[knowsOrientation ? system.orientation : "portrait"],
                     mirror,
                     audio: !mute,
                     codec
@@ -126,6 +130,9 @@ export class CaptureSession {
             if (existsSync(recording.path)) {
                 writeFileSync(recording.path, damage?.(bytes) ?? bytes);
             }
+            // A real recording is as large as its bitrate makes it.
+            system.bytesWritten.video +=
+                ((count * FRAME_MS) / 1000) * (this.view.props.videoBitrate / 8);
             announce("camera.recorded", {
                 startMs: recording.startMs,
                 endMs: recording.startMs + count * FRAME_MS,
@@ -152,7 +159,7 @@ export class CaptureSession {
                 ? { serial: 0, frame: 255, hand: false }
                 : { serial, frame, hand: handAt(frame) }
         );
-        return encodeMovie({ frames, ...format });
+        return encodeMovie({ frames, coverGray: system.coverGray, ...format });
     }
 
     /** The system stops the session. No event says so, and the recording ends short. */

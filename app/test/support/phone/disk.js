@@ -3,7 +3,22 @@ import { mkdirSync, writeFileSync } from "node:fs";
 import { basename } from "node:path";
 import { pathToFileURL } from "node:url";
 
+import { SENSOR } from "./picture.js";
 import { containerPath, system } from "./system.js";
+
+// The drawn room is small and plain, so a JPEG counts as one of a real room would.
+const REAL_JPEG = {
+    fullSizePixels: 1280 * 720,
+    headerBytes: 700,
+    bytesPerPixel: { best: 1.9, usual: 0.15 }
+};
+
+const realJpegBytes = ({ width, height }, quality) => {
+    const { fullSizePixels, headerBytes, bytesPerPixel } = REAL_JPEG;
+    const isFullSize = Math.max(width, height) === SENSOR.width;
+    const pixels = isFullSize ? fullSizePixels : width * height;
+    return headerBytes + pixels * bytesPerPixel[quality === 1 ? "best" : "usual"];
+};
 
 const outOfSpace = (path) =>
     new Error(
@@ -14,6 +29,7 @@ const outOfSpace = (path) =>
 export const writeToDisk = (path, bytes, flag = "w") => {
     const fits = bytes.length <= system.freeBytes;
     writeFileSync(path, fits ? bytes : bytes.subarray(0, system.freeBytes), { flag });
+    system.bytesWritten.other += Math.min(bytes.length, system.freeBytes);
     if (!fits) throw outOfSpace(path);
 };
 
@@ -25,12 +41,14 @@ export const newCachePath = (folder, extension) => {
 };
 
 /** Saves a JPEG in a folder of Caches, whole or not at all, and returns its address. */
-export const saveImage = (folder, bytes) => {
+export const saveImage = (folder, image, quality) => {
+    const bytes = image.jpeg;
     const path = newCachePath(folder, ".jpg");
     if (bytes.length > system.freeBytes) {
         const { message } = outOfSpace(path);
         throw new Error(`Writing image data to the file has failed: ${message}`);
     }
     writeFileSync(path, bytes);
+    system.bytesWritten.other += realJpegBytes(image, quality);
     return pathToFileURL(path).href;
 };

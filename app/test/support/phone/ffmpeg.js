@@ -98,6 +98,12 @@ export const decodeMovie = (bytes) => {
     return { frames: framesOf(result), errors };
 };
 
+/** When a movie's last frame ends, in ms. */
+export const lengthOf = (bytes) => {
+    const { frames } = memo("frames", digest(bytes), () => decodeMovie(bytes));
+    return (frames.at(-1)?.atMs ?? 0) + 1000 / 30;
+};
+
 /** The frame that shows at `atMs`, the last for a later time, or null if there is damage. */
 export const frameAt = (bytes, atMs) => {
     const name = digest(bytes);

@@ -21,6 +21,8 @@ export const phone = {
     switchOn: ({ latency, ...changes } = {}) => {
         Object.assign(system, factorySettings(), changes);
         Object.assign(system.latency, latency);
+        // The new clock drops the timers that the queue may be waiting for.
+        system.process.sharedQueue = null;
         startClock();
         setAppState("active");
     },

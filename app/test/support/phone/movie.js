@@ -27,10 +27,12 @@ const ENCODERS = {
  */
 export const encodeMovie = (movie) =>
     memo("movies", JSON.stringify(movie), () => {
-        const { frames, rotation, mirror, audio, codec } = movie;
+        const { frames, rotation, mirror, audio, codec, coverGray } = movie;
         const { ok, log, output } = runOn(
             Buffer.concat(
-                frames.map((frame) => drawFrame({ ...frame, rotation, mirror }))
+                frames.map((frame) =>
+                    drawFrame({ ...frame, rotation, mirror, coverGray })
+                )
             ),
             `ffmpeg -v error -f rawvideo -pix_fmt gray -s ${SENSOR.width}x${SENSOR.height}
              -r 30 -i IN ${audio ? "-f lavfi -i sine -shortest -c:a aac" : ""}

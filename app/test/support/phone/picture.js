@@ -63,8 +63,16 @@ const drawCode = (picture, serial, frame) => {
  * One gray frame as the sensor gives it: it is upright once turned clockwise by `rotation`.
  * It shows the room with a little grain, the time code and perhaps a hand.
  */
-export const drawFrame = ({ serial, frame, hand, rotation, mirror }) => {
+export const drawFrame = ({
+    serial,
+    frame,
+    hand,
+    rotation,
+    mirror,
+    coverGray = null
+}) => {
     const { width, height } = SENSOR;
+    if (coverGray !== null) return new Uint8Array(width * height).fill(coverGray);
     const size = rotation % 180 ? { width: height, height: width } : SENSOR;
     const room = memo("rooms", `${size.width} ${frame}`, () => drawRoom(size, frame));
     const upright = { ...size, pixels: room.slice() };

@@ -10,6 +10,10 @@ export const factorySettings = () => ({
     answers: { camera: "granted", microphone: "granted" },
     /** "portrait", "portraitUpsideDown", "landscapeLeft" or "landscapeRight". */
     orientation: "portrait",
+    /** False under rotation lock or on a reclined stand, where only the accelerometer knows it. */
+    reportsOrientation: true,
+    /** The gray of a cover over the lens, from 0 to 255, or null. */
+    coverGray: null,
     /** How long an asynchronous native call takes, by the call's name. */
     latency: {
         "camera.ready": 300,
@@ -18,6 +22,12 @@ export const factorySettings = () => ({
         "camera.finish": 30,
         "audio.start": 50,
         "audio.buffer": 10,
+        // How long a video player takes to switch the audio session.
+        "audio.switch": 70,
+        "video.load": 30,
+        "video.swap": 5,
+        // For each picture of a batch.
+        "video.frame": 20,
         "model.page": 300,
         "model.load": 700,
         "model.find": 500
@@ -39,6 +49,12 @@ export const factorySettings = () => ({
 
     appState: "active",
     onCall: false,
+    playsMusic: false,
+    sessionSwitchEndsMs: -Infinity,
+    /** How many of the next batches of pictures never come. */
+    hungDecodes: 0,
+    /** What a real phone would have written to flash: its recordings, and all else. */
+    bytesWritten: { video: 0, other: 0 },
     cameraTaken: false,
     /** What befalls the next recordings, in order: "fail", "truncated" or "holed". */
     recordingFaults: [],
@@ -51,6 +67,7 @@ export const factorySettings = () => ({
 /** One run of the app, with the native things that end with it. */
 export const newProcess = () => ({
     alive: true,
+    sharedQueue: null,
     onExit: new Set(),
     appStateListeners: new Set(),
     cameraSessions: new Set(),
@@ -105,12 +122,36 @@ export const nativeCall = (name, detail, work) => {
 /** A promise that never settles. */
 export const never = () => new Promise(() => {});
 
+/** Resolves after `ms`, or with no timer if there is none to wait. */
+export const pause = (ms) => ms && new Promise((resolve) => setTimeout(resolve, ms));
+
+// Every module's plain async functions share one serial queue: AsyncFunctionDefinition.swift.
+const ON_SHARED_QUEUE = new Set([
+    "audio.start",
+    "file.copy",
+    "file.move",
+    "file.read",
+    "image.save",
+    "permission.get"
+]);
+
+const inTurn = (run) => {
+    const result = ownProcess.sharedQueue?.then(run) ?? run();
+    ownProcess.sharedQueue = result.then(
+        () => {},
+        () => {}
+    );
+    return result;
+};
+
 /** Runs an asynchronous native call after its latency. A killed process hears no answer. */
 export const nativeCallAsync = async (name, detail, work) => {
-    const latency = system.latency[name];
-    await (latency && new Promise((resolve) => setTimeout(resolve, latency)));
+    const run = async () => {
+        await pause(system.latency[name]);
+        return nativeCall(name, detail, work);
+    };
     try {
-        return await nativeCall(name, detail, work);
+        return await (ON_SHARED_QUEUE.has(name) ? inTurn(run) : run());
     } finally {
         if (!ownProcess.alive) await never();
     }
@@ -125,11 +166,12 @@ export const announce = (name, detail) => nativeCall(name, detail, () => {});
 
 /** The get and request calls of an Expo permission. iOS asks the owner only once. */
 export const permissionCalls = (name) => {
-    const get = async () => {
+    const read = () => {
         const status = system.permissions[name];
         const canAskAgain = status !== "denied";
         return { status, granted: status === "granted", canAskAgain, expires: "never" };
     };
+    const get = () => nativeCallAsync("permission.get", name, read);
     const request = () => {
         if (system.permissions[name] === "undetermined") {
             system.permissions[name] = system.answers[name];
