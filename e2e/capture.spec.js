@@ -110,9 +110,14 @@ test("Test this phone reports a real capture in text to copy, and keeps nothing"
     await button(page, "Settings").click();
     await button(page, "Test this phone").click();
     await button(page, "Start the test").click();
+    await expect(page.getByText("Wave at the camera")).toBeVisible({ timeout: 20_000 });
+    const preview = await page.locator("video").boundingBox();
+    expect(preview.width).toBeGreaterThan(100);
     await button(page, "Copy the report").click({ timeout: 40_000 });
 
     const report = await page.evaluate(() => navigator.clipboard.readText());
+    expect(report).toMatch(/^This phone is (ready|not ready yet)\./);
+    expect(report).toMatch(/Brightness: mean \d+ of 255/);
     expect(report).toMatch(/Gaps: mean \d+ ms/);
     expect(report).toMatch(/Analysis: \d\.\d frames a second of 5/);
     expect(report).toMatch(/Microphone: mean -\d\d dBFS/);

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { joinClip } from "@/capture/clip";
 import { createPhoneReport } from "@/capture/phoneReport";
+import { judgePhone } from "@/capture/phoneVerdict";
 import { CAPTURE, PHONE_TEST, SECOND } from "@/config";
 import { camera } from "@/device/camera";
 
@@ -12,7 +13,7 @@ import { model } from "./model";
 
 /**
  * Joins the footage, and has the phone's own decoder read the start, middle and end. Resolves to
- * the report's `text`, and the last `photo` if there is one.
+ * the report's `text`, `hasFailed`, and the last `photo` if there is one.
  */
 const tryClip = async (footage) => {
     const startedAtMs = performance.now();
@@ -31,50 +32,68 @@ const tryClip = async (footage) => {
             photo
         };
     } catch (error) {
-        return { text: `does not play: ${error.message}` };
+        return { text: `does not play: ${error.message}`, hasFailed: true };
     }
 };
 
 /** Has the model look at a photo, and says what that cost. */
 const tryModel = async (photo) => {
-    if (!photo) return "not tried, because there is no photo";
+    if (!photo) return { text: "not tried, because there is no photo" };
     try {
         await model.find(photo);
         const { loadMs, runMs, memoryBytes } = model.measures();
         const memory = `${Math.round(memoryBytes / 1e6)} MB`;
-        return `${Math.round(runMs)} ms a picture, ${memory}, loaded in ${Math.round(loadMs)} ms`;
+        return {
+            text: `${Math.round(runMs)} ms a picture, ${memory}, loaded in ${Math.round(loadMs)} ms`
+        };
     } catch (error) {
-        return `does not run: ${error.message}`;
+        return { text: `does not run: ${error.message}`, hasFailed: true };
     }
 };
 
+const conclude = async (report, askedAtMs) => {
+    const lines = report.lines();
+    const sensors = report.facts(askedAtMs);
+    const clip = await tryClip(report.footage());
+    const modelRun = await tryModel(clip.photo);
+    const system =
+        Platform.OS === "web" ? navigator.userAgent : `iOS ${Platform.Version}`;
+    return {
+        ...judgePhone({ ...sensors, clip, model: modelRun }),
+        figures: [
+            ...lines,
+            `Clip: ${clip.text}`,
+            `Model: ${modelRun.text}`,
+            `System: ${system}`
+        ]
+    };
+};
+
 /**
- * Runs a real capture and keeps none of it. Resolves to the report as text, or to null as soon
- * as `signal` is aborted.
+ * Runs a real capture and keeps none of it. `onStep` hears each key of `PHONE_TEST.stepsMs`, then
+ * "check". Resolves to `judgePhone`'s verdict with the lines of `figures`, or to null as soon as
+ * `signal` is aborted.
  */
-export const testPhone = async (signal) => {
+export const testPhone = async ({ signal, onStep }) => {
+    const aborted = new Promise((resolve) =>
+        signal.addEventListener("abort", () => resolve(null))
+    );
     await maySense({ ask: true });
     if (signal.aborted) return null;
 
     const report = createPhoneReport(() => performance.now());
     const stop = startTrial(report.observer);
-    await new Promise((resolve) => {
-        signal.addEventListener("abort", resolve);
-        setTimeout(resolve, PHONE_TEST.durationMs);
-    });
-    const lines = report.lines();
     try {
-        if (signal.aborted) return null;
+        const askedAtMs = {};
+        for (const [step, ms] of Object.entries(PHONE_TEST.stepsMs)) {
+            askedAtMs[step] = performance.now();
+            onStep(step);
+            await pTimeout(aborted, { milliseconds: ms, message: false });
+            if (signal.aborted) return null;
+        }
+        onStep("check");
         // Before stopping, which deletes the temporary files that the decoder is using.
-        const clip = await tryClip(report.footage());
-        const system =
-            Platform.OS === "web" ? navigator.userAgent : `iOS ${Platform.Version}`;
-        return [
-            ...lines,
-            `Clip: ${clip.text}`,
-            `Model: ${await tryModel(clip.photo)}`,
-            `System: ${system}`
-        ].join("\n");
+        return await Promise.race([conclude(report, askedAtMs), aborted]);
     } finally {
         stop();
     }

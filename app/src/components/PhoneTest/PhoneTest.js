@@ -1,31 +1,34 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useSelector } from "react-redux";
-import { toast } from "sonner-native";
 
 import { testPhone } from "@/away/phoneTest";
 import Button from "@/components/Common/Button";
 import Label from "@/components/Common/Label";
 import Screen from "@/components/Common/Screen";
-import Section from "@/components/Common/Section";
 import Warning from "@/components/Common/Warning";
 import { PHONE_TEST, SECOND } from "@/config";
 import { appState } from "@/device/appState";
-import { copyText } from "@/device/clipboard";
-import { showError } from "@/utils/showError";
+
+import RunningTest from "./RunningTest";
+import TestResult from "./TestResult";
+
+const TEST_SEC = Object.values(PHONE_TEST.stepsMs).reduce((sum, ms) => sum + ms) / SECOND;
 
 const PhoneTest = () => {
     const isArmed = useSelector(({ monitor }) => monitor.state === "armed");
     const controller = useRef(null);
+    const [step, setStep] = useState("settle");
     const {
         mutate,
-        data: report,
+        data: result,
         error,
         isPending
     } = useMutation({
         mutationFn: () => {
             controller.current = new AbortController();
-            return testPhone(controller.current.signal);
+            setStep("settle");
+            return testPhone({ signal: controller.current.signal, onStep: setStep });
         }
     });
 
@@ -41,37 +44,28 @@ const PhoneTest = () => {
         };
     }, [isArmed]);
 
-    const copy = () =>
-        copyText(report).then(
-            () => toast.success("Report copied"),
-            showError("The report was not copied")
-        );
+    if (isPending)
+        return <RunningTest step={step} onStop={() => controller.current?.abort()} />;
 
     return (
         <Screen title="Test this phone">
             <Label tone="muted">
-                Runs the camera and the microphone for {PHONE_TEST.durationMs / SECOND}{" "}
-                seconds, as away mode does, and reports how well this phone keeps up.
-                Nothing is kept.
+                Put the phone where it will stand. The test runs the camera and the
+                microphone for {TEST_SEC} seconds, as away mode does, and asks you to wave
+                and to clap. Nothing is kept.
             </Label>
             {isArmed && <Warning>Disarm first: away mode is using the sensors.</Warning>}
             <Button
                 kind="primary"
-                label={isPending ? "Testing…" : "Start the test"}
-                busy={isPending}
+                label={result ? "Test again" : "Start the test"}
                 disabled={isArmed}
                 onPress={() => mutate()}
             />
-            {report === null && (
+            {result === null && (
                 <Warning>The test was interrupted. Start it again.</Warning>
             )}
             {error && <Warning>The test failed: {error.message}</Warning>}
-            {report && (
-                <Section title="Report">
-                    <Label selectable>{report}</Label>
-                    <Button label="Copy the report" onPress={copy} />
-                </Section>
-            )}
+            {result && <TestResult result={result} />}
         </Screen>
     );
 };
