@@ -117,7 +117,7 @@ test("every launch keeps the app's documents out of the phone's backups", () => 
     );
     assert.match(
         source,
-        /didFinishLaunchingWithOptions[^}]*\.documentDirectory[^}]*isExcludedFromBackup = true\s+try documents\.setResourceValues/
+        /didFinishLaunchingWithOptions.*\.documentDirectory[^}]*isExcludedFromBackup = true\s+try documents\.setResourceValues.*return super/s
     );
 });
 

@@ -121,7 +121,7 @@ test("a player gives nothing, or the last file, until it says that it has the ne
 });
 
 test("a slow file read holds up another module's permission check", async () => {
-    phone.settings.latency["file.read"] = 500;
+    phone.switchOn({ sharesQueue: true, latency: { "file.read": 500 } });
     const file = new File(Paths.document, "slow");
     file.write("text");
     const answered = jest.fn();

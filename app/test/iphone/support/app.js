@@ -22,6 +22,14 @@ jest.doMock("sonner-native", () => ({
 // As on a phone, React renders by itself whenever the app changes something.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
+/** Runs `work`, and lets time pass only if it has to wait for the native queue. */
+const untilDone = (work) =>
+    outsideAct(async () => {
+        let isDone = false;
+        const working = Promise.resolve(work()).finally(() => (isDone = true));
+        await Promise.all([working, phone.advance(1000, () => isDone)]);
+    });
+
 const start = async () => {
     const { create } = require("react-test-renderer");
     const { CameraPreview } = require("@/device/camera");
@@ -47,7 +55,7 @@ const start = async () => {
         archive,
         sensors: () => store.getState().sensors,
         monitor: () => store.getState().monitor,
-        arm: () => outsideAct(() => store.dispatch(arm("manual"))),
+        arm: () => untilDone(() => store.dispatch(arm("manual"))),
         disarm: () => outsideAct(() => store.dispatch(disarm("manual"))),
         setAppState: (state) => outsideAct(() => phone.setAppState(state)),
         /** Every stored event, oldest first. */
@@ -71,7 +79,11 @@ export const relaunchApp = async (prepare) => {
 /** Opens a fresh install on a phone with these settings. */
 export const installApp = async ({ latency, ...settings } = {}, prepare) => {
     phone.kill();
-    phone.switchOn({ ...settings, latency: { ...LATENCY, ...latency } });
+    phone.switchOn({
+        sharesQueue: true,
+        ...settings,
+        latency: { ...LATENCY, ...latency }
+    });
     await phone.reinstall();
     toasts.length = 0;
     return relaunchApp(prepare);

@@ -32,6 +32,11 @@ export const factorySettings = () => ({
         "model.load": 700,
         "model.find": 500
     },
+    /**
+     * Whether native calls wait for each other as on a phone. A test that turns it on must let
+     * time pass while it awaits one.
+     */
+    sharesQueue: false,
     /** How much faster than the phone's clock the microphone's runs, in parts per million. */
     audioDriftPpm: 0,
     /** What the microphone multiplies the room's sound by. */
@@ -151,7 +156,8 @@ export const nativeCallAsync = async (name, detail, work) => {
         return nativeCall(name, detail, work);
     };
     try {
-        return await (ON_SHARED_QUEUE.has(name) ? inTurn(run) : run());
+        const waits = system.sharesQueue && ON_SHARED_QUEUE.has(name);
+        return await (waits ? inTurn(run) : run());
     } finally {
         if (!ownProcess.alive) await never();
     }
