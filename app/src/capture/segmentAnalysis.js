@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import pTimeout from "p-timeout";
+import pTimeout, { TimeoutError } from "p-timeout";
 
 import { CAPTURE, FRAME } from "../config.js";
 
@@ -16,13 +16,18 @@ const offsetsIn = (durationMs, stepMs) => {
 export const createSegmentAnalysis = ({ onFrame, onError }) => {
     const serially = pLimit(1);
     let latest = Promise.resolve();
+    // The frames left out after each one read. A batch cannot be thinned once it has begun, so
+    // this eases only after one that was read before the next segment came.
+    let skipped = 0;
 
     const readFrames = async ({ atMs, durationMs, frames }) => {
         let isOver = false;
         try {
             const waiting = serially.pendingCount;
-            const offsetsMs = offsetsIn(durationMs, FRAME.intervalMs * (1 + waiting));
-            if (waiting > CAPTURE.longestBacklog || offsetsMs.length === 0) return;
+            if (waiting > CAPTURE.longestBacklog) return;
+            skipped = Math.max(waiting, skipped);
+            const offsetsMs = offsetsIn(durationMs, FRAME.intervalMs * (1 + skipped));
+            if (offsetsMs.length === 0) return;
             const reading = frames.read(offsetsMs, (frame, offsetMs) => {
                 if (!isOver) onFrame({ ...frame, atMs: atMs + offsetMs });
             });
@@ -30,6 +35,10 @@ export const createSegmentAnalysis = ({ onFrame, onError }) => {
                 milliseconds: CAPTURE.framesTimeoutMs,
                 message: "The recording's frames were not read in time."
             });
+            if (serially.pendingCount === 0) skipped = Math.max(0, skipped - 1);
+        } catch (error) {
+            if (error instanceof TimeoutError) skipped = CAPTURE.longestBacklog;
+            throw error;
         } finally {
             isOver = true;
             frames.discard();
