@@ -54,7 +54,7 @@ export const createWatchdog = ({
                 return;
             }
             if (status === "denied") report("starting");
-            const mine = { openedAtMs: now(), seenAtMs: {} };
+            const mine = { openedAtMs: now(), seenAtMs: {}, backlogAtMs: {} };
             mine.session = open((error) => {
                 if (run === mine) restart(error.message, WATCHDOG.retryMs);
             });
@@ -64,9 +64,14 @@ export const createWatchdog = ({
         }
     };
 
+    const firstDueFromMs = (sign) =>
+        Math.max(
+            run.openedAtMs + WATCHDOG.startGraceMs,
+            run.backlogAtMs[sign] ?? -Infinity
+        );
+
     const isOverdue = (sign) =>
-        now() - (run.seenAtMs[sign] ?? run.openedAtMs + WATCHDOG.startGraceMs) >
-        WATCHDOG.quietMs[sign];
+        now() - (run.seenAtMs[sign] ?? firstDueFromMs(sign)) > WATCHDOG.quietMs[sign];
 
     report("starting");
 
@@ -75,7 +80,12 @@ export const createWatchdog = ({
 
         /** Notes a sign of life in what was sensed up to `atMs`. `isReady` if it could fire. */
         beat: (sign, atMs, isReady = false) => {
-            if (!run || atMs < run.openedAtMs) return;
+            if (!run) return;
+            // What the last run sensed proves nothing, but this run's signs wait behind it.
+            if (atMs < run.openedAtMs) {
+                run.backlogAtMs[sign] = now();
+                return;
+            }
             run.seenAtMs[sign] = now();
             if (isReady && signs.every((each) => each in run.seenAtMs)) report("on");
         },
