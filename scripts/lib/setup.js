@@ -1,7 +1,8 @@
 import { existsSync, renameSync, rmSync } from "node:fs";
 import { join } from "node:path";
 
-import { APP, ROOT, findProgram, run } from "./shell.js";
+import { findProgram } from "./programs.js";
+import { APP, ROOT, run } from "./shell.js";
 import { whenStale } from "./stamp.js";
 
 const MAC_CHROME = "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome";

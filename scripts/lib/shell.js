@@ -4,6 +4,8 @@ import { constants, setPriority } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
+import { portable } from "./programs.js";
+
 export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 export const APP = join(ROOT, "app");
 
@@ -11,7 +13,7 @@ const OFFLINE = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 /** Runs a command in view, and ends this process if it fails. */
 export const run = (command, args, { cwd = ROOT, env } = {}) => {
-    const { status, error } = spawnSync(command, args, {
+    const { status, error } = spawnSync(...portable(command, args), {
         cwd,
         stdio: "inherit",
         env: { ...process.env, ...OFFLINE, ...env }
@@ -26,7 +28,7 @@ export const run = (command, args, { cwd = ROOT, env } = {}) => {
  * the processor time that the others leave.
  */
 export const runAside = async (command, args, { cwd = ROOT, yields = false } = {}) => {
-    const child = spawn(command, args, {
+    const child = spawn(...portable(command, args), {
         cwd,
         stdio: ["ignore", "pipe", "pipe"],
         env: { ...process.env, ...OFFLINE }
@@ -39,10 +41,3 @@ export const runAside = async (command, args, { cwd = ROOT, yields = false } = {
     const [status] = await once(child, "close");
     return { passed: status === 0, output: Buffer.concat(chunks).toString() };
 };
-
-/** The full path of the first of these programs that is on PATH. */
-export const findProgram = (...names) =>
-    names
-        .map((name) => spawnSync("sh", ["-c", `command -v ${name}`]).stdout)
-        .map((output) => output.toString().trim())
-        .find(Boolean);
