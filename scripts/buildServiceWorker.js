@@ -14,7 +14,7 @@ const { warnings } = await generateSW({
     maximumFileSizeToCacheInBytes: 30_000_000,
     dontCacheBustURLsMatching: /[.-][\da-f]{32}/,
     navigateFallback: "index.html",
-    navigateFallbackDenylist: [/^\/certificate\.crt/],
+    navigateFallbackDenylist: [/^\/certificate\.crt/, /^\/welcome/],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,

@@ -5,6 +5,8 @@ import helmet from "helmet";
 
 import { ApiError, sendError } from "./errors.js";
 import { apiRoutes } from "./routes/apiRoutes.js";
+import { certificateRoute } from "./routes/certificateRoute.js";
+import { helloRoute } from "./routes/helloRoute.js";
 import { webRoutes } from "./routes/webRoutes.js";
 
 const OWN_OR_MADE = ["'self'", "blob:", "data:"];
@@ -42,13 +44,9 @@ export const createApp = (context, beforeApi) => {
     app.use(cors({ maxAge: 600, exposedHeaders: ["Retry-After", "Content-Range"] }));
     app.use(securityHeaders, uncached, compression());
 
-    if (context.authority) {
-        app.get("/certificate.crt", (request, response) =>
-            response.type("application/x-x509-ca-cert").send(context.authority)
-        );
-    }
     return app
-        .use(webRoutes(context.config.webDir), ...beforeApi, apiRoutes(context))
+        .use(certificateRoute(context.authority), webRoutes(context.config.webDir))
+        .use(...beforeApi, helloRoute(context), apiRoutes(context))
         .use(() => {
             throw new ApiError("notFound", "There is no such route.");
         })

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { CronJob } from "cron";
 
 import { createApp } from "./app.js";
@@ -6,7 +8,6 @@ import { isDiskFull } from "./errors.js";
 import { openDiskStorage } from "./models/diskStorage.js";
 import { createModels } from "./models/index.js";
 import { createSetupCode } from "./secrets.js";
-import { loadTls } from "./startup/certificate.js";
 import { listen } from "./startup/listen.js";
 
 export { readConfig } from "./startup/config.js";
@@ -19,9 +20,10 @@ export { readConfig } from "./startup/config.js";
  * @param [parts.storage] `{ db, files, location }`; by default those in DATA_DIR
  * @param [parts.beforeApi] middleware that API calls meet first
  * @param [parts.onNewSetupCode] gets the server when an unpairing has replaced its code
+ * @param [parts.onMoved] gets the server when its addresses or its authority have changed
  */
 export const startServer = async (config, parts = {}) => {
-    const { now = () => Date.now(), beforeApi = [], onNewSetupCode } = parts;
+    const { now = () => Date.now(), beforeApi = [], onNewSetupCode, onMoved } = parts;
     const { monotonic = parts.now ?? (() => performance.now()) } = parts;
     const storage = parts.storage ?? openDiskStorage(config.dataDir);
     const base = { ...storage, now, monotonic, config };
@@ -30,9 +32,9 @@ export const startServer = async (config, parts = {}) => {
 
     let listeners;
     try {
-        const tls = await loadTls(config);
-        const context = { ...base, ...models, setupCode, authority: tls?.authority };
-        listeners = await listen(createApp(context, beforeApi), config, tls);
+        const authority = () => listeners?.describe().authority;
+        const context = { ...base, ...models, setupCode, authority };
+        listeners = await listen(createApp(context, beforeApi), config);
     } catch (error) {
         storage.db.close();
         throw error;
@@ -43,22 +45,31 @@ export const startServer = async (config, parts = {}) => {
         await models.purge(stopping.signal);
         storage.fillReserve?.();
     };
-    const purges = CronJob.from({
+    const followAddress = async () => {
+        const before = listeners.describe();
+        await listeners.refresh();
+        if (!isDeepStrictEqual(before, listeners.describe())) onMoved?.(server);
+    };
+    const chores = CronJob.from({
         cronTime: "* * * * *",
-        onTick: purge,
+        onTick: () => followAddress().catch(console.error).then(purge),
         errorHandler: console.error,
         waitForCompletion: true,
         start: true
     });
     const stopBackgroundWork = startBackgroundWork(models);
     const server = {
-        urls: listeners.urls,
+        get urls() {
+            return listeners.describe().urls;
+        },
+        describe: listeners.describe,
+        followAddress,
         location: storage.location,
         setupCode: setupCode.current,
         purge,
         stop: async () => {
             stopping.abort();
-            await Promise.all([purges.stop(), stopBackgroundWork(), listeners.close()]);
+            await Promise.all([chores.stop(), stopBackgroundWork(), listeners.close()]);
             storage.db.close();
         }
     };

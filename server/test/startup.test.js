@@ -11,8 +11,7 @@ import { fileURLToPath } from "node:url";
 
 import axios from "axios";
 
-import { DAY_MS } from "../lib/limits.js";
-import { lanAddresses } from "../lib/startup/addresses.js";
+import { lanAddresses, localName } from "../lib/startup/addresses.js";
 import { keptCertificate } from "../lib/startup/certificate.js";
 import { readConfig, readEnvFile } from "../lib/startup/config.js";
 import { admit, serve, tempFolder } from "./support.js";
@@ -72,32 +71,46 @@ test("the command prints the link first, prints it anew on unpairing, and stops 
     assert.deepEqual([status, stderr], [0, ""]);
 });
 
-test("--lan serves http, and https that its offered authority vouches for", async (t) => {
+test("--lan prints a welcome link with no code, the fingerprint, and an https link", async (t) => {
     const { printed } = launch(t, ["--lan"]);
-    const [, app, safari, certificate] = await printed(
-        /the address (http:\S+)\n.*(https:\S+)\/#setup=\S+\n[▄▀█ \n]{300,}[^]*trust (\S+)\n/
+    const [, welcome, fingerprint, safari, app] = await printed(
+        /open (http:\S+)\n[▄▀█ \n]{300,}.*\n([\dA-F \n]+)\nIn Safari.* (https:\S+)\/#setup=\S+\n[▄▀█ \n]{300,}.*the address (\S+)\n/
     );
-    const authority = await (await fetch(certificate)).text();
+    assert.match(welcome, /^http:\/\/127\.0\.0\.1:\d+\/welcome$/);
+    assert.equal(app, safari);
+    const authority = await (await fetch(new URL("/certificate.crt", welcome))).text();
     assert.doesNotMatch(authority, /PRIVATE/);
-    assert.equal((await fetch(`${app}/state`)).status, 401);
+    assert.equal(
+        fingerprint.trim().replace(/\s+/g, ":"),
+        new X509Certificate(authority).fingerprint256
+    );
     assert.equal(await statusOverHttps(`${safari}/state`, authority), 401);
 });
 
-test("the certificate suits iOS, and is kept until it is old or the address changes", async (t) => {
-    const folder = tempFolder(t);
-    const made = await keptCertificate(folder, ["192.168.1.20"]);
-    const cert = new X509Certificate(made.cert);
-    assert.match(cert.subjectAltName, /IP Address:192\.168\.1\.20, DNS:localhost/);
-    assert.deepEqual(cert.keyUsage, ["1.3.6.1.5.5.7.3.1"]);
-    assert.ok(Date.parse(cert.validTo) - Date.parse(cert.validFrom) <= 825 * DAY_MS);
-    assert.ok(Date.parse(cert.validFrom) < Date.now());
-    assert.equal(statSync(join(folder, "certificate.json")).mode & 0o077, 0);
+test("--link prints the present code of a running server, and nothing stale", async (t) => {
+    const env = { DATA_DIR: tempFolder(t) };
+    const askForLink = () => launch(t, ["--link"], env).ended;
+    const assertNoServer = async () => {
+        const { status, stdout, stderr } = await askForLink();
+        assert.deepEqual([status, stdout], [1, ""]);
+        assert.match(stderr, /^No server is running/);
+    };
+    await assertNoServer();
 
-    const again = async (...args) => (await keptCertificate(folder, ...args)).cert;
-    assert.equal(await again(["192.168.1.20", "172.17.0.1"]), made.cert);
-    const moved = await again(["192.168.1.21"]);
-    assert.notEqual(moved, made.cert);
-    assert.notEqual(await again(["192.168.1.21"], Date.now() + 800 * DAY_MS), moved);
+    const { child, ended, printed } = launch(t, ["--lan"], env);
+    const [, url, setupCode] = await printed(/^Open (\S+)\/#setup=(\S+)\n/);
+    const sub = await admit({ url, setupCode }, "sub");
+    await sub.delete(`/devices/${sub.id}`);
+    const [, renewed] = await printed(/unpaired[^]*Setup code: (\S+)\n/);
+    assert.match(
+        (await askForLink()).stdout,
+        new RegExp(`https:\\S+#setup=${renewed}\n`)
+    );
+    assert.equal(statSync(join(env.DATA_DIR, "running.json")).mode & 0o077, 0);
+
+    child.kill("SIGKILL");
+    await ended;
+    await assertNoServer();
 });
 
 test("the home network's address is offered before a container's", () => {
@@ -115,9 +128,25 @@ test("the home network's address is offered before a container's", () => {
     );
 });
 
+test("the .local name comes from the computer's own, if that can be one", () => {
+    assert.deepEqual(
+        [
+            "raspberrypi",
+            "Annas-MacBook\n",
+            "DESKTOP-7Q.fritz.box",
+            "localhost",
+            "my_pc",
+            ""
+        ].map((name) => localName(name)),
+        ["raspberrypi.local", "annas-macbook.local", "desktop-7q.local", null, null, null]
+    );
+});
+
 test("TLS_CERT and TLS_KEY turn on https, if they match", async (t) => {
     const folder = tempFolder(t);
-    const { cert, key, authority } = await keptCertificate(folder, ["127.0.0.1"]);
+    const { cert, key, authority } = await keptCertificate(folder, {
+        addresses: ["127.0.0.1"]
+    });
     const env = { TLS_CERT: join(folder, "cert.pem"), TLS_KEY: join(folder, "key.pem") };
     await assert.rejects(serve(t, { env }), /TLS_CERT.*no such file/);
     writeFileSync(env.TLS_KEY, key);

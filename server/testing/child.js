@@ -2,13 +2,13 @@
 import { readConfig, startServer } from "../lib/server.js";
 import { startStandIn } from "../standIn/index.js";
 
-const { standIn, env, offsetMs } = JSON.parse(process.argv[2]);
+const { standIn, lan, env, offsetMs } = JSON.parse(process.argv[2]);
 let aheadMs = offsetMs;
 
 const announce = ({ urls, setupCode }) =>
     process.send({ url: urls.local, setupCode: setupCode() });
 
-const server = await (standIn ? startStandIn : startServer)(readConfig(env), {
+const server = await (standIn ? startStandIn : startServer)(readConfig(env, { lan }), {
     now: () => Date.now() + aheadMs,
     onNewSetupCode: announce
 });

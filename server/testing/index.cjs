@@ -6,9 +6,9 @@ const { tmpdir } = require("node:os");
 const { join } = require("node:path");
 
 /** Runs the server or the stand-in as a child on loopback. docs/server.md has the API. */
-exports.spawnServer = async ({ standIn = false, env } = {}) => {
+exports.spawnServer = async ({ standIn = false, lan = false, env } = {}) => {
     const dataDir = env?.DATA_DIR ?? mkdtempSync(join(tmpdir(), "home-camera-"));
-    const settings = { PORT: "0", DATA_DIR: dataDir, ...env };
+    const settings = { HOST: "127.0.0.1", PORT: "0", DATA_DIR: dataDir, ...env };
     const waiting = new Map();
     let child;
     let offsetMs = 0;
@@ -18,7 +18,7 @@ exports.spawnServer = async ({ standIn = false, env } = {}) => {
 
     const start = () =>
         new Promise((resolve, reject) => {
-            const options = JSON.stringify({ standIn, env: settings, offsetMs });
+            const options = JSON.stringify({ standIn, lan, env: settings, offsetMs });
             child = fork(join(__dirname, "child.js"), [options], { execArgv: [] });
             child.once("exit", (code) =>
                 reject(new Error(`The server ended (${code}).`))

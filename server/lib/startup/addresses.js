@@ -1,4 +1,6 @@
-import { networkInterfaces } from "node:os";
+import { spawnSync } from "node:child_process";
+import { BlockList, isIPv4 } from "node:net";
+import { hostname, networkInterfaces } from "node:os";
 
 const WILDCARDS = ["0.0.0.0", "::"];
 
@@ -21,3 +23,40 @@ export const lanAddresses = (host, interfaces = networkInterfaces()) => {
 
 /** Whether only this computer can use the address. */
 export const isLoopback = (address) => /^(127\.|localhost$|\[?::1\]?$)/.test(address);
+
+/** The addresses that no public site can have: home networks, VPNs and this computer. */
+export const PRIVATE_RANGES = [
+    "10.0.0.0/8",
+    "100.64.0.0/10",
+    "127.0.0.0/8",
+    "169.254.0.0/16",
+    "172.16.0.0/12",
+    "192.168.0.0/16"
+];
+
+const privateAddresses = new BlockList();
+for (const [first, bits] of PRIVATE_RANGES.map((range) => range.split("/"))) {
+    privateAddresses.addSubnet(first, Number(bits));
+}
+
+/** Whether this is an address in PRIVATE_RANGES. A name is not. */
+export const isPrivate = (address) => isIPv4(address) && privateAddresses.check(address);
+
+// A Mac's host name may come from the router, and differ from the one that it answers to.
+const computerName = () =>
+    (process.platform === "darwin" &&
+        spawnSync("/usr/sbin/scutil", ["--get", "LocalHostName"]).stdout?.toString()) ||
+    hostname();
+
+/** The `.local` name that this computer's system answers to, or null if it can have none. */
+export const localName = (name = computerName()) => {
+    const [label] = name.trim().toLowerCase().split(".");
+    const isUsable = /^[a-z\d]([a-z\d-]*[a-z\d])?$/.test(label) && label !== "localhost";
+    return isUsable ? `${label}.local` : null;
+};
+
+/** Where phones may reach a server that listens on `host`: `{ name, addresses }`. */
+export const whereabouts = (host) => ({
+    name: WILDCARDS.includes(host) ? localName() : null,
+    addresses: lanAddresses(host)
+});

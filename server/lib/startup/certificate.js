@@ -1,73 +1,84 @@
-import { X509Certificate, randomUUID } from "node:crypto";
+import { X509Certificate } from "node:crypto";
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import { isIP } from "node:net";
 import { join } from "node:path";
 import { createSecureContext } from "node:tls";
 
-import { StartError } from "../errors.js";
+import { StartError, isDiskFull } from "../errors.js";
 import { DAY_MS } from "../limits.js";
-import { lanAddresses } from "./addresses.js";
+import { isPrivate, localName, whereabouts } from "./addresses.js";
 
-// iOS refuses a certificate that lasts over 825 days, or that lacks serverAuth or a SAN.
-const LIFETIME_MS = 820 * DAY_MS;
+const FORMAT_VERSION = 2;
 const RENEW_BEFORE_MS = 30 * DAY_MS;
 
-const toAltName = (name) =>
-    isIP(name) ? { type: 7, ip: name } : { type: 2, value: name };
-
-/**
- * iOS can be told to trust only an authority, so one is made to sign this certificate.
- * Its key is then dropped: a phone that trusts it cannot be fooled about any other site.
- */
-const makeCertificate = async (names) => {
-    const { generate } = await import("selfsigned");
-    const notBeforeDate = new Date(Date.now() - DAY_MS);
-    const issue = (commonName, extensions, ca) =>
-        generate([{ name: "commonName", value: commonName }], {
-            keyType: "ec",
-            algorithm: "sha256",
-            notBeforeDate,
-            notAfterDate: new Date(notBeforeDate.getTime() + LIFETIME_MS),
-            extensions,
-            ca
-        });
-
-    const authority = await issue(`Home Camera ${randomUUID().slice(0, 8)}`, [
-        { name: "basicConstraints", cA: true, critical: true },
-        { name: "keyUsage", keyCertSign: true, critical: true }
-    ]);
-    const server = await issue(
-        "Home Camera server",
-        [
-            { name: "basicConstraints", cA: false, critical: true },
-            { name: "keyUsage", digitalSignature: true, critical: true },
-            { name: "extKeyUsage", serverAuth: true },
-            { name: "subjectAltName", altNames: [...new Set(names)].map(toAltName) }
-        ],
-        { key: authority.private, cert: authority.cert }
-    );
-    return { key: server.private, cert: server.cert, authority: authority.cert };
-};
+/** Where the self-made certificate is kept. */
+export const certificatePath = (dataDir) => join(dataDir, "certificate.json");
 
 /** Whether a PEM certificate is valid for this address or name. */
 export const covers = (cert, name) =>
     Boolean(new X509Certificate(cert)[isIP(name) ? "checkIP" : "checkHost"](name));
 
-/** The certificate kept in `dataDir`, made anew near its end or for a new first address. */
-export const keptCertificate = async (dataDir, addresses, now = Date.now()) => {
-    const path = join(dataDir, "certificate.json");
-    if (existsSync(path)) {
+/** A PEM certificate's SHA-256 fingerprint, spaced as an iPhone shows it. */
+export const fingerprintOf = (cert) =>
+    new X509Certificate(cert).fingerprint256.replaceAll(":", " ");
+
+const read = (path) => {
+    if (!existsSync(path)) return null;
+    try {
         const kept = JSON.parse(readFileSync(path, "utf8"));
-        const leftMs = Date.parse(new X509Certificate(kept.cert).validTo) - now;
-        if (leftMs > RENEW_BEFORE_MS && covers(kept.cert, addresses[0])) return kept;
+        createSecureContext({ cert: kept.cert, key: kept.key });
+        return { ...kept, validity: new X509Certificate(kept.cert) };
+    } catch (error) {
+        throw new StartError(
+            `${path} cannot be read (${error.code ?? error.name}). Restore it, or delete it and have the phones trust a new certificate.`
+        );
     }
-    const made = await makeCertificate([...addresses, "localhost", "127.0.0.1"]);
-    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    writeFileSync(`${path}.new`, JSON.stringify({ version: 1, ...made }), {
-        mode: 0o600,
-        flush: true
-    });
+};
+
+const write = (path, contents) => {
+    mkdirSync(join(path, ".."), { recursive: true, mode: 0o700 });
+    const text = JSON.stringify({ version: FORMAT_VERSION, ...contents });
+    writeFileSync(`${path}.new`, text, { mode: 0o600, flush: true });
     renameSync(`${path}.new`, path);
+};
+
+const namesFor = (signer, addresses) => [
+    ...new Set([...signer.names, ...addresses.filter(isPrivate), "127.0.0.1"])
+];
+
+// Format 1 has no signer, so its certificate cannot be renewed. Phones trust it, so it serves
+// for as long as it can.
+const stillServes = ({ cert, signer, validity }, addresses, now) => {
+    if (Date.parse(validity.validTo) - now < RENEW_BEFORE_MS) return false;
+    if (!signer) return covers(cert, addresses[0]);
+    return (
+        Date.parse(validity.validFrom) <= now &&
+        namesFor(signer, addresses).every((name) => covers(cert, name))
+    );
+};
+
+/**
+ * The `{ cert, key, authority }` kept in `dataDir`. Near its end, or for a new address, the
+ * certificate is signed anew under the same authority, so phones go on trusting it.
+ */
+export const keptCertificate = async (dataDir, { name, addresses }, now = Date.now()) => {
+    const path = certificatePath(dataDir);
+    const kept = read(path);
+    if (kept && stillServes(kept, addresses, now)) return kept;
+
+    const { makeAuthority, makeServerCertificate } = await import("./authority.js");
+    const ownNames = [name, ...addresses, "localhost"].filter(
+        (each) => each && !isPrivate(each)
+    );
+    const { authority, signer } = kept?.signer ? kept : await makeAuthority(ownNames);
+    const server = await makeServerCertificate(signer, namesFor(signer, addresses), now);
+    const made = { ...server, authority, signer };
+    try {
+        write(path, made);
+    } catch (error) {
+        // Only a new authority has to be stored: a kept one can sign again.
+        if (!kept?.signer || !isDiskFull(error)) throw error;
+    }
     return made;
 };
 
@@ -88,5 +99,7 @@ const ownersCertificate = (paths) => {
 /** `{ cert, key, authority? }` for https, or null if the server speaks only http. */
 export const loadTls = async ({ tlsFiles, lan, dataDir, host }) => {
     if (tlsFiles) return ownersCertificate(tlsFiles);
-    return lan ? keptCertificate(dataDir, lanAddresses(host)) : null;
+    if (!lan) return null;
+    // The name is covered whatever HOST is now, since an authority's names cannot change.
+    return keptCertificate(dataDir, { ...whereabouts(host), name: localName() });
 };

@@ -1,46 +1,43 @@
-import qrcode from "qrcode-terminal";
-
 import { StartError } from "../errors.js";
-import { isLoopback } from "./addresses.js";
 import { ENV_FILE, readConfig, readEnvFile } from "./config.js";
 import { readFlags } from "./flags.js";
+import { forgetLinks, readLinks, saveLinks } from "./linkFile.js";
+import { describeLinks } from "./links.js";
 
-const printLinks = ({ urls, setupCode }) => {
-    const link = (url) => `${url}/#setup=${setupCode()}`;
-    console.log(`Open ${link(urls.local)}`);
-    console.log(`Setup code: ${setupCode()}`);
-    if (!urls.app) return;
+const serve = async (start, config) => {
+    const { dataDir } = config;
+    // The stand-in keeps nothing in DATA_DIR, where a real server may be running.
+    const isOnDisk = (server) => server.location === dataDir;
+    const announce = (server, news) => {
+        const links = describeLinks(server, dataDir);
+        if (isOnDisk(server)) saveLinks(dataDir, links);
+        console.log(news ? `\n${news}\n${links}` : links);
+    };
 
-    console.log(`\nIn the iPhone app, enter that code and the address ${urls.app}`);
-    console.log(`In Safari, scan this or open ${link(urls.safari)}`);
-    qrcode.generate(link(urls.safari), { small: true });
-    if (urls.certificate) {
-        console.log(
-            "Safari will warn of this server's own certificate: choose Show Details,"
-        );
-        console.log(`then visit the website. Or install and trust ${urls.certificate}`);
+    const server = await start(config, {
+        onNewSetupCode: (running) =>
+            announce(running, "A phone was unpaired, so the setup code has changed."),
+        onMoved: (running) =>
+            announce(running, "This computer's address or certificate has changed.")
+    });
+    for (const signal of ["SIGINT", "SIGTERM"]) {
+        process.once(signal, async () => {
+            await server.stop();
+            if (isOnDisk(server)) forgetLinks(dataDir);
+            process.exit(0);
+        });
     }
-    if (isLoopback(new URL(urls.app).hostname)) {
-        console.log("No phone can reach these addresses. Check HOST and the network.");
-    }
+    announce(server);
+    console.log(`\nSettings: ${ENV_FILE}\nData: ${server.location}`);
 };
 
 /** Runs `start(config, parts)` as a command: flags, .env, the printed links and signals. */
 export const runCommand = async (start, args = process.argv.slice(2)) => {
-    const { lan } = readFlags(args);
+    const { lan, link } = readFlags(args);
     try {
         const config = readConfig(process.env, { lan, saved: readEnvFile(ENV_FILE) });
-        const server = await start(config, {
-            onNewSetupCode: (running) => {
-                console.log("\nA phone was unpaired, so the setup code has changed.");
-                printLinks(running);
-            }
-        });
-        for (const signal of ["SIGINT", "SIGTERM"]) {
-            process.once(signal, () => server.stop().then(() => process.exit(0)));
-        }
-        printLinks(server);
-        console.log(`\nSettings: ${ENV_FILE}\nData: ${server.location}`);
+        if (link) console.log(readLinks(config.dataDir));
+        else await serve(start, config);
     } catch (error) {
         if (!(error instanceof StartError)) throw error;
         console.error(error.message);

@@ -6,8 +6,9 @@ import { isIPv6 } from "node:net";
 
 import { StartError } from "../errors.js";
 import { MINUTE_MS } from "../limits.js";
-import { isLoopback, lanAddresses, localAddress } from "./addresses.js";
-import { covers } from "./certificate.js";
+import { welcomeApp } from "../welcome/index.js";
+import { isLoopback, localAddress, whereabouts } from "./addresses.js";
+import { covers, fingerprintOf, loadTls } from "./certificate.js";
 
 // Longer than the phones' polls, so that each keeps one connection.
 const KEEP_ALIVE_MS = 65_000;
@@ -49,38 +50,79 @@ const nameOnCertificate = ({ cert }, address) =>
         : (new X509Certificate(cert).subjectAltName?.match(/DNS:([\w.-]+)/)?.[1] ??
           address);
 
-/**
- * Listens on PORT, and with `--lan` on HTTPS_PORT too. Of the `urls`, `local` is for this
- * computer; `app`, `safari` and `certificate` are for phones on the home network.
- */
-export const listen = async (app, { host, port, httpsPort, lan }, tls) => {
-    const secure = () => https.createServer({ cert: tls.cert, key: tls.key }, app);
-    const first = await bind(
-        tls && !lan ? secure() : http.createServer(app),
-        host,
-        port,
-        "PORT"
-    );
-    if (!lan) {
-        const address = localAddress(host);
-        const name = tls && !isLoopback(host) ? nameOnCertificate(tls, address) : address;
-        return { urls: { local: urlOf(first, name) }, close: () => close(first) };
-    }
+const secureServer = ({ cert, key }, app) => https.createServer({ cert, key }, app);
 
-    const second = await bind(secure(), host, httpsPort, "HTTPS_PORT").catch(
-        async (error) => {
-            await close(first);
-            throw error;
-        }
-    );
-    const [address] = lanAddresses(host);
+const listenOnce = async (app, { host, port }, tls) => {
+    const server = tls ? secureServer(tls, app) : http.createServer(app);
+    await bind(server, host, port, "PORT");
+    const address = localAddress(host);
+    const name = tls && !isLoopback(host) ? nameOnCertificate(tls, address) : address;
+    const urls = { local: urlOf(server, name) };
     return {
-        urls: {
-            local: urlOf(first, localAddress(host)),
-            app: urlOf(first, address),
-            safari: urlOf(second, nameOnCertificate(tls, address)),
-            certificate: tls.authority && `${urlOf(first, address)}/certificate.crt`
-        },
-        close: () => Promise.all([first, second].map(close))
+        describe: () => ({ urls }),
+        refresh: async () => {},
+        close: () => close(server)
     };
 };
+
+/** The name and the likeliest address, of those that the certificate is good for. */
+const secureHosts = (tls, { name, addresses }) => {
+    const isCovered = (host) => host && covers(tls.cert, host);
+    const hosts = [name, addresses.find(isCovered)].filter(isCovered);
+    return hosts.length > 0 ? hosts : [nameOnCertificate(tls, addresses[0])];
+};
+
+const listenOnLan = async (app, config, firstTls) => {
+    const { host, port, httpsPort } = config;
+    let tls = firstTls;
+    let place = whereabouts(host);
+
+    const describe = () => {
+        const [address] = place.addresses;
+        const phones = secureHosts(tls, place).map((each) => urlOf(secure, each));
+        const own = localAddress(host);
+        const { authority } = tls;
+        return {
+            urls: {
+                local: isLoopback(own) ? urlOf(plain, own) : phones.at(-1),
+                welcome: `${urlOf(plain, address)}/welcome`,
+                phones
+            },
+            authority,
+            fingerprint: authority && fingerprintOf(authority),
+            uncovered:
+                authority && place.name && !covers(tls.cert, place.name) && place.name
+        };
+    };
+
+    const plain = http.createServer(welcomeApp(describe, app));
+    const secure = secureServer(tls, app);
+    // The welcome page names the https port, so that one is bound first.
+    await bind(secure, host, httpsPort, "HTTPS_PORT");
+    await bind(plain, host, port, "PORT").catch(async (error) => {
+        await close(secure);
+        throw error;
+    });
+
+    return {
+        describe,
+        refresh: async () => {
+            place = whereabouts(host);
+            // Without a signer, a new certificate would cost every phone its trust.
+            if (!tls.signer) return;
+            const next = await loadTls(config);
+            if (next.cert === tls.cert) return;
+            secure.setSecureContext({ cert: next.cert, key: next.key });
+            tls = next;
+        },
+        close: () => Promise.all([plain, secure].map(close))
+    };
+};
+
+/**
+ * Listens on PORT, and with `--lan` on HTTPS_PORT too. Of `describe().urls`, `local` is for this
+ * computer, `welcome` is the page about the certificate, and `phones` lists the https addresses,
+ * best first. `refresh()` follows a change of this computer's address.
+ */
+export const listen = async (app, config) =>
+    (config.lan ? listenOnLan : listenOnce)(app, config, await loadTls(config));
