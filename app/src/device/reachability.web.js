@@ -17,3 +17,9 @@ export const whyUnreachable = async (url) => {
         () => "The site did not answer. Check the address and the connection."
     );
 };
+
+/** Safari needs no permission for the home network. */
+export const GUARDS_LOCAL_NETWORK = false;
+
+/** The browser's twin of `afterNetworkQuestion` in reachability.js. */
+export const afterNetworkQuestion = async () => {};

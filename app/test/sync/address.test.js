@@ -9,6 +9,11 @@ test.each([
     ["Open https://10.0.0.5:5443/#setup=K7QM-2XPD-99AB now", "https://10.0.0.5:5443"],
     ["nas:5000", "http://nas:5000"],
     ["[fd00::5]:5000", "http://[fd00::5]:5000"],
+    ["study.local:5443", "https://study.local:5443"],
+    ["192.168.1.20:5443", "https://192.168.1.20:5443"],
+    ["http://192.168.1.20:8080", "http://192.168.1.20:8080"],
+    ["nas.lan:5000", "https://nas.lan:5000"],
+    ["nas.home.arpa", "https://nas.home.arpa"],
     ["camera.example.org", "https://camera.example.org"],
     ["camera.example.org:443/events", "https://camera.example.org"]
 ])("the address %j is read as %s", (typed, origin) => {
@@ -20,6 +25,10 @@ test.each([
     ["my server", /not an address/],
     ["ftp://nas", /not an address/],
     ["nas:port", /not an address/],
+    ...["lan", "home", "internal", "home.arpa"].map((ending) => [
+        `http://nas.${ending}:5000`,
+        /An iPhone refuses http/
+    ]),
     ["http://camera.example.org", /must start with https/],
     ["http://192.168.1.20.example.org", /must start with https/]
 ])("the address %j is refused with its cause", (typed, message) => {

@@ -1,11 +1,14 @@
-// Pairing is locked too, because a phone that pairs can be sent the photos.
-const ALWAYS = { events: "Events", pairing: "Settings" };
+// Pairing is locked too, because a phone that pairs can be sent the photos, and the
+// server's address, because the photos go there.
+const ALWAYS = { events: "Events", pairing: "Settings", "server-address": "Settings" };
 // Each of these could blind the phone, or hand over the link that disarms it.
 const WHILE_AWAY = {
     settings: "Settings",
     try: "Settings",
     shortcuts: "Settings",
-    "phone-test": "Settings"
+    "phone-test": "Settings",
+    // This one lists the watch's weak points.
+    ready: "Settings"
 };
 
 /** What the lock calls the screens under this first part of a route, or undefined if it leaves them open. */

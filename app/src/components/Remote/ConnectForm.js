@@ -8,14 +8,17 @@ import Label from "@/components/Common/Label";
 import { ownAddress } from "@/device/setupLink";
 import { codeInLink, readAddress, readCode } from "@/sync/client/address";
 import { meansOffline, syncError } from "@/sync/client/errors";
+import { greet } from "@/sync/client/greeting";
 import { connect } from "@/sync/client/session";
 
 import CodeField from "./CodeField";
+import LocalNetworkWarning from "./LocalNetworkWarning";
 
 const submit = async ({ address, code }) => {
-    const origin = address.trim() === ownAddress ? ownAddress : readAddress(address);
+    const origin = readAddress(address);
     if (!readCode(code))
         throw syncError("badCode", "Enter a setup code or a pairing code.");
+    await greet(origin);
     await connect(origin, readCode(code));
 };
 
@@ -50,6 +53,7 @@ const ConnectForm = () => {
                 autoCorrect={false}
                 inputMode="url"
             />
+            <LocalNetworkWarning error={error} />
             <CodeField
                 label="Code"
                 hint="The setup code that the server prints, or a pairing code from your other phone."

@@ -19,6 +19,13 @@ const ServerSection = () => {
         <Section title="Server">
             <ConnectionWarning />
             <LinkRow label="Server and pairing" hint={hint} href="/pairing" />
+            {signedIn && (
+                <LinkRow
+                    label="Move to another address"
+                    hint="For the same server. The phones stay paired."
+                    href="/server-address"
+                />
+            )}
             {paired && <SendingRow />}
         </Section>
     );

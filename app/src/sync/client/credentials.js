@@ -37,3 +37,9 @@ export const credentialsFor = async (address) => {
 /** Stores the token that the server at `address` gave. */
 export const keepToken = (address, token) =>
     serially(() => keep(address, { ...known.get(address), token }));
+
+/** Gives `to` the credentials of `from`. Only for an address that proved to be the same server. */
+export const shareCredentials = async (from, to) => {
+    const credentials = await credentialsFor(from);
+    await serially(keep, to, credentials);
+};

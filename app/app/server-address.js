@@ -1,0 +1,5 @@
+import AddressScreen from "@/components/Remote/AddressScreen";
+
+export default function Page() {
+    return <AddressScreen />;
+}
