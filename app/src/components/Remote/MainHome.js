@@ -9,6 +9,7 @@ import LinkRow from "@/components/Common/LinkRow";
 import Placeholder from "@/components/Common/Placeholder";
 import Screen from "@/components/Common/Screen";
 import Section from "@/components/Common/Section";
+import ReadyLink from "@/components/Ready/ReadyLink";
 import { useSideways } from "@/hooks/useSideways";
 import { selectPaired } from "@/state/connectionSlice";
 import { space } from "@/theme";
@@ -75,6 +76,7 @@ const MainHome = () => {
                     </View>
                 )}
             </View>
+            {paired && <ReadyLink />}
         </Screen>
     );
 };

@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 import Screen from "@/components/Common/Screen";
 import Section from "@/components/Common/Section";
 import LockRow from "@/components/Lock/LockRow";
+import ReadyLink from "@/components/Ready/ReadyLink";
 import AlertsSection from "@/components/Remote/AlertsSection";
 import ServerSection from "@/components/Remote/ServerSection";
 import { selectRole } from "@/state/profileSlice";
@@ -17,6 +18,7 @@ const Settings = () => {
     const role = useSelector(selectRole);
     return (
         <Screen title="Settings">
+            <ReadyLink />
             {role === "sub" && <DetectionSection />}
             {role === "sub" && <DashboardSection />}
             {role === "main" && <SubPhoneSection />}

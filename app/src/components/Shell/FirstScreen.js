@@ -1,4 +1,5 @@
-import { Redirect } from "expo-router";
+import { Redirect, router } from "expo-router";
+import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 
 import { selectPhase } from "@/away/monitoringStatus";
@@ -12,7 +13,15 @@ const BY_ROLE = { sub: Dashboard, main: MainHome };
 const FirstScreen = () => {
     const role = useSelector(selectRole);
     const away = useSelector(selectPhase) !== "idle";
-    const Component = BY_ROLE[role] ?? Setup;
+    const [wantsTrial, setWantsTrial] = useState(false);
+
+    // The route exists only once the navigator has been drawn for a sub phone.
+    useEffect(() => {
+        if (wantsTrial) router.navigate("/try");
+    }, [wantsTrial]);
+
+    const Component = BY_ROLE[role];
+    if (!Component) return <Setup onTry={() => setWantsTrial(true)} />;
     return role === "sub" && away ? <Redirect href="/away" /> : <Component />;
 };
 

@@ -1,0 +1,5 @@
+import ReadyScreen from "@/components/Ready/ReadyScreen";
+
+export default function Page() {
+    return <ReadyScreen />;
+}
