@@ -10,6 +10,8 @@ const MODEL_WORKER = {
 };
 
 const setHeaders = (response, path) => {
+    // Or the service worker would not find its copy when a page asks with other headers.
+    response.removeHeader("Vary");
     if (HASHED_NAME.test(path))
         response.set("Cache-Control", "public, max-age=31536000, immutable");
     if (path.endsWith("model-worker.js")) response.set(MODEL_WORKER);
