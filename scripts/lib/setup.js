@@ -16,7 +16,16 @@ export const installPackages = () =>
 
 /** Builds the web app into server/web unless it is up to date. */
 export const buildWeb = () => {
-    const sources = ["app", "assets", "model", "public", "src", "app.json", "index.js"];
+    const sources = [
+        "app",
+        "assets",
+        "model",
+        "public",
+        "src",
+        "app.json",
+        "index.js",
+        "metro.config.cjs"
+    ];
     const inputs = [
         ...sources.map((name) => `app/${name}`),
         "server/lib/contract.js",

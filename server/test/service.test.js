@@ -18,7 +18,10 @@ test(
     "the guide's unit is valid, and its command serves and stops cleanly",
     { skip },
     async (t) => {
-        const guide = readFileSync(join(ROOT, "docs/running-the-server.md"), "utf8");
+        const guide = readFileSync(
+            join(ROOT, "docs/guide/running-the-server.md"),
+            "utf8"
+        );
         const [pasted] = guide.match(/<<END\n\[Unit\][^]*?\nEND\n/);
         const unit = execFileSync("sh", ["-c", `cat ${pasted}`], {
             cwd: ROOT,

@@ -5,7 +5,7 @@ const { mkdtempSync, rmSync } = require("node:fs");
 const { tmpdir } = require("node:os");
 const { join } = require("node:path");
 
-/** Runs the server or the stand-in as a child on loopback. docs/server.md has the API. */
+/** Runs the server or the stand-in as a child on loopback. docs/reference/server.md has the API. */
 exports.spawnServer = async ({ standIn = false, lan = false, env } = {}) => {
     const dataDir = env?.DATA_DIR ?? mkdtempSync(join(tmpdir(), "home-camera-"));
     const settings = { HOST: "127.0.0.1", PORT: "0", DATA_DIR: dataDir, ...env };

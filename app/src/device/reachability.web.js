@@ -13,7 +13,8 @@ export const whyUnreachable = async (url) => {
     // Safari before 16 has no AbortSignal.timeout.
     const answer = fetch(url, { method: "HEAD", mode: "no-cors" });
     return pTimeout(answer, { milliseconds: SYNC.timeoutMs }).then(
-        () => "The site does not let browsers read it (CORS). The iPhone app can.",
+        () =>
+            "The site does not let browsers read it. Connect to your server, which can fetch it.",
         () => "The site did not answer. Check the address and the connection."
     );
 };

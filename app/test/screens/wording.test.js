@@ -9,7 +9,14 @@ import { dayOf } from "@/utils/time";
 
 const statusOf = ({ ignored = [], ...sensors }) =>
     selectArmedStatus({
-        sensors: { motion: "on", sound: "on", view: "clear", upright: true, ...sensors },
+        sensors: {
+            waitingCount: 0,
+            motion: "on",
+            sound: "on",
+            view: "clear",
+            upright: true,
+            ...sensors
+        },
         settings: { ignoredCells: { upright: ignored, sideways: [] } }
     });
 

@@ -11,7 +11,7 @@ import { MAX_BYTES } from "../limits.js";
 import { toIso } from "../time.js";
 import { limitGuesses, limitUploads, signedIn } from "./guards.js";
 
-/** Every route of the API. docs/server.md describes them. */
+/** Every route of the API. docs/reference/server.md describes them. */
 export const apiRoutes = (context) => {
     const access = accessController(context);
     const state = stateController(context);

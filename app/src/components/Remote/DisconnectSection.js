@@ -17,7 +17,7 @@ const DisconnectSection = () => {
     const address = useSelector((state) => state.connection.address);
     return (
         <Section title="Server">
-            <Row label={address} hint="To use another address, disconnect first." />
+            <Row label={address} hint="To use another server, disconnect first." />
             <ConfirmedButton
                 label="Disconnect"
                 kind="danger"

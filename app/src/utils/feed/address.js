@@ -1,6 +1,6 @@
 import { FEED_URL_MAX_LENGTH } from "home-camera-server/contract";
 
-import { isHomeAddress } from "@/utils/homeAddress";
+import { allowsPlainHttp } from "@/utils/homeAddress";
 
 const SCHEME = /^[a-z][a-z+.-]*:(?!\d)\/*/i;
 const HOST =
@@ -30,7 +30,9 @@ export const readFeedAddress = (typed) => {
     }
     // Only a URL parser knows that a number such as 192.168.1.999 is no host.
     if (!isUrl(`http://${rest}`)) throw new Error(NOT_AN_ADDRESS);
-    const isPlain = scheme ? scheme.startsWith("http:") : isHomeAddress(`http://${host}`);
+    const isPlain = scheme
+        ? scheme.startsWith("http:")
+        : allowsPlainHttp(`http://${host}`);
     const url = `${isPlain ? "http" : "https"}://${rest.replaceAll(" ", "%20")}`;
     if (url.length > FEED_URL_MAX_LENGTH) {
         throw new Error(`The address is over ${FEED_URL_MAX_LENGTH} characters.`);
