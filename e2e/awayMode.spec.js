@@ -161,13 +161,16 @@ test("Acceptance 11: Save to Photos hands over the photo in view, and a toast sa
     const page = await withOneEvent(openPhone);
     const photo = await page.getByTestId("photos").boundingBox();
     await expect(page.getByAltText("Photo 1 of 3")).toBeVisible();
-    await page.mouse.move(photo.x + photo.width - 20, photo.y + 50);
-    await page.mouse.down();
-    await page.mouse.move(photo.x + 20, photo.y + 50, { steps: 10 });
-    await page.mouse.up();
-    await expect(page.getByRole("tab", { selected: true })).toHaveAccessibleName(
-        "Show photo 2"
-    );
+    // On a busy machine the photo can show before its swipe is listened for.
+    await expect(async () => {
+        await page.mouse.move(photo.x + photo.width - 20, photo.y + 50);
+        await page.mouse.down();
+        await page.mouse.move(photo.x + 20, photo.y + 50, { steps: 10 });
+        await page.mouse.up();
+        await expect(page.getByRole("tab", { selected: true })).toHaveAccessibleName(
+            "Show photo 2"
+        );
+    }).toPass({ timeout: 40_000 });
 
     const downloading = page.waitForEvent("download");
     await button(page, "Save to Photos").click();

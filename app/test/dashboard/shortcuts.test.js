@@ -48,7 +48,8 @@ test("with both sensors denied, Start says why it failed", async () => {
     const permissions = { camera: "denied", microphone: "denied" };
     const app = await openShortcuts({ device: { permissions } });
     await follow(app, await copyLink(app, START));
-    expect(screen.getByText(`“${START}” failed`)).toBeOnTheScreen();
+    expect(screen.getByText("Away mode did not start")).toBeOnTheScreen();
+    expect(screen.getByText(/both are denied/)).toBeOnTheScreen();
     expect(modeOf(app)).toBe("idle");
 });
 

@@ -44,8 +44,23 @@ test.each([
     ]
 ])("banner case %#: %j", (sensors, title, troubles) => {
     const monitoring = title.startsWith("Monitoring");
-    expect(statusOf(sensors)).toEqual({ title, troubles, monitoring });
+    expect(statusOf(sensors)).toEqual({
+        title,
+        troubles,
+        monitoring,
+        isDetecting: monitoring
+    });
 });
+
+test.each([{ storageFault: "Full." }, { waitingCount: 1 }])(
+    "with %j the banner claims no watch",
+    (sensors) => {
+        expect(statusOf(sensors)).toMatchObject({
+            title: "Armed, but cannot store events",
+            monitoring: false
+        });
+    }
+);
 
 test("the frame's first cell is at the top right of the mirrored preview", () => {
     expect(placeOf(0, "sideways")).toMatchObject({ row: 0, column: 7 });
