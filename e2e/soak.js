@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures.js";
-import { medianMemory, memoryOf } from "./support/memory.js";
+import { median, memoryOf } from "./support/memory.js";
 import { button } from "./support/page.js";
 import { storedEvents, storedNames } from "./support/storage.js";
 import { expectWholeClip, provoke } from "./support/timedEvents.js";
@@ -43,9 +43,10 @@ test("the browser build stays armed for 20 minutes with flat memory", async ({
     const lateness = (name) =>
         range(runs.filter(({ act }) => act === name).map(({ lateMs }) => lateMs));
     // The first events warm the page up.
-    const [early, late] = [runs.slice(5, 12), runs.slice(-7)].map((some) =>
-        medianMemory(some.map(({ memory }) => memory))
-    );
+    const [early, late] = [runs.slice(5, 12), runs.slice(-7)].map((some) => ({
+        heap: median(some.map(({ memory }) => memory.heap)),
+        process: median(some.map(({ memory }) => memory.process))
+    }));
     const events = await storedEvents(page);
     console.table({
         "Triggers expected": runs.length,

@@ -6,14 +6,19 @@ import { findChromium } from "../../scripts/lib/setup.js";
 export const UPRIGHT = { width: 375, height: 667 };
 export const SIDEWAYS = { width: 667, height: 375 };
 
+/** Chromium's flags for staying off the network, and for playing with no tap. */
+export const QUIET_ARGS = [
+    "--disable-background-networking",
+    "--disable-component-update",
+    "--autoplay-policy=no-user-gesture-required"
+];
+
 const launch = ({ video, audio } = {}) =>
     chromium.launch({
         executablePath: findChromium(),
         args: [
-            "--disable-background-networking",
-            "--disable-component-update",
+            ...QUIET_ARGS,
             "--use-fake-device-for-media-stream",
-            "--autoplay-policy=no-user-gesture-required",
             ...(video ? [`--use-file-for-fake-video-capture=${video}`] : []),
             ...(audio ? [`--use-file-for-fake-audio-capture=${audio}`] : [])
         ]
