@@ -91,7 +91,16 @@ test("a new version waits for the phone to be idle", async ({ openPhone }, testI
         await button(page, "Disarm").click();
         expect(loads).toBe(0);
         await button(page, "Stop monitoring").click();
-        await expect.poll(() => loads).toBe(1);
+        // Chromium switches once the old worker has stopped, which it may put off for minutes.
+        const session = await page.context().newCDPSession(page);
+        await session.send("ServiceWorker.enable");
+        await expect
+            .poll(
+                () =>
+                    loads ||
+                    session.send("ServiceWorker.stopAllWorkers").then(() => loads)
+            )
+            .toBe(1);
         await expect(button(page, "Arm away mode")).toBeVisible();
         expect(await isWaiting()).toBe(false);
     } finally {

@@ -4,7 +4,7 @@ import { UPDATES } from "@/config";
 
 /**
  * Has the browser keep the whole app, so that it starts with the server away. Calls `onRefused()`
- * if it will not, and `onUpdate(install)` when a new version waits; `install()` reloads into it.
+ * if it will not, and `onUpdate(step)` with each step towards a new version, to be run when idle.
  * Returns the way to stop.
  */
 export const keepOfflineCopy = ({ onRefused, onUpdate }) => {
@@ -13,11 +13,12 @@ export const keepOfflineCopy = ({ onRefused, onUpdate }) => {
         return () => {};
     }
     const workbox = new Workbox("/service-worker.js");
-    const install = () => {
-        workbox.addEventListener("controlling", () => location.reload());
-        workbox.messageSkipWaiting();
-    };
-    workbox.addEventListener("waiting", () => onUpdate(install));
+    // The browser may take minutes to switch, and the phone may be armed by then. So the reload
+    // is a step of its own.
+    workbox.addEventListener("waiting", () => {
+        workbox.addEventListener("controlling", () => onUpdate(() => location.reload()));
+        onUpdate(() => workbox.messageSkipWaiting());
+    });
     workbox.register().catch(() => navigator.serviceWorker.controller || onRefused());
     // A check fails whenever the server is away.
     const timer = setInterval(

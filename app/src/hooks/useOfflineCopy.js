@@ -18,12 +18,12 @@ export const useOfflineCopy = () => {
         () =>
             keepOfflineCopy({
                 onRefused: () => dispatch(sensorsChanged({ needsServerToStart: true })),
-                onUpdate: (install) => setUpdate({ install })
+                onUpdate: (step) => setUpdate({ step })
             }),
         [dispatch]
     );
 
     useEffect(() => {
-        if (update && isIdle && isOnFirstScreen) saveState().then(update.install);
+        if (update && isIdle && isOnFirstScreen) saveState().then(update.step);
     }, [update, isIdle, isOnFirstScreen]);
 };
