@@ -1,6 +1,7 @@
 import { spawnSync } from "node:child_process";
 
-import { findProgram, run } from "./shell.js";
+import { findProgram } from "./programs.js";
+import { run } from "./shell.js";
 
 const PACKAGES = [
     ...["webkit2gtk-driver", "xvfb", "xauth", "dbus-x11"],
