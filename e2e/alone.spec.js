@@ -7,28 +7,9 @@ import { allowLostConnections, stallStorage } from "./support/faults.js";
 import { expect, test } from "./support/fixtures.js";
 import { banner, button } from "./support/page.js";
 import { EVENT_WAIT, clipIsKept, storedEvents, storedNames } from "./support/storage.js";
-import { IGNORING_TIME_CODE, timedRoom } from "./support/timedRoom.js";
+import { BOTH, armed, openRoom } from "./support/subPhone.js";
 
-const BOTH = "Monitoring – motion and sound";
 const NOT_STORING = "Armed, but cannot store events";
-
-const openRoom = (openPhone, { prepare, settings, ...options } = {}) =>
-    openPhone({
-        role: "sub",
-        settings: { ...IGNORING_TIME_CODE, ...settings },
-        prepare: async (page) => {
-            await timedRoom(320, 180)(page);
-            await prepare?.(page);
-        },
-        ...options
-    });
-
-const armed = async (openPhone, options) => {
-    const page = await openRoom(openPhone, options);
-    await button(page, "Arm away mode").click();
-    await expect(banner(page)).toContainText(BOTH);
-    return page;
-};
 
 const act = (page, name) => page.evaluate((each) => window.room[each](), name);
 

@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 
+import { setHidden } from "./support/faults.js";
 import { SIDEWAYS, expect, test } from "./support/fixtures.js";
 import { makeAudio, makeVideo, probe } from "./support/media.js";
 import { banner, button, rows } from "./support/page.js";
@@ -42,16 +43,6 @@ const disarm = async (page) => {
 
 const streamsOf = (bytes) =>
     probe(path("probed"), bytes).streams.map((stream) => stream.codec_name);
-
-const setHidden = (page, hidden) =>
-    page.evaluate((value) => {
-        const visibilityState = value ? "hidden" : "visible";
-        Object.defineProperties(document, {
-            hidden: { value, configurable: true },
-            visibilityState: { value: visibilityState, configurable: true }
-        });
-        document.dispatchEvent(new Event("visibilitychange"));
-    }, hidden);
 
 const withOneEvent = async (openPhone, options) => {
     const page = await openPhone({ role: "sub", ...options });

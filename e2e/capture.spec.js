@@ -1,25 +1,8 @@
 import { expect, test } from "./support/fixtures.js";
 import { banner, button } from "./support/page.js";
 import { storedEvents, storedNames } from "./support/storage.js";
+import { BOTH, armed, openRoom } from "./support/subPhone.js";
 import { expectWholeClip, provoke } from "./support/timedEvents.js";
-import { IGNORING_TIME_CODE, timedRoom } from "./support/timedRoom.js";
-
-const BOTH = "Monitoring – motion and sound";
-
-const inTimedRoom = (openPhone, options) =>
-    openPhone({
-        role: "sub",
-        settings: IGNORING_TIME_CODE,
-        prepare: timedRoom(320, 180),
-        ...options
-    });
-
-const armed = async (openPhone) => {
-    const page = await inTimedRoom(openPhone);
-    await button(page, "Arm away mode").click();
-    await expect(banner(page)).toContainText(BOTH);
-    return page;
-};
 
 /** Has each recording draw nothing the first time, as it now and then does on a busy phone. */
 const missFirstFrames = (page) =>
@@ -106,7 +89,7 @@ test("Test this phone reports a real capture in text to copy, and keeps nothing"
     openPhone
 }) => {
     const permissions = ["camera", "microphone", "clipboard-read", "clipboard-write"];
-    const page = await inTimedRoom(openPhone, { permissions });
+    const page = await openRoom(openPhone, { permissions });
     await button(page, "Settings").click();
     await button(page, "Test this phone").click();
     await button(page, "Start the test").click();

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { allowLostConnections, hideFor, stallStorage } from "./support/faults.js";
 import { expect, test } from "./support/fixtures.js";
 import { button } from "./support/page.js";
@@ -8,8 +10,6 @@ const SAMPLE_MS = 250;
 const STALL_MS = 40_000;
 // Past the cooldown, so that each wave is owed an event of its own.
 const CALM_MS = 33_000;
-
-const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** The longest time, in seconds, for which a run of samples passed `test`. */
 const longestSec = (samples, test) => {

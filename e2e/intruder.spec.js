@@ -3,7 +3,7 @@ import { expect } from "./support/fixtures.js";
 import { banner, button, rows } from "./support/page.js";
 import { openPairing, pairPhones, syncUntil } from "./support/pairing.js";
 import { clipIsKept, seedEvents, storedNames } from "./support/storage.js";
-import { IGNORING_TIME_CODE, timedRoom } from "./support/timedRoom.js";
+import { openRoom } from "./support/subPhone.js";
 
 const PIN = "805172";
 
@@ -23,14 +23,7 @@ const enterPin = async (page, pin) => {
 };
 
 const openPair = async (openPhone) => {
-    const phones = await Promise.all([
-        openPhone({
-            role: "sub",
-            settings: IGNORING_TIME_CODE,
-            prepare: timedRoom(320, 180)
-        }),
-        openPhone({ role: "main" })
-    ]);
+    const phones = await Promise.all([openRoom(openPhone), openPhone({ role: "main" })]);
     await pairPhones(...phones, { sending: true });
     return phones;
 };

@@ -13,14 +13,19 @@ const WEEK = 7 * 24 * 60 * MINUTE;
 const pets = (count) =>
     Array.from({ length: count }, (_, n) => ({ ageMs: (n + 1) * 1000, label: "pet" }));
 
-test("Home leads to the one person, warns before he expires unseen, and sets the sensitivity", async ({
-    openPhone
-}) => {
+const openPair = async (openPhone) => {
     const [sub, main] = await Promise.all([
         openPhone({ role: "sub" }),
         openPhone({ role: "main" })
     ]);
     await pairPhones(sub, main, { sending: true });
+    return [sub, main];
+};
+
+test("Home leads to the one person, warns before he expires unseen, and sets the sensitivity", async ({
+    openPhone
+}) => {
+    const [sub, main] = await openPair(openPhone);
     await seedEvents(sub, [
         ...pets(8),
         { ageMs: WEEK - 200 * MINUTE, label: "person", upright: true }
@@ -59,11 +64,7 @@ test("Home leads to the one person, warns before he expires unseen, and sets the
 test("a notice opens its event, and the main phone lists the time that the sub phone missed", async ({
     openPhone
 }) => {
-    const [sub, main] = await Promise.all([
-        openPhone({ role: "sub" }),
-        openPhone({ role: "main" })
-    ]);
-    await pairPhones(sub, main, { sending: true });
+    const [sub, main] = await openPair(openPhone);
     await button(sub, "Arm away mode").click();
     await expect(banner(sub)).toContainText("Monitoring");
     await sub.goto(new URL("/manifest.json", sub.url()).href);

@@ -43,17 +43,20 @@ export const allowLostConnections = (page) =>
         window.loseConnections = () => used.forEach((db) => lost.add(db));
     });
 
+/** Hides or shows the page, as switching apps does. */
+export const setHidden = (page, hidden) =>
+    page.evaluate((value) => {
+        const visibilityState = value ? "hidden" : "visible";
+        Object.defineProperties(document, {
+            hidden: { value, configurable: true },
+            visibilityState: { value: visibilityState, configurable: true }
+        });
+        document.dispatchEvent(new Event("visibilitychange"));
+    }, hidden);
+
 /** Hides the page for `ms`, as a glance at another app does. */
-export const hideFor = (page, ms) =>
-    page.evaluate(async (forMs) => {
-        const show = (value) => {
-            Object.defineProperty(document, "visibilityState", {
-                value,
-                configurable: true
-            });
-            document.dispatchEvent(new Event("visibilitychange"));
-        };
-        show("hidden");
-        await new Promise((resolve) => setTimeout(resolve, forMs));
-        show("visible");
-    }, ms);
+export const hideFor = async (page, ms) => {
+    await setHidden(page, true);
+    await page.waitForTimeout(ms);
+    await setHidden(page, false);
+};

@@ -5,14 +5,7 @@ import { DAY, EVENTS, HOUR, MINUTE } from "@/config";
 import { phone } from "../support/phone/index.js";
 import { renderApp } from "../support/renderApp.js";
 import { eventFrom, storeEvents } from "../support/storedEvents.js";
-
-const withEvents = async (make) => {
-    const app = await renderApp({ role: "sub" });
-    const events = make();
-    await storeEvents(events);
-    await app.open("/events");
-    return { ...app, events };
-};
+import { withEvents } from "../support/withEvents.js";
 
 const rowNames = () =>
     screen

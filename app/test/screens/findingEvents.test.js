@@ -9,20 +9,13 @@ import { sectionsOf } from "@/utils/eventRows";
 import { phone, room } from "../support/phone/index.js";
 import { relaunchApp, renderApp } from "../support/renderApp.js";
 import { eventFrom, storeEvents } from "../support/storedEvents.js";
+import { withEvents } from "../support/withEvents.js";
 
 const BARE = { photos: [], clip: null, clipStatus: "noCamera" };
 const pet = (minutes) => eventFrom(minutes * MINUTE, { ...BARE, label: "pet" });
 const person = (minutes) =>
     eventFrom(minutes * MINUTE, { label: "person", trigger: "both" });
 const pets = (from, count) => Array.from({ length: count }, (_, n) => pet(from + n));
-
-const withEvents = async (make) => {
-    const app = await renderApp({ role: "sub" });
-    const events = make();
-    await storeEvents(events);
-    await app.open("/events");
-    return { ...app, events };
-};
 
 const rowNames = () =>
     screen
