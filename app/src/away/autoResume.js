@@ -1,3 +1,4 @@
+import { waitAfter } from "@/capture/backOff";
 import { AWAY, SECOND } from "@/config";
 import { appState, isInBackground } from "@/device/appState";
 import { onStateChange } from "@/state/listeners";
@@ -7,8 +8,7 @@ import { resumeUnasked } from "./arming";
 
 const DELAYS = AWAY.resumeDelaysSec;
 
-const selectDelaySec = ({ monitor }) =>
-    DELAYS[Math.min(monitor.briefLaunches, DELAYS.length - 1)];
+const selectDelaySec = ({ monitor }) => waitAfter(monitor.briefLaunches, DELAYS);
 
 const selectIsDue = ({ monitor }) => monitor.state === "paused" && !monitor.staysPaused;
 

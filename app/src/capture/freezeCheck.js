@@ -1,4 +1,5 @@
 import { WATCHDOG } from "../config.js";
+import { waitAfter } from "./backOff.js";
 
 const isSame = (a, b) => a.every((value, index) => value === b[index]);
 
@@ -19,8 +20,7 @@ export const createFreezeCheck = (frozenMs) => {
             restarts = 0;
         }
         if (atMs < restartAtMs) return restarts > 0 ? "frozen" : "moving";
-        const delays = WATCHDOG.refreezeDelaysMs;
-        restartAtMs = atMs + delays[Math.min(restarts++, delays.length - 1)];
+        restartAtMs = atMs + waitAfter(restarts++, WATCHDOG.refreezeDelaysMs);
         return "restart";
     };
 };

@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import pTimeout from "p-timeout";
 
 import { MODEL } from "../config.js";
+import { waitAfter } from "./backOff.js";
 
 /**
  * Keeps the model running in its own thread, and replaces one that hangs or dies.
@@ -36,8 +37,7 @@ export const createModelRunner = ({ open, now }) => {
         if (!thread) return;
         closeThread(error);
         measures = { ...measures, fault: error.message };
-        const delays = MODEL.restartDelaysMs;
-        restartTimer = setTimeout(start, delays[Math.min(failures++, delays.length - 1)]);
+        restartTimer = setTimeout(start, waitAfter(failures++, MODEL.restartDelaysMs));
         setStatus("down");
     };
 

@@ -1,4 +1,5 @@
 import { WATCHDOG } from "../config.js";
+import { waitAfter } from "./backOff.js";
 
 /**
  * Keeps one sensor running and reports its real status. The sensor is "on" only while each of
@@ -38,7 +39,7 @@ export const createWatchdog = ({
 
     const restart = async (reason, delayMs) => {
         report("down", reason);
-        const leastMs = backOffMs[Math.min(restartsInRow++, backOffMs.length - 1)];
+        const leastMs = waitAfter(restartsInRow++, backOffMs);
         if (run) await close();
         startAtMs = now() + Math.max(delayMs, leastMs);
     };

@@ -12,7 +12,7 @@ const COPIES = "Recordings";
 const FRAME_BOUNDS = { maxWidth: FRAME.decodedLong, maxHeight: FRAME.decodedLong };
 const FULL_SIZE = {};
 
-/** The folders in Caches that hold stills. Releases up to 1.1.0 wrote into the last. */
+/** The folders in Caches that hold stills. Release 1.0.0 wrote into the last. */
 export const STILL_FOLDERS = [COPIES, "ImageManipulator", "VideoThumbnails"];
 
 let readers;

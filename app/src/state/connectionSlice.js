@@ -158,3 +158,6 @@ export const selectActsAs = ({ profile, connection }, role) =>
 /** Whether events may leave this phone. */
 export const selectSending = (state) =>
     selectActsAs(state, "sub") && selectPaired(state) && state.settings.syncToMain;
+
+/** Whether the server is out of reach, or has refused this phone. */
+export const isCutOff = ({ offline, prompt }) => offline || Boolean(prompt);

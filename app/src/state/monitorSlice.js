@@ -45,11 +45,10 @@ export const monitorSlice = createSlice({
         armed: {
             prepare: stamped,
             reducer: (monitor, { payload }) => {
-                monitor.awaySince =
-                    monitor.state === "idle"
-                        ? payload.at
-                        : (monitor.awaySince ?? monitor.armedAt);
-                if (monitor.state === "idle") monitor.unwatchedMs = 0;
+                if (monitor.state === "idle") {
+                    monitor.awaySince = payload.at;
+                    monitor.unwatchedMs = 0;
+                }
                 monitor.lastAway = null;
                 enter(monitor, "armed", payload);
                 monitor.resumedAt = null;
@@ -62,8 +61,6 @@ export const monitorSlice = createSlice({
             prepare: () => stamped(null),
             reducer: (monitor, { payload }) => {
                 enter(monitor, "armed", payload);
-                // Release 1.0.0 stored only `armedAt`.
-                monitor.awaySince ??= monitor.armedAt;
                 monitor.resumedAt = payload.at;
                 monitor.watchedUntil = payload.at;
             }
@@ -75,6 +72,8 @@ export const monitorSlice = createSlice({
             monitor.staysPaused = true;
         },
         relaunched: (monitor) => {
+            // Release 1.0.0 stored only `armedAt`.
+            monitor.awaySince ??= monitor.armedAt;
             const lastedMs =
                 Date.parse(monitor.watchedUntil) - Date.parse(monitor.resumedAt);
             monitor.briefLaunches =
@@ -89,7 +88,7 @@ export const monitorSlice = createSlice({
             reducer: (monitor, { payload }) => {
                 enter(monitor, "idle", payload);
                 monitor.lastAway = {
-                    from: monitor.awaySince ?? monitor.armedAt,
+                    from: monitor.awaySince,
                     until: payload.at
                 };
             }

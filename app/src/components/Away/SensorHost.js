@@ -19,8 +19,9 @@ import RefusalDialog from "./RefusalDialog";
 /** Runs away mode and holds the camera above all screens, so that no navigation stops them. */
 const SensorHost = ({ children }) => {
     const store = useStore();
-    const isSub = useSelector(selectRole) === "sub";
-    const isMain = useSelector(selectRole) === "main";
+    const role = useSelector(selectRole);
+    const isSub = role === "sub";
+    const isMain = role === "main";
     const phase = useSelector(selectPhase);
     const isLighting = useSelector((state) => state.sensors.isLighting);
     const pathname = usePathname();

@@ -2,7 +2,7 @@
 import { TROUBLES } from "home-camera-server/contract";
 import { describeSubPhoneTrouble } from "home-camera-server/wording";
 
-import { SYNC } from "@/config";
+import { isFresh } from "@/sync/main/subPhoneStatus";
 
 import { fine, problem, unknown } from "./findings";
 
@@ -61,13 +61,8 @@ const TOPICS = [
 ];
 
 // A sub phone reports its troubles only while it is armed.
-const whySilent = (known, { offline, prompt }, now) => {
-    if (
-        !known ||
-        offline ||
-        prompt ||
-        Math.abs(now - known.receivedAt) >= SYNC.stateFreshMs
-    )
+const whySilent = (known, connection, now) => {
+    if (!isFresh(known, connection, now))
         return unknown(
             SUB_PHONE,
             "There is no fresh news of its power, screen, camera or storage."

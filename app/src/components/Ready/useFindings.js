@@ -6,11 +6,11 @@ import { useSelector } from "react-redux";
 import { startTrial } from "@/away/awayMode";
 import { selectMotionStatus } from "@/away/monitoringStatus";
 import { MOTION, SECOND, SYNC } from "@/config";
+import { useAlerts } from "@/hooks/useAlerts";
 import { useLockIsOn } from "@/hooks/useCanLock";
 import { useNow } from "@/hooks/useNow";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
 import { selectRole } from "@/state/profileSlice";
-import { api } from "@/sync/client/api";
 import { SUB_PHONE_QUERY } from "@/sync/main/subPhoneQuery";
 
 import { reportedFindings } from "./reportedFindings";
@@ -37,13 +37,7 @@ const useServerFindings = () => {
     const role = useSelector(selectRole);
     const connection = useSelector((state) => state.connection);
     const syncToMain = useSelector((state) => state.settings.syncToMain);
-    const { data: alerts } = useQuery({
-        queryKey: ["alerts"],
-        queryFn: async () => (await api.get("/alerts")).data,
-        enabled: connection.id !== null,
-        refetchInterval: SYNC.pollEveryMs,
-        gcTime: 0
-    });
+    const { data: alerts } = useAlerts();
     return serverFindings({ role, connection, syncToMain, alerts });
 };
 

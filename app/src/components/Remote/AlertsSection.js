@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useSelector } from "react-redux";
 import { toast } from "sonner-native";
 
@@ -6,7 +6,8 @@ import Button from "@/components/Common/Button";
 import Row from "@/components/Common/Row";
 import Section from "@/components/Common/Section";
 import Warning from "@/components/Common/Warning";
-import { MINUTE, SYNC } from "@/config";
+import { MINUTE } from "@/config";
+import { useAlerts } from "@/hooks/useAlerts";
 import { useNow } from "@/hooks/useNow";
 import { selectSignedIn } from "@/state/connectionSlice";
 import { api } from "@/sync/client/api";
@@ -27,13 +28,7 @@ const CHANNELS = {
 const AlertsSection = () => {
     const signedIn = useSelector(selectSignedIn);
     const now = useNow(MINUTE);
-    const { data: alerts, refetch } = useQuery({
-        queryKey: ["alerts"],
-        queryFn: async () => (await api.get("/alerts")).data,
-        enabled: signedIn,
-        refetchInterval: SYNC.pollEveryMs,
-        gcTime: 0
-    });
+    const { data: alerts, refetch } = useAlerts();
     const test = useMutation({
         mutationFn: () => api.post("/alerts/test"),
         onSuccess: () => toast.success("The test was sent"),

@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import SwitchRow from "@/components/Common/SwitchRow";
 import Warning from "@/components/Common/Warning";
 import { useSetting } from "@/hooks/useSetting";
-import { selectIsOffUnsent } from "@/state/connectionSlice";
+import { isCutOff, selectIsOffUnsent } from "@/state/connectionSlice";
 import { selectRole } from "@/state/profileSlice";
 
 const HINTS = {
@@ -21,9 +21,7 @@ const SendingRow = () => {
     const [sending, setSending] = useSetting("syncToMain");
     const role = useSelector(selectRole);
     const isOffUnsent = useSelector(selectIsOffUnsent);
-    const isCut = useSelector(
-        ({ connection }) => connection.offline || Boolean(connection.prompt)
-    );
+    const isCut = useSelector(({ connection }) => isCutOff(connection));
     const offHint = isOffUnsent ? HINTS.unsent : HINTS.off;
     return (
         <>

@@ -1,18 +1,10 @@
 import { ownAddress } from "@/device/setupLink";
 import { allowsPlainHttp, isHomeAddress } from "@/utils/homeAddress";
+import { parseUrl } from "@/utils/parseUrl";
 
 const EXAMPLE = "Type it as the server prints it, such as https://study.local:5443.";
 const PLAIN_PORT = "5000";
 const LOOPBACK = /^(127\.|localhost$|\[::1\]$)/;
-
-// Safari before 17 has no URL.canParse.
-const isUrl = (text) => {
-    try {
-        return Boolean(new URL(text));
-    } catch {
-        return false;
-    }
-};
 
 /** The setup code in the server's link, or "". */
 export const codeInLink = (text) => text.match(/#setup=([\w-]+)/i)?.[1] ?? "";
@@ -32,7 +24,7 @@ export const readAddress = (text) => {
     const link = typed.match(/https?:\/\/\S+/i)?.[0];
     const bare = `http://${typed}`;
     const isAddress = link || !/\s|:\/\//.test(typed);
-    if (!isAddress || !isUrl(link ?? bare)) {
+    if (!isAddress || !parseUrl(link ?? bare)) {
         throw new Error(`That is not an address. ${EXAMPLE}`);
     }
 

@@ -2,6 +2,7 @@ import { PAUSE_REASONS, describeSubPhoneTrouble } from "home-camera-server/wordi
 
 import { describeDetecting } from "@/away/sensorWording";
 import { DAY, SYNC } from "@/config";
+import { isCutOff } from "@/state/connectionSlice";
 import {
     describeFailure,
     describePending,
@@ -28,14 +29,17 @@ const describeState = ({ state, reason, sensors, troubles: codes = [] }) => {
     return { title, body, troubles, tone: "warning" };
 };
 
+/** Whether the sub phone's `known` state may be shown as its present one. */
+export const isFresh = (known, connection, now) =>
+    Boolean(known) &&
+    !isCutOff(connection) &&
+    Math.abs(now - known.receivedAt) < SYNC.stateFreshMs;
+
 /** The sub phone's `{ title, body, troubles, tone }`. An old answer is never shown as the state. */
-export const describeSubPhone = (known, { offline, prompt }, now) => {
-    const isCut = offline || Boolean(prompt);
-    if (known && !isCut && Math.abs(now - known.receivedAt) < SYNC.stateFreshMs) {
-        return describeState(known);
-    }
+export const describeSubPhone = (known, connection, now) => {
+    if (isFresh(known, connection, now)) return describeState(known);
     return {
-        title: isCut ? "Unknown" : "Checking…",
+        title: isCutOff(connection) ? "Unknown" : "Checking…",
         body: known ? `It was ${known.state} at the last check.` : "No news of it yet.",
         troubles: [],
         tone: "muted"

@@ -1,21 +1,13 @@
 import { FEED_URL_MAX_LENGTH } from "home-camera-server/contract";
 
 import { allowsPlainHttp } from "@/utils/homeAddress";
+import { parseUrl } from "@/utils/parseUrl";
 
 const SCHEME = /^[a-z][a-z+.-]*:(?!\d)\/*/i;
 const HOST =
     /^(?:[^\s/?#@]+@)?([^\s/?#@:[\]<>%^|\\]+|\[[\da-f:]+\])(?::\d{1,5})?(?:[/?#]|$)/i;
 
 const NOT_AN_ADDRESS = "That is not a web address. Use one like example.com/feed.xml.";
-
-// Safari before 17 has no URL.canParse.
-const isUrl = (text) => {
-    try {
-        return Boolean(new URL(text));
-    } catch {
-        return false;
-    }
-};
 
 /** A typed feed address as a whole URL. Throws an Error for the owner if it is none. */
 export const readFeedAddress = (typed) => {
@@ -29,7 +21,7 @@ export const readFeedAddress = (typed) => {
         throw new Error(NOT_AN_ADDRESS);
     }
     // Only a URL parser knows that a number such as 192.168.1.999 is no host.
-    if (!isUrl(`http://${rest}`)) throw new Error(NOT_AN_ADDRESS);
+    if (!parseUrl(`http://${rest}`)) throw new Error(NOT_AN_ADDRESS);
     const isPlain = scheme
         ? scheme.startsWith("http:")
         : allowsPlainHttp(`http://${host}`);
