@@ -61,6 +61,7 @@ export const formatSpan = (ms) => {
 const GAP_REASONS = {
     background: "The app was closed or hidden, or the phone was locked or off.",
     noSensor: "Neither the camera nor the microphone could detect anything.",
+    noStorage: "The sub phone cannot store events. It holds a few in memory.",
     offline:
         "It may have lost power or its connection. If it is still watching, its events will follow."
 };

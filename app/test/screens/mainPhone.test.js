@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { EVENTS, SYNC } from "@/config";
 
@@ -17,6 +17,20 @@ const failNativeCall = (name, message) =>
     phone.observe((called) => {
         if (called === name) throw new Error(message);
     });
+
+test.each([
+    [{ state: "paused" }, /closed or hidden/],
+    [{ sensors: { motion: "down", sound: "denied" } }, /Neither the camera/],
+    [{ isStoring: false }, /cannot store events/]
+])("Events says why a sub phone with %j is not watching", async (fault, reason) => {
+    const app = await renderPairedApp();
+    const sensors = { motion: "on", sound: "on" };
+    await app.sub.call("PUT /state", { state: "armed", sensors, ...fault });
+    await pass(POLL);
+    await app.open("/events");
+    const row = screen.getByText(/^Not watching since/).parent.parent.parent;
+    expect(within(row).getByText(reason)).toBeOnTheScreen();
+});
 
 describe("when the server comes back", () => {
     test("the list of events loads by itself", async () => {
@@ -172,7 +186,7 @@ describe("the home and the geofence", () => {
         const app = await switchOn();
         shape("down");
         await leaveHome(app);
-        expect(notified()).toEqual(["Away mode did not start"]);
+        expect(notified()).toEqual(["Away mode may not have started"]);
     });
 
     test("leaving arms even if iOS fails to raise a notification", async () => {
