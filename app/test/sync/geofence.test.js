@@ -161,7 +161,7 @@ describe("a command that cannot be sent", () => {
         await wakeInBackground();
         await report();
         expect(shownNotifications()).toEqual([
-            expect.stringMatching(/^Away mode did not start/)
+            expect.stringMatching(/^Away mode may not have started/)
         ]);
 
         restoreNetwork();
@@ -196,8 +196,19 @@ describe("a command that cannot be sent", () => {
         expect(await commandTypes()).toEqual(["disarm"]);
     });
 
-    test("is not doubled if only its answer was lost", async () => {
+    test("is called a failure, with the reason, if the server refuses it", async () => {
+        await rig.other.call(`DELETE /devices/${rig.other.deviceId}`);
+        await moveTo(500);
+        expect(shownNotifications()).toEqual([
+            expect.stringMatching(/^Away mode did not start: .*sub phone/)
+        ]);
+    });
+
+    test("is neither doubled nor called a failure if only its answer was lost", async () => {
         await leaveWith("loseAnswer");
+        expect(shownNotifications()).toEqual([
+            expect.stringMatching(/^Away mode may not have started/)
+        ]);
         restoreNetwork();
         await launch();
         expect(await commandTypes()).toEqual(["arm"]);
@@ -207,7 +218,7 @@ describe("a command that cannot be sent", () => {
         await leaveWith({ uploadMs: 100 * MINUTE });
         phone.kill();
         expect(services.notifications).toMatchObject([
-            { title: "Away mode did not start", afterSec: 20 }
+            { title: "Away mode may not have started", afterSec: 20 }
         ]);
     });
 });

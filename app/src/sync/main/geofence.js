@@ -7,13 +7,14 @@ import { restoreState, saveState, store } from "@/state";
 import { selectActsAs, selectPaired } from "@/state/connectionSlice";
 import { presenceForgotten, presenceSeen } from "@/state/presenceSlice";
 import { settingsChanged } from "@/state/settingsSlice";
+import { meansOffline } from "@/sync/client/errors";
 import { notifier } from "@/sync/client/notifier";
 
 import { postCommand } from "./commands";
 
 const CROSSINGS = {
-    exit: { type: "arm", title: "You left home", verb: "start" },
-    enter: { type: "disarm", title: "You are back home", verb: "stop" }
+    exit: { type: "arm", title: "You left home", verb: "start", done: "started" },
+    enter: { type: "disarm", title: "You are back home", verb: "stop", done: "stopped" }
 };
 
 const serially = pLimit(1);
@@ -51,15 +52,16 @@ const describeSent = (verb, isListening) =>
         : `The sub phone is not answering, so the command to ${verb} away mode is pending.`;
 
 const sendCrossing = async ({ id, kind }, isRetry) => {
-    const { type, title, verb } = CROSSINGS[kind];
-    const failure = {
-        title: `Away mode did not ${verb}`,
-        body: "The server could not be reached. Open Home Camera to try again."
+    const { type, title, verb, done } = CROSSINGS[kind];
+    // With no answer, the command may still have arrived.
+    const doubt = {
+        title: `Away mode may not have ${done}`,
+        body: "The server did not answer. Open Home Camera to check."
     };
     // The command matters more than this safeguard, and goes without it if need be.
     const callOff = isRetry
         ? null
-        : await raiseNotification(failure, LOCATION.failureNoticeDelayMs / SECOND).catch(
+        : await raiseNotification(doubt, LOCATION.failureNoticeDelayMs / SECOND).catch(
               () => null
           );
     try {
@@ -69,8 +71,9 @@ const sendCrossing = async ({ id, kind }, isRetry) => {
             id: `${id} sent`
         });
     } catch (error) {
-        const body = `${error.message} Open Home Camera to try again.`;
-        await notifier.notify(failure.title, body, { id: `${id} unsent` });
+        const refusal = { title: `Away mode did not ${verb}`, body: error.message };
+        const failure = meansOffline(error) ? doubt : refusal;
+        await notifier.notify(failure.title, failure.body, { id: `${id} unsent` });
     }
     await callOff?.();
     await saveState();
