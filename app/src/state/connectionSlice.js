@@ -110,10 +110,10 @@ export const connectionSlice = createSlice({
         },
         commandSeen: (connection, { payload: command }) => {
             const known = connection.command;
+            // Either alone can mislead: a clock can go back, and `seq` restarts after a quiet week.
+            const isOlder = known?.seq > command.seq && known.issuedAt > command.issuedAt;
             const isLate =
-                known?.id === command.id
-                    ? known.status !== "pending"
-                    : known?.issuedAt > command.issuedAt;
+                known?.id === command.id ? known.status !== "pending" : isOlder;
             if (!isLate) connection.command = command;
         }
     },

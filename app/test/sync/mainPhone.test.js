@@ -98,6 +98,32 @@ describe("the sub phone's state", () => {
     });
 });
 
+describe("the command that is shown", () => {
+    const issue = (type) => dispatch(rig.app.issueCommand(type, "remote"));
+
+    test.each([
+        ["the server's clock went back an hour", -60 * MINUTE],
+        ["the server forgot the older ones", WEEK + MINUTE]
+    ])("is the newest, though %s", async (_, stepMs) => {
+        await issue("disarm");
+        await issue("arm");
+        await rig.server.kill();
+        await rig.server.advanceClock(stepMs);
+        await rig.server.restart();
+        const { id } = await issue("disarm");
+        await pass(POLL);
+        expect(state().connection.command).toMatchObject({ id, status: "pending" });
+    });
+
+    test("is not replaced by a late answer about an older one", async () => {
+        const older = await issue("arm");
+        await rig.server.advanceClock(SECOND);
+        const { id } = await issue("disarm");
+        await dispatch(require("@/state/connectionSlice").commandSeen(older));
+        expect(state().connection.command.id).toBe(id);
+    });
+});
+
 describe("notices", () => {
     test("changes made while the app was closed are each told once, in order", async () => {
         phone.kill();

@@ -2,7 +2,7 @@ import { COMMAND_LIFETIME_MS, RETENTION_MS } from "../contract.js";
 import { PAGE } from "../limits.js";
 import { toIso } from "../time.js";
 
-const toCommand = ({ seq, accountId, issuedAt, expiresAt, ...fields }) => ({
+const toCommand = ({ accountId, issuedAt, expiresAt, ...fields }) => ({
     ...fields,
     issuedAt: toIso(issuedAt),
     expiresAt: toIso(expiresAt)
