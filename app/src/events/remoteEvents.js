@@ -3,7 +3,7 @@ import { v4 as uuid } from "uuid";
 import { EVENTS, SYNC } from "@/config";
 import { api } from "@/sync/client/api";
 import { actsAs, onServerClock } from "@/sync/client/connection";
-import { deleteOnServer, deletedIds } from "@/sync/client/deletes";
+import { deleteOnServer, recallDeletes, wasDeletedHere } from "@/sync/client/deletes";
 import { PERSISTED, queryClient } from "@/utils/queryClient";
 
 import {
@@ -19,14 +19,15 @@ const MOST_PATCHED = 5;
 const GONE = ["notFound", "deleted", "expired"];
 
 // An answer that was on its way during a delete must not bring the event back.
-const deleted = new Set();
+const deletedOnServer = new Set();
 
 const isGone = ({ id, expiresMs }) =>
-    deleted.has(id) || expiresMs <= onServerClock() || !actsAs("main");
+    wasDeletedHere(id) ||
+    deletedOnServer.has(id) ||
+    expiresMs <= onServerClock() ||
+    !actsAs("main");
 
 const isLive = ({ id, expiresAt }) => !isGone({ id, expiresMs: Date.parse(expiresAt) });
-
-const recallDeletes = async () => (await deletedIds()).forEach((id) => deleted.add(id));
 
 const filterOf = (view) => (view === "people" ? { only: view } : {});
 
@@ -63,7 +64,7 @@ export const refreshRemoteEvents = () => {
 export const applyEventChanges = async ({ events, commands, modes, deletedEventIds }) => {
     if (modes.length > 0) queryClient.invalidateQueries({ queryKey: keys.gaps });
     if (events.length + deletedEventIds.length > 0) refreshDerived(keys);
-    deletedEventIds.forEach((id) => deleted.add(id));
+    deletedEventIds.forEach((id) => deletedOnServer.add(id));
     if (deletedEventIds.length > 0) await purgeRemoteEvents();
     // A backlog is left to paging, or it would all pile up in the loaded list.
     if (events.length > MOST_PATCHED)
@@ -134,7 +135,6 @@ export const remoteEvents = {
 
     remove: async (event) => {
         await deleteOnServer(event);
-        deleted.add(event.id);
         await purgeRemoteEvents();
     },
 

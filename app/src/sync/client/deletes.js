@@ -15,11 +15,19 @@ export const deletes = createJobQueue({
 // Kept until the events would have expired, since a restored server has forgotten them.
 const pastDeletes = openCollection("pastDeletes", ({ expiresAt }) => expiresAt);
 
-/** The ids of the events that this phone has deleted, whether or not the server has heard. */
-export const deletedIds = async () => [
-    ...(await deletes.jobs()).keys(),
-    ...(await pastDeletes.range()).map(({ id }) => id)
-];
+const deletedIds = new Set();
+let hasRecalled = false;
+
+/** Reads the deletes of earlier launches, which `wasDeletedHere` needs. Later calls cost nothing. */
+export const recallDeletes = async () => {
+    if (hasRecalled) return;
+    for (const id of (await deletes.jobs()).keys()) deletedIds.add(id);
+    for (const { id } of await pastDeletes.range()) deletedIds.add(id);
+    hasRecalled = true;
+};
+
+/** Whether this phone has deleted the event, whether or not the server has heard. */
+export const wasDeletedHere = (id) => deletedIds.has(id);
 
 /** Queues every past delete again. */
 export const repeatDeletes = async () => {
@@ -38,5 +46,6 @@ export const deleteOnServer = async (event) => {
     const { id, detectedAt, expiresAt } = event;
     if (actsAs("main")) await pastDeletes.put({ id, detectedAt, expiresAt });
     await deletes.add(event);
+    deletedIds.add(id);
     deletes.drain().catch(showSyncError);
 };
