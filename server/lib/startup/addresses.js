@@ -2,14 +2,15 @@ import { spawnSync } from "node:child_process";
 import { BlockList, isIPv4 } from "node:net";
 import { hostname, networkInterfaces } from "node:os";
 
-const WILDCARDS = ["0.0.0.0", "::"];
-
 // Home routers first; containers and VPNs tend to take the later ranges.
 const LIKELY = [/^192\.168\./, /^10\./, /^172\./, /^/];
 const rank = (address) => LIKELY.findIndex((pattern) => pattern.test(address));
 
+/** Whether a server that listens on `host` answers at every address of this computer. */
+export const isWildcard = (host) => ["0.0.0.0", "::"].includes(host);
+
 /** The address by which this computer reaches a server that listens on `host`. */
-export const localAddress = (host) => (WILDCARDS.includes(host) ? "127.0.0.1" : host);
+export const localAddress = (host) => (isWildcard(host) ? "127.0.0.1" : host);
 
 /** The addresses by which phones may reach it, the likeliest first. Never empty. */
 export const lanAddresses = (host, interfaces = networkInterfaces()) => {
@@ -18,7 +19,7 @@ export const lanAddresses = (host, interfaces = networkInterfaces()) => {
         .filter(({ family, internal }) => family === "IPv4" && !internal)
         .map(({ address }) => address)
         .sort((a, b) => rank(a) - rank(b));
-    return WILDCARDS.includes(host) && found.length > 0 ? found : [localAddress(host)];
+    return isWildcard(host) && found.length > 0 ? found : [localAddress(host)];
 };
 
 /** Whether only this computer can use the address. */
@@ -55,8 +56,8 @@ export const localName = (name = computerName()) => {
     return isUsable ? `${label}.local` : null;
 };
 
-/** Where phones may reach a server that listens on `host`: `{ name, addresses }`. */
+/** This computer's `name`, and the `addresses` of a server that listens on `host`. */
 export const whereabouts = (host) => ({
-    name: WILDCARDS.includes(host) ? localName() : null,
+    name: localName(),
     addresses: lanAddresses(host)
 });

@@ -6,7 +6,7 @@ import { createSecureContext } from "node:tls";
 
 import { StartError, isDiskFull } from "../errors.js";
 import { DAY_MS } from "../limits.js";
-import { isPrivate, localName, whereabouts } from "./addresses.js";
+import { isPrivate } from "./addresses.js";
 
 const FORMAT_VERSION = 2;
 const RENEW_BEFORE_MS = 30 * DAY_MS;
@@ -82,7 +82,8 @@ export const keptCertificate = async (dataDir, { name, addresses }, now = Date.n
     return made;
 };
 
-const ownersCertificate = (paths) => {
+/** The `{ cert, key }` in the files that TLS_CERT and TLS_KEY name. */
+export const ownersCertificate = (paths) => {
     try {
         const tls = { cert: readFileSync(paths.cert), key: readFileSync(paths.key) };
         createSecureContext(tls);
@@ -94,12 +95,4 @@ const ownersCertificate = (paths) => {
             `TLS_CERT and TLS_KEY must be a matching pair of PEM files: ${error.message}`
         );
     }
-};
-
-/** `{ cert, key, authority? }` for https, or null if the server speaks only http. */
-export const loadTls = async ({ tlsFiles, lan, dataDir, host }) => {
-    if (tlsFiles) return ownersCertificate(tlsFiles);
-    if (!lan) return null;
-    // The name is covered whatever HOST is now, since an authority's names cannot change.
-    return keptCertificate(dataDir, { ...whereabouts(host), name: localName() });
 };

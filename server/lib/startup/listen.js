@@ -7,8 +7,13 @@ import { isIPv6 } from "node:net";
 import { StartError } from "../errors.js";
 import { MINUTE_MS } from "../limits.js";
 import { welcomeApp } from "../welcome/index.js";
-import { isLoopback, localAddress, whereabouts } from "./addresses.js";
-import { covers, fingerprintOf, loadTls } from "./certificate.js";
+import { isLoopback, isWildcard, localAddress, whereabouts } from "./addresses.js";
+import {
+    covers,
+    fingerprintOf,
+    keptCertificate,
+    ownersCertificate
+} from "./certificate.js";
 
 // Longer than the phones' polls, so that each keeps one connection.
 const KEEP_ALIVE_MS = 65_000;
@@ -52,7 +57,8 @@ const nameOnCertificate = ({ cert }, address) =>
 
 const secureServer = ({ cert, key }, app) => https.createServer({ cert, key }, app);
 
-const listenOnce = async (app, { host, port }, tls) => {
+const listenOnce = async (app, { host, port, tlsFiles }) => {
+    const tls = tlsFiles && ownersCertificate(tlsFiles);
     const server = tls ? secureServer(tls, app) : http.createServer(app);
     await bind(server, host, port, "PORT");
     const address = localAddress(host);
@@ -72,26 +78,30 @@ const secureHosts = (tls, { name, addresses }) => {
     return hosts.length > 0 ? hosts : [nameOnCertificate(tls, addresses[0])];
 };
 
-const listenOnLan = async (app, config, firstTls) => {
-    const { host, port, httpsPort } = config;
-    let tls = firstTls;
+const listenOnLan = async (app, { host, port, httpsPort, tlsFiles, dataDir }) => {
     let place = whereabouts(host);
+    let tls = tlsFiles
+        ? ownersCertificate(tlsFiles)
+        : await keptCertificate(dataDir, place);
 
     const describe = () => {
-        const [address] = place.addresses;
-        const phones = secureHosts(tls, place).map((each) => urlOf(secure, each));
+        const { addresses } = place;
+        // The name may lead to an address on which a narrower HOST does not listen.
+        const name = isWildcard(host) ? place.name : null;
+        const phones = secureHosts(tls, { name, addresses }).map((each) =>
+            urlOf(secure, each)
+        );
         const own = localAddress(host);
         const { authority } = tls;
         return {
             urls: {
                 local: isLoopback(own) ? urlOf(plain, own) : phones.at(-1),
-                welcome: `${urlOf(plain, address)}/welcome`,
+                welcome: `${urlOf(plain, addresses[0])}/welcome`,
                 phones
             },
             authority,
             fingerprint: authority && fingerprintOf(authority),
-            uncovered:
-                authority && place.name && !covers(tls.cert, place.name) && place.name
+            uncovered: authority && name && !covers(tls.cert, name) && name
         };
     };
 
@@ -110,7 +120,7 @@ const listenOnLan = async (app, config, firstTls) => {
             place = whereabouts(host);
             // Without a signer, a new certificate would cost every phone its trust.
             if (!tls.signer) return;
-            const next = await loadTls(config);
+            const next = await keptCertificate(dataDir, place);
             if (next.cert === tls.cert) return;
             secure.setSecureContext({ cert: next.cert, key: next.key });
             tls = next;
@@ -124,5 +134,5 @@ const listenOnLan = async (app, config, firstTls) => {
  * computer, `welcome` is the page about the certificate, and `phones` lists the https addresses,
  * best first. `refresh()` follows a change of this computer's address.
  */
-export const listen = async (app, config) =>
-    (config.lan ? listenOnLan : listenOnce)(app, config, await loadTls(config));
+export const listen = (app, config) =>
+    (config.lan ? listenOnLan : listenOnce)(app, config);
