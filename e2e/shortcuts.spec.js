@@ -1,4 +1,5 @@
 import { stored, test } from "./support/dashboard.js";
+import { setHidden } from "./support/faults.js";
 import { expect } from "./support/fixtures.js";
 import { banner, button } from "./support/page.js";
 
@@ -18,12 +19,6 @@ const openInNewTab = async (page, command, secret) => {
     );
     return tab;
 };
-
-const setVisibility = (page, value) =>
-    page.evaluate((value) => {
-        Object.defineProperty(document, "visibilityState", { value, configurable: true });
-        document.dispatchEvent(new Event("visibilitychange"));
-    }, value);
 
 test("a link in a new tab runs in the open one, and never again", async ({
     openPhone
@@ -54,10 +49,10 @@ test("a hidden tab starts away mode paused, and watches once it is shown", async
     openPhone
 }) => {
     const page = await openRunningTab(openPhone);
-    await setVisibility(page, "hidden");
+    await setHidden(page, true);
     await openInNewTab(page, "arm");
     await expect.poll(() => modeOf(page)).toBe("paused");
-    await setVisibility(page, "visible");
+    await setHidden(page, false);
     await expect(banner(page)).toContainText("Monitoring", { timeout: 45_000 });
 });
 
