@@ -7,6 +7,8 @@ export const MB = 1_000_000;
 
 export const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
 export const CLOCK_TOLERANCE_MS = MINUTE_MS;
+// Long enough for a disk check and the wait for a network, before the server starts.
+export const JUST_BOOTED_MS = 15 * MINUTE_MS;
 
 export const TOKENS = { lifetimeMs: 30 * DAY_MS, perDevice: 10 };
 export const PAIRING_CODE_LIFETIME_MS = 10 * MINUTE_MS;

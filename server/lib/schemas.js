@@ -48,7 +48,8 @@ export const setupCodeBody = z.object({ setupCode: code });
 export const heartbeatBody = z.object({
     appForeground: z.boolean(),
     name: name.optional(),
-    role: z.enum(ROLES).optional()
+    role: z.enum(ROLES).optional(),
+    sentAt: time.optional()
 });
 
 export const stateQuery = z.object({

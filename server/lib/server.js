@@ -17,6 +17,7 @@ export { readConfig } from "./startup/config.js";
  * @param config from `readConfig`
  * @param [parts.now] the clock, in milliseconds
  * @param [parts.monotonic] a clock that never jumps; by default `parts.now`, if that is given
+ * @param [parts.hasJustBooted] whether the computer has just started, so its clock may be behind
  * @param [parts.storage] `{ db, files, location }`; by default those in DATA_DIR
  * @param [parts.beforeApi] middleware that API calls meet first
  * @param [parts.onNewSetupCode] gets the server when an unpairing has replaced its code
@@ -24,9 +25,9 @@ export { readConfig } from "./startup/config.js";
  */
 export const startServer = async (config, parts = {}) => {
     const { now = () => Date.now(), beforeApi = [], onNewSetupCode, onMoved } = parts;
-    const { monotonic = parts.now ?? (() => performance.now()) } = parts;
+    const { monotonic = parts.now ?? (() => performance.now()), hasJustBooted } = parts;
     const storage = parts.storage ?? openDiskStorage(config.dataDir);
-    const base = { ...storage, now, monotonic, config };
+    const base = { ...storage, now, monotonic, hasJustBooted, config };
     const models = createModels(base);
     const setupCode = createSetupCode(() => onNewSetupCode?.(server));
 

@@ -18,14 +18,17 @@ export const tempFolder = (t) => {
 };
 
 /** The server in this process, with a clock that moves only when told to. */
-export const serve = async (t, { env, start = startServer, webDir, at } = {}) => {
+export const serve = async (
+    t,
+    { env, start = startServer, webDir, at, hasJustBooted } = {}
+) => {
     const config = readConfig({ PORT: "0", DATA_DIR: tempFolder(t), ...env });
     let time = at ?? Date.parse("2030-03-01T12:00:00Z");
     let steady = 0;
     const now = () => time;
     const server = await start(
         { ...config, webDir: webDir ?? config.webDir },
-        { now, monotonic: () => steady }
+        { now, monotonic: () => steady, hasJustBooted }
     );
     let stopping;
     const stop = () => (stopping ??= server.stop());

@@ -270,6 +270,13 @@ describe("heartbeat and state", () => {
         expect(requests(/PUT \/state/)).toHaveLength(0);
     });
 
+    test("a heartbeat has the phone's time, for a server that lost its own", async () => {
+        await pair("sub");
+        await pass(MINUTE);
+        const { text, at } = network.log.findLast(({ line }) => /heartbeat/.test(line));
+        expect(Math.abs(Date.parse(JSON.parse(text).sentAt) - at)).toBeLessThan(1000);
+    });
+
     test("each change is reported with no wait for a poll", async () => {
         await pair("sub");
         await armWithSensors();

@@ -34,8 +34,8 @@ const mergedSettings = ({ main, sub }) => ({
 
 /** Signing in, pairing, heartbeats and unpairing. */
 export const accessController = (context) => {
-    const { accounts, devices, changes, commands, events, monitor, notices, setupCode } =
-        context;
+    const { accounts, devices, changes, commands, events, monitor, notices } = context;
+    const { clock, setupCode } = context;
 
     /** The phone's row, if it has one. Its id is public, so the secret must match. */
     const identify = ({ deviceId, secret }) => {
@@ -161,6 +161,7 @@ export const accessController = (context) => {
             if (beat.role !== device.role && isPaired(device.accountId)) {
                 throw roleTaken(beat.role);
             }
+            clock.hear(device, beat.sentAt);
             devices.markSeen(beat);
             monitor.settle(device.accountId);
             return { devices: devices.profiles(device.accountId) };

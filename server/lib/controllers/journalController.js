@@ -2,9 +2,10 @@ import { journalBody } from "../schemas.js";
 
 /** What the sub phone reports after the fact. */
 export const journalController = ({ gaps, notices, clock }) => ({
-    record: ({ device: { accountId }, body }) => {
+    record: ({ device, body }) => {
+        const { accountId } = device;
         const { entries, sentAt } = journalBody.parse(body);
-        const skew = clock.skew(sentAt);
+        const skew = clock.skew(device, sentAt);
         for (const entry of entries) {
             if (entry.type === "gap")
                 gaps.add(accountId, {

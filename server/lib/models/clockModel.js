@@ -1,10 +1,14 @@
+import { createBootClock, isSameTime } from "../bootClock.js";
 import { COMMAND_LIFETIME_MS } from "../contract.js";
 import { createExpiryClock } from "../expiryClock.js";
-import { CLOCK_TOLERANCE_MS, TICK_MS } from "../limits.js";
+import { TICK_MS } from "../limits.js";
 
-/** Keeps time-outs and expiry true when the computer's clock jumps. */
-export const clockModel = ({ db, now, monotonic }) => {
-    const expiryNow = createExpiryClock({ now, monotonic });
+/** Keeps times, time-outs and expiry true when the computer's clock is wrong or jumps. */
+export const clockModel = (system) => {
+    const { db, monotonic } = system;
+    const { now, check } = createBootClock(system);
+    // It goes by the system's clock, so that no phone's time can erase anything.
+    const expiryNow = createExpiryClock(system);
     // A clock that starts behind the last thing stored was set back while the server was off.
     const { latest } = db.get(
         `SELECT max(at) AS latest FROM (
@@ -28,8 +32,23 @@ export const clockModel = ({ db, now, monotonic }) => {
         );
     };
 
+    /** Hears `sentAt`, a sub phone's time. It counts if its clock agreed at its last report. */
+    const hear = (sub, sentAt) => {
+        if (sentAt === undefined || !JSON.parse(sub.monitor)?.clockAgreed) return;
+        const gainedMs = check(sentAt);
+        // Or a phone that has just been heard would look as if it had been silent that long.
+        if (gainedMs > 0)
+            db.run(
+                "UPDATE devices SET lastSeenAt = lastSeenAt + ? WHERE id = ?",
+                gainedMs,
+                sub.id
+            );
+    };
+
     return {
+        now,
         expiryNow,
+        hear,
 
         /** If the clock has been set back, moves the running time-outs back with it. */
         follow: () => {
@@ -40,9 +59,10 @@ export const clockModel = ({ db, now, monotonic }) => {
             offset = current;
         },
 
-        /** What to add to a phone's times to get the server's. Network delay is not skew. */
-        skew: (sentAt) => {
-            const agrees = (time) => Math.abs(time - sentAt) <= CLOCK_TOLERANCE_MS;
+        /** What to add to a sub phone's times to get the server's. */
+        skew: (sub, sentAt) => {
+            hear(sub, sentAt);
+            const agrees = (time) => isSameTime(time, sentAt);
             return sentAt === undefined || [now(), expiryNow()].some(agrees)
                 ? 0
                 : now() - sentAt;

@@ -98,8 +98,9 @@ export const eventModel = (
             throw new ApiError("expired", "This event has expired.");
     };
 
-    const insert = ({ id: subDeviceId, accountId }, posted) => {
-        const skew = clock.skew(posted.sentAt);
+    const insert = (sub, posted) => {
+        const { id: subDeviceId, accountId } = sub;
+        const skew = clock.skew(sub, posted.sentAt);
         const detectedAt = Math.max(0, posted.detectedAt + skew);
         const expiresAt = Math.min(posted.expiresAt + skew, now() + RETENTION_MS);
         refuseIfGone(accountId, posted.id, expiresAt);

@@ -16,9 +16,10 @@ import { noticeModel } from "./noticeModel.js";
 import { runModel } from "./runModel.js";
 import { weatherModel } from "./weatherModel.js";
 
-/** Every model, over one `{ db, files, now, monotonic, config }`. */
-export const createModels = (base) => {
-    const clock = clockModel(base);
+/** Every model, over one `{ db, files, now, monotonic, hasJustBooted, config }`. */
+export const createModels = (system) => {
+    const clock = clockModel(system);
+    const base = { ...system, now: clock.now };
     const accounts = accountModel(base);
     const devices = deviceModel(base);
     const changes = changeModel(base);
@@ -32,6 +33,7 @@ export const createModels = (base) => {
 
     return {
         clock,
+        now: clock.now,
         runs: runModel(base),
         accounts,
         devices,

@@ -5,7 +5,8 @@ import { trackTroubles } from "./troubleTracker.js";
 /**
  * A sub phone's `monitor` column: its last `report`, the mode last `logged`, and whether
  * the report's change of mode has yet to be logged. `troubles` are those of troubleTracker.js, and
- * `phoneChangedAt` is the report's time by the phone's own clock.
+ * `phoneChangedAt` is the report's time by the phone's own clock, and `clockAgreed` says whether
+ * that clock matched ours.
  */
 const monitorOf = (sub) => {
     if (sub.monitor) return JSON.parse(sub.monitor);
@@ -94,7 +95,8 @@ export const monitorModel = ({ db, now }, { clock, devices, notices }) => {
             sub,
             { state, sensors, isStoring, troubles, changedAt, changedBy, earlier, sentAt }
         ) => {
-            const onOurClock = (at) => Math.min(now(), at + clock.skew(sentAt));
+            const skew = clock.skew(sub, sentAt);
+            const onOurClock = (at) => Math.min(now(), at + skew);
             const before = monitorOf(sub);
             // A report whose answer was lost comes again, with the changes that it held.
             const heardCount =
@@ -128,6 +130,7 @@ export const monitorModel = ({ db, now }, { clock, devices, notices }) => {
                 },
                 unlogged: monitor.unlogged || isNewMode,
                 phoneChangedAt: changedAt,
+                clockAgreed: sentAt !== undefined && skew === 0,
                 awaySince:
                     isNewMode && monitor.report.state === "idle"
                         ? cause.changedAt

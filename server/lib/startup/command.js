@@ -1,4 +1,7 @@
+import { uptime } from "node:os";
+
 import { StartError } from "../errors.js";
+import { JUST_BOOTED_MS } from "../limits.js";
 import { ENV_FILE, readConfig, readEnvFile } from "./config.js";
 import { readFlags } from "./flags.js";
 import { forgetLinks, readLinks, saveLinks } from "./linkFile.js";
@@ -15,6 +18,7 @@ const serve = async (start, config) => {
     };
 
     const server = await start(config, {
+        hasJustBooted: uptime() * 1000 < JUST_BOOTED_MS,
         onNewSetupCode: (running) =>
             announce(running, "A phone was unpaired, so the setup code has changed."),
         onMoved: (running) =>

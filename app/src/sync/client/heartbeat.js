@@ -15,8 +15,9 @@ export const heartbeat = createReporter(
     }),
     async (body, options) => {
         const { deviceId } = await credentialsFor(currentConnection().address);
+        const sentAt = new Date().toISOString();
         try {
-            await api.put(`/devices/${deviceId}/heartbeat`, body, options);
+            await api.put(`/devices/${deviceId}/heartbeat`, { ...body, sentAt }, options);
             changeConnection({ role: body.role });
         } catch (error) {
             if (error.code !== "roleTaken") throw error;
