@@ -71,6 +71,21 @@ test("the command prints the link first, prints it anew on unpairing, and stops 
     assert.deepEqual([status, stderr], [0, ""]);
 });
 
+test("after a change of Node, the command says what to run", async (t) => {
+    const preload = join(tempFolder(t), "otherNode.cjs");
+    writeFileSync(
+        preload,
+        'process.dlopen = () => { throw Object.assign(new Error(), { code: "ERR_DLOPEN_FAILED" }); };'
+    );
+    const env = { NODE_OPTIONS: `--require ${JSON.stringify(preload)}` };
+    const { status, stderr } = await launch(t, [], env).ended;
+    assert.equal(status, 1);
+    assert.match(
+        stderr,
+        /^The server was installed for another version of Node.*npm run build/
+    );
+});
+
 test("--lan prints a welcome link with no code, the fingerprint, and an https link", async (t) => {
     const { printed } = launch(t, ["--lan"]);
     const [, welcome, fingerprint, safari, app] = await printed(

@@ -9,6 +9,9 @@ import { reserveFile } from "./reserveFile.js";
 
 const OUR_FILE = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
+const OTHER_NODE =
+    "The server was installed for another version of Node. Your data is safe. Run `npm run build` in the project's folder, or install the package again.";
+
 const syncFolder = async (path) => {
     if (process.platform === "win32") return;
     const folder = await open(path);
@@ -49,6 +52,10 @@ export const openDiskStorage = (dataDir) => {
         const db = openDatabase(path, reserve.release);
         return { db, files, location: dataDir, fillReserve: reserve.fill };
     } catch (error) {
-        throw new StartError(`DATA_DIR ${dataDir} cannot be used: ${error.message}`);
+        throw new StartError(
+            error.code === "ERR_DLOPEN_FAILED"
+                ? OTHER_NODE
+                : `DATA_DIR ${dataDir} cannot be used: ${error.message}`
+        );
     }
 };
