@@ -27,6 +27,8 @@ const untranspiled = [
 ];
 
 const common = {
+    // The iOS check's copy of the app, which comes and goes while these tests run.
+    modulePathIgnorePatterns: ["<rootDir>/\\.ios-check-"],
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
     moduleNameMapper: {
         ...Object.fromEntries(doubles),
