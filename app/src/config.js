@@ -138,10 +138,10 @@ export const SOUND = {
     /** Digital silence: a level under any real room but over 16-bit dither, or a flat block. */
     silenceDb: -94,
     flatDb: -120,
-    /** A microphone may pop as it starts, so this much is skipped after any silence. */
+    /** A microphone may pop as it starts, so this much is skipped after a drop-out. */
     settleMs: 200,
-    /** A buffer that is this far off its expected time follows a drop-out. */
-    dropOutMs: 150,
+    /** Flat or missing samples for longer than this are a drop-out. Less is a hiccup, and is cut out. */
+    dropOutMs: 250,
     /** The least sound that makes a baseline. */
     learnMs: 1300
 };

@@ -3,6 +3,7 @@ import { SECOND, SOUND } from "../config.js";
 const BLOCKS_PER_SECOND = SECOND / SOUND.blockMs;
 const DECAY_PER_BLOCK = SOUND.decayDbPerSec / BLOCKS_PER_SECOND;
 const SETTLE_BLOCKS = SOUND.settleMs / SOUND.blockMs;
+const DROP_OUT_BLOCKS = SOUND.dropOutMs / SOUND.blockMs;
 const OFFSET_BLOCKS = SOUND.offsetMs / SOUND.blockMs;
 const FLAT_POWER = 10 ** (SOUND.flatDb / 10);
 
@@ -19,6 +20,7 @@ export const createLevelMeter = ({ onLevel, onBreak }) => {
     let blockOfSecond = 0;
     let block = { filled: 0, sum: 0, squares: 0 };
     let liveBlocks = 0;
+    let flatBlocks = 0;
     let offset = 0;
     let levelDb = 0;
 
@@ -39,7 +41,10 @@ export const createLevelMeter = ({ onLevel, onBreak }) => {
         block.filled = block.sum = block.squares = 0;
         blockOfSecond = (blockOfSecond + 1) % BLOCKS_PER_SECOND;
         // Written so that samples that are not numbers count as silence too.
-        if (!(gain * spread > FLAT_POWER)) return interrupt();
+        flatBlocks = gain * spread > FLAT_POWER ? 0 : flatBlocks + 1;
+        if (flatBlocks > DROP_OUT_BLOCKS) interrupt();
+        // A busy phone drops a few blocks now and then. Starting afresh would miss a bang beside them.
+        if (flatBlocks > 0) return;
 
         // A constant offset is not sound, but the slow swing of a thud is.
         liveBlocks++;

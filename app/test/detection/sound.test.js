@@ -147,6 +147,37 @@ describe("start-up, silence and drop-outs", () => {
         expect(listen(record(() => -85, 3)).some(({ silent }) => silent)).toBe(false);
     });
 
+    describe("a hiccup of up to 200 ms, as on a busy phone,", () => {
+        const hiccups = fc.record({
+            from: fc.integer({ min: 470, max: 540 }).map((n) => n / 100),
+            seconds: fc.integer({ min: 1, max: 20 }).map((n) => n / 100),
+            isMissing: fc.boolean()
+        });
+        const heardWith = (bursts, { from, seconds, isMissing }) => {
+            const isLost = (t) => t >= from - 1e-6 && t < from + seconds - 1e-6;
+            const sound = (t) => (isLost(t) ? SILENCE : roomWith(bursts)(t));
+            const buffers = record(sound, 7, { size: 80 });
+            return secondsOf(
+                buffers.filter(({ atMs }) => !(isMissing && isLost(atMs / 1000)))
+            );
+        };
+
+        test("hides no clap beside it", () =>
+            fc.assert(
+                fc.property(hiccups, (hiccup) => {
+                    fc.pre(hiccup.from > 5.015 || hiccup.from + hiccup.seconds < 5.005);
+                    expect(heardWith([clapAt(5)], hiccup)).toEqual([5]);
+                })
+            ));
+
+        test("makes no trigger of a tick", () =>
+            fc.assert(
+                fc.property(hiccups, (hiccup) => {
+                    expect(heardWith([[5, 0.02, 28]], hiccup)).toEqual([]);
+                })
+            ));
+    });
+
     test("two short sounds are not joined across a drop-out", () => {
         const buffers = record(roomWith([[4.8, 2.4, 22]]), 9);
         expect(
