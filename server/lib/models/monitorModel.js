@@ -4,7 +4,7 @@ import { trackTroubles } from "./troubleTracker.js";
 
 /**
  * A sub phone's `monitor` column: its last `report`, the mode last `logged`, and whether
- * the report's change of mode has yet to be logged. `troubles` are those of troubleTracker.js, and
+ * the report's change of mode has yet to be logged. `troubles` are those of troubleTracker.js.
  * `phoneChangedAt` is the report's time by the phone's own clock, and `clockAgreed` says whether
  * that clock matched ours.
  */
