@@ -129,8 +129,11 @@ test("Acceptance 12: a sub phone that is off shows offline, and its command fail
     await expect(heading(main, "Idle")).toBeVisible();
     await sub.close();
 
-    await pass(5 * MINUTE + 1000);
-    await expect(heading(main, "Offline")).toBeVisible();
+    // A closing page's last heartbeat can arrive after the clock has moved.
+    await expect(async () => {
+        await pass(5 * MINUTE + 1000);
+        await expect(heading(main, "Offline")).toBeVisible({ timeout: 5000 });
+    }).toPass({ timeout: 30_000 });
     await button(main, "Arm").click();
     const progress = main.getByTestId("command");
     await expect(progress).toContainText("Arm command is pending");
