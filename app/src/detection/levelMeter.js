@@ -21,6 +21,8 @@ export const createLevelMeter = ({ onLevel, onBreak }) => {
     let block = { filled: 0, sum: 0, squares: 0 };
     let liveBlocks = 0;
     let flatBlocks = 0;
+    // From digital silence until the level has settled again, which a click is too short for.
+    let isSilent = false;
     let offset = 0;
     let levelDb = 0;
 
@@ -28,6 +30,11 @@ export const createLevelMeter = ({ onLevel, onBreak }) => {
         liveBlocks = 0;
         powers.fill(0);
         onBreak();
+    };
+
+    const fallSilent = () => {
+        isSilent = true;
+        interrupt();
     };
 
     // At rates such as 22,050 Hz a block is no whole number of samples, so sizes alternate.
@@ -42,7 +49,7 @@ export const createLevelMeter = ({ onLevel, onBreak }) => {
         blockOfSecond = (blockOfSecond + 1) % BLOCKS_PER_SECOND;
         // Written so that samples that are not numbers count as silence too.
         flatBlocks = gain * spread > FLAT_POWER ? 0 : flatBlocks + 1;
-        if (flatBlocks > DROP_OUT_BLOCKS) interrupt();
+        if (flatBlocks > DROP_OUT_BLOCKS) fallSilent();
         // A busy phone drops a few blocks now and then. Starting afresh would miss a bang beside them.
         if (flatBlocks > 0) return;
 
@@ -56,8 +63,10 @@ export const createLevelMeter = ({ onLevel, onBreak }) => {
             10 * Math.log10((gain * total) / Math.min(liveBlocks, powers.length));
         const isSettled = liveBlocks > SETTLE_BLOCKS;
         levelDb = isSettled ? Math.max(windowDb, levelDb - DECAY_PER_BLOCK) : windowDb;
-        if (levelDb < SOUND.silenceDb) interrupt();
-        else if (isSettled) onLevel(atMs, levelDb);
+        if (levelDb < SOUND.silenceDb) return fallSilent();
+        if (!isSettled) return;
+        isSilent = false;
+        onLevel(atMs, levelDb);
     };
 
     const measure = ({ atMs, samples, sampleRate, gainDb = 0 }) => {
@@ -85,7 +94,7 @@ export const createLevelMeter = ({ onLevel, onBreak }) => {
             from = to;
             if (block.filled === size) endBlock(atMs + (to - size) * msPerSample);
         }
-        return liveBlocks > 0;
+        return liveBlocks > 0 && !isSilent;
     };
 
     return { measure };

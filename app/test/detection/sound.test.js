@@ -144,7 +144,17 @@ describe("start-up, silence and drop-outs", () => {
             ready: false,
             level: 0
         });
+        expect(listen(record(() => SILENCE, 1))[0].silent).toBe(true);
         expect(listen(record(() => -85, 3)).some(({ silent }) => silent)).toBe(false);
+    });
+
+    test("a dead microphone that clicks now and then is still reported", () => {
+        const clicks = record((t) => (t % 0.5 > 0.47 ? -20 : SILENCE), 4);
+        expect(
+            listen(clicks)
+                .slice(3)
+                .filter(({ silent }) => !silent)
+        ).toEqual([]);
     });
 
     describe("a hiccup of up to 200 ms, as on a busy phone,", () => {
