@@ -1,7 +1,4 @@
-import { CLOCK_TOLERANCE_MS } from "./limits.js";
-
-/** Whether two readings are close enough to be the same time. Network delay is not skew. */
-export const isSameTime = (a, b) => Math.abs(a - b) <= CLOCK_TOLERANCE_MS;
+import { isSameTime } from "./expiryClock.js";
 
 /**
  * A computer with no clock battery, such as a Raspberry Pi, boots at about the time that it lost

@@ -1,7 +1,10 @@
 /** Shared with the app, so it imports nothing from Node. */
 
-const TOLERANCE_MS = 60_000;
+export const CLOCK_TOLERANCE_MS = 60_000;
 const DOUBT_MS = 24 * 60 * 60_000;
+
+/** Whether two readings are close enough to be the same time. Network delay is not skew. */
+export const isSameTime = (a, b) => Math.abs(a - b) <= CLOCK_TOLERANCE_MS;
 
 /**
  * Returns the clock that decides what has expired. It follows the wall clock `now`, but not over a
@@ -14,9 +17,8 @@ export const createExpiryClock = ({ now, monotonic }) => {
     return () => {
         const [wall, steady] = [now(), monotonic()];
         const offset = wall - steady;
-        const isNear = (other) => Math.abs(offset - other) <= TOLERANCE_MS;
-        if (!jump || !isNear(jump.offset)) jump = { offset, since: steady };
-        if (isNear(trustedOffset) || steady - jump.since >= DOUBT_MS)
+        if (!jump || !isSameTime(offset, jump.offset)) jump = { offset, since: steady };
+        if (isSameTime(offset, trustedOffset) || steady - jump.since >= DOUBT_MS)
             trustedOffset = offset;
         return offset === trustedOffset
             ? wall

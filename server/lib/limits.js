@@ -6,7 +6,6 @@ export const DAY_MS = 24 * HOUR_MS;
 export const MB = 1_000_000;
 
 export const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
-export const CLOCK_TOLERANCE_MS = MINUTE_MS;
 // Long enough for a disk check and the wait for a network, before the server starts.
 export const JUST_BOOTED_MS = 15 * MINUTE_MS;
 

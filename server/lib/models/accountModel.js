@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { CODE_LENGTH } from "../contract.js";
 import { ApiError } from "../errors.js";
-import { CLOCK_TOLERANCE_MS, PAIRING_CODE_LIFETIME_MS } from "../limits.js";
+import { CLOCK_TOLERANCE_MS } from "../expiryClock.js";
+import { PAIRING_CODE_LIFETIME_MS } from "../limits.js";
 import { hashCode, makeCode } from "../secrets.js";
 import { toIso } from "../time.js";
 

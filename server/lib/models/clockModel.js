@@ -1,6 +1,6 @@
-import { createBootClock, isSameTime } from "../bootClock.js";
+import { createBootClock } from "../bootClock.js";
 import { COMMAND_LIFETIME_MS } from "../contract.js";
-import { createExpiryClock } from "../expiryClock.js";
+import { createExpiryClock, isSameTime } from "../expiryClock.js";
 import { TICK_MS } from "../limits.js";
 
 /** Keeps times, time-outs and expiry true when the computer's clock is wrong or jumps. */
