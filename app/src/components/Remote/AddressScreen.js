@@ -5,10 +5,10 @@ import { useSelector } from "react-redux";
 import { toast } from "sonner-native";
 
 import Button from "@/components/Common/Button";
-import Field from "@/components/Common/Field";
 import Label from "@/components/Common/Label";
 import Row from "@/components/Common/Row";
 import Screen from "@/components/Common/Screen";
+import UrlField from "@/components/Common/UrlField";
 import { ownAddress } from "@/device/setupLink";
 import { readAddress } from "@/sync/client/address";
 import { moveTo } from "@/sync/client/move";
@@ -37,7 +37,7 @@ const AddressScreen = () => {
                 from home. The phones stay paired, and no event is lost.
             </Label>
             <Row label={address} hint="The address in use now" />
-            <Field
+            <UrlField
                 label="New address"
                 hint={
                     ownAddress
@@ -48,9 +48,6 @@ const AddressScreen = () => {
                 value={typed}
                 onChangeText={setTyped}
                 onSubmitEditing={send}
-                autoCapitalize="none"
-                autoCorrect={false}
-                inputMode="url"
             />
             <LocalNetworkWarning error={error} />
             <Button label="Move" kind="primary" busy={isPending} onPress={send} />

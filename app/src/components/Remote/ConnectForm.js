@@ -3,8 +3,8 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 
 import Button from "@/components/Common/Button";
-import Field from "@/components/Common/Field";
 import Label from "@/components/Common/Label";
+import UrlField from "@/components/Common/UrlField";
 import { ownAddress } from "@/device/setupLink";
 import { codeInLink, readAddress, readCode } from "@/sync/client/address";
 import { meansOffline, syncError } from "@/sync/client/errors";
@@ -42,16 +42,13 @@ const ConnectForm = () => {
                 You run the server yourself, on a computer at home. It prints its link
                 when it starts.
             </Label>
-            <Field
+            <UrlField
                 label="Server address"
                 hint="Type the address, or paste the whole link."
                 error={isAboutAddress && error.message}
                 value={address}
                 onChangeText={changeAddress}
                 onSubmitEditing={send}
-                autoCapitalize="none"
-                autoCorrect={false}
-                inputMode="url"
             />
             <LocalNetworkWarning error={error} />
             <CodeField

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import Button from "@/components/Common/Button";
-import Field from "@/components/Common/Field";
+import UrlField from "@/components/Common/UrlField";
 import { useHeadlines } from "@/hooks/useHeadlines";
 import { space } from "@/theme";
 import { showError } from "@/utils/showError";
@@ -36,7 +36,7 @@ const FeedField = () => {
 
     return (
         <View style={styles.feed}>
-            <Field
+            <UrlField
                 label="Headline feed URL"
                 placeholder="example.com/feed.xml"
                 hint={
@@ -46,9 +46,6 @@ const FeedField = () => {
                 }
                 error={(saving.error ?? (typed === null && lastError))?.message}
                 value={text}
-                inputMode="url"
-                autoCapitalize="none"
-                autoCorrect={false}
                 returnKeyType="done"
                 onChangeText={(next) => {
                     saving.reset();
