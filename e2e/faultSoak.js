@@ -1,6 +1,11 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { allowLostConnections, hideFor, stallStorage } from "./support/faults.js";
+import {
+    allowLostConnections,
+    hideFor,
+    killPage,
+    stallStorage
+} from "./support/faults.js";
 import { expect, test } from "./support/fixtures.js";
 import { button } from "./support/page.js";
 import { storedEvents } from "./support/storage.js";
@@ -69,11 +74,7 @@ test("the browser build outlasts reloads, kills, outages and storage faults", as
         await sleep(3000);
     };
     const killRenderer = async () => {
-        const dead = page;
-        const session = await context.newCDPSession(dead);
-        session.send("Page.crash").catch(() => {});
-        await dead.waitForEvent("crash");
-        await dead.close();
+        await killPage(page);
         page = await context.newPage();
         await page.goto(server.url);
     };

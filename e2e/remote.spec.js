@@ -1,5 +1,6 @@
 import { readdirSync } from "node:fs";
 
+import { killPage } from "./support/faults.js";
 import { expect, test } from "./support/fixtures.js";
 import { makeAudio, makeVideo } from "./support/media.js";
 import { button, rows } from "./support/page.js";
@@ -127,13 +128,10 @@ test("Acceptance 12: a sub phone that is off shows offline, and its command fail
         await main.clock.fastForward(ms);
     };
     await expect(heading(main, "Idle")).toBeVisible();
-    await sub.close();
+    await killPage(sub);
 
-    // A closing page's last heartbeat can arrive after the clock has moved.
-    await expect(async () => {
-        await pass(5 * MINUTE + 1000);
-        await expect(heading(main, "Offline")).toBeVisible({ timeout: 5000 });
-    }).toPass({ timeout: 30_000 });
+    await pass(5 * MINUTE + 1000);
+    await expect(heading(main, "Offline")).toBeVisible();
     await button(main, "Arm").click();
     const progress = main.getByTestId("command");
     await expect(progress).toContainText("Arm command is pending");

@@ -60,3 +60,11 @@ export const hideFor = async (page, ms) => {
     await page.waitForTimeout(ms);
     await setHidden(page, false);
 };
+
+/** Ends a page as a power cut would, with no chance to say goodbye. */
+export const killPage = async (page) => {
+    const session = await page.context().newCDPSession(page);
+    session.send("Page.crash").catch(() => {});
+    await page.waitForEvent("crash");
+    await page.close();
+};
