@@ -1,26 +1,31 @@
 import { installPackages, installTestPrograms } from "./lib/setup.js";
 import { APP, runAside } from "./lib/shell.js";
 
-/** Runs one stage, and prints its whole output when it ends. Resolves to whether it passed. */
+const failures = new Map();
+
+/**
+ * Runs one stage, and resolves to whether it passed. The output of one that fails is kept for the
+ * end, where a reader looks first and where a shortened log still has it.
+ */
 const stage = async (name, line, options) => {
     const [command, ...args] = line.split(" ");
     const startedAtMs = performance.now();
     const { passed, output } = await runAside(command, args, options);
     const seconds = Math.round((performance.now() - startedAtMs) / 1000);
-    console.log(
-        `\n=== ${name}: ${passed ? "passed" : "FAILED"} in ${seconds} s ===\n\n${output}`
-    );
-    if (!passed) process.exitCode = 1;
+    const heading = `\n=== ${name}: ${passed ? "passed" : "FAILED"} in ${seconds} s ===\n`;
+    console.log(heading);
+    if (passed) console.log(output);
+    else failures.set(name, `${heading}\n${output}`);
     return passed;
 };
 
 installPackages();
 installTestPrograms();
-console.log("Running all stages side by side. Each prints its output when it ends.");
+console.log("Running all stages side by side. The output of any that fail comes last.");
 
 // The browser tests record in real time, so every other stage yields the processor to them.
 const yields = true;
-const results = await Promise.all([
+await Promise.all([
     stage("Web build", "node scripts/build.js").then(
         (isBuilt) => isBuilt && stage("Browser", "npx playwright test")
     ),
@@ -34,6 +39,11 @@ const results = await Promise.all([
         { yields }
     )
 ]);
-console.log(
-    results.every(Boolean) ? "Every stage passed." : "A stage FAILED: see above."
-);
+
+if (failures.size === 0) {
+    console.log("Every stage passed.");
+} else {
+    console.log([...failures.values()].join("\n"));
+    console.log(`FAILED: ${[...failures.keys()].join(", ")}.`);
+    process.exitCode = 1;
+}
