@@ -68,7 +68,10 @@ export const startSensorSession = ({
         open: (onFault) =>
             camera.open({
                 now,
-                onReady: startMicrophone,
+                onReady: () => {
+                    motion.begin();
+                    startMicrophone();
+                },
                 onSegment: engine.addSegment,
                 onFrame: engine.addFrame,
                 onFault

@@ -68,6 +68,7 @@ export const createWatchdog = ({
     const firstDueFromMs = (sign) =>
         Math.max(
             run.openedAtMs + WATCHDOG.startGraceMs,
+            run.beganAtMs ?? -Infinity,
             run.backlogAtMs[sign] ?? -Infinity
         );
 
@@ -78,6 +79,11 @@ export const createWatchdog = ({
 
     return {
         start,
+
+        /** Notes that the sensor has begun, so that a slow opening takes no time from its first signs. */
+        begin: () => {
+            if (run) run.beganAtMs ??= now();
+        },
 
         /** Notes a sign of life in what was sensed up to `atMs`. `isReady` if it could fire. */
         beat: (sign, atMs, isReady = false) => {

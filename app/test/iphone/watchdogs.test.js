@@ -110,6 +110,19 @@ describe.each([
     });
 });
 
+test.each([3000, 5000, 6000])(
+    "a camera that takes %i ms to open is not restarted before its first segment",
+    async (ms) => {
+        const app = await installApp();
+        phone.settings.latency["camera.ready"] = ms;
+        await app.arm();
+        const statuses = statusesOf(app, "motion");
+        await phone.advance(ms + 6000);
+        expect(statuses).toEqual(["starting", "on"]);
+        await expectItDetects(app, "motion");
+    }
+);
+
 test("a reset of the media services is mended for both sensors in 10 s", async () => {
     const app = await armedApp();
     const statuses = ["motion", "sound"].map((sensor) => statusesOf(app, sensor));
