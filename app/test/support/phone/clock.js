@@ -43,10 +43,13 @@ export const outsideAct = async (work) => {
  */
 export const advance = (ms, until = () => false) =>
     outsideAct(async () => {
+        const { clock } = setTimeout;
         let arrived = false;
         const arrival = setTimeout(() => (arrived = true), Math.round(ms));
         await settle();
         while (!arrived && !until()) {
+            // A test that has timed out would wait here for ever, and hang the whole run.
+            if (setTimeout.clock !== clock) throw new Error("The test has ended.");
             jest.advanceTimersToNextTimer();
             await settle();
         }
