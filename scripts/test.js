@@ -23,14 +23,15 @@ installPackages();
 installTestPrograms();
 console.log("Running all stages side by side. The output of any that fail comes last.");
 
-// The browser tests record in real time, so every other stage yields the processor to them.
+// The browser tests record in real time, so every stage beside them yields the processor. The
+// server's tests wait on real sockets and timers, so they finish first.
 const yields = true;
 await Promise.all([
-    stage("Web build", "node scripts/build.js").then(
-        (isBuilt) => isBuilt && stage("Browser", "npx playwright test")
-    ),
+    Promise.all([
+        stage("Web build", "node scripts/build.js"),
+        stage("Server", "npm test --silent --workspace server")
+    ]).then(([isBuilt]) => isBuilt && stage("Browser", "npx playwright test")),
     stage("App", "npx jest", { cwd: APP, yields }),
-    stage("Server", "npm test --silent --workspace server", { yields }),
     stage("Lint", "npm run --silent lint", { yields }),
     stage("Format", "npm run --silent format:check", { yields }),
     stage(
