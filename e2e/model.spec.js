@@ -65,6 +65,10 @@ test("with the server gone, a visitor after a clap is named and shown first", as
     server
 }) => {
     const page = await armedRoom(openPhone);
+    // No service worker keeps a copy here, so the model must have arrived first.
+    await page.waitForFunction(() =>
+        performance.getEntries().some(({ name }) => name.endsWith("/model-worker.js"))
+    );
     await server.kill();
     await page.evaluate(() => window.room.clap());
     await firstEvent(page).toMatchObject({ clipStatus: "kept", label: null });
