@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 
+import { drag } from "./support/dashboard.js";
 import { setHidden } from "./support/faults.js";
 import { SIDEWAYS, expect, test } from "./support/fixtures.js";
 import { makeAudio, makeVideo, probe } from "./support/media.js";
@@ -150,18 +151,11 @@ test("Acceptance 11: Save to Photos hands over the photo in view, and a toast sa
     openPhone
 }) => {
     const page = await withOneEvent(openPhone);
-    const photo = await page.getByTestId("photos").boundingBox();
     await expect(page.getByAltText("Photo 1 of 3")).toBeVisible();
-    // On a busy machine the photo can show before its swipe is listened for.
-    await expect(async () => {
-        await page.mouse.move(photo.x + photo.width - 20, photo.y + 50);
-        await page.mouse.down();
-        await page.mouse.move(photo.x + 20, photo.y + 50, { steps: 10 });
-        await page.mouse.up();
-        await expect(page.getByRole("tab", { selected: true })).toHaveAccessibleName(
-            "Show photo 2"
-        );
-    }).toPass({ timeout: 40_000 });
+    await drag(page.getByTestId("photos"), -250, 0);
+    await expect(page.getByRole("tab", { selected: true })).toHaveAccessibleName(
+        "Show photo 2"
+    );
 
     const downloading = page.waitForEvent("download");
     await button(page, "Save to Photos").click();

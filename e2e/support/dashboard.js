@@ -55,14 +55,29 @@ export const stopClock = async (page) =>
 /** The dashboard card with this title, while it is the one shown. */
 export const card = (page, name) => page.getByRole("region", { name, exact: true });
 
-/** Drags across the middle of `target`. */
+/**
+ * Drags across the middle of `target`. The steps are dated a frame apart, so that the page sees the
+ * same speed however slowly a busy machine delivers them.
+ */
 export const drag = async (target, dx, dy) => {
+    const STEPS = 12;
     const { x, y, width, height } = await target.boundingBox();
-    const { mouse } = target.page();
-    await mouse.move(x + (width - dx) / 2, y + (height - dy) / 2);
-    await mouse.down();
-    await mouse.move(x + (width + dx) / 2, y + (height + dy) / 2, { steps: 12 });
-    await mouse.up();
+    const session = await target.page().context().newCDPSession(target.page());
+    const startSec = Date.now() / 1000 - STEPS / 60;
+    const send = (type, step) =>
+        session.send("Input.dispatchMouseEvent", {
+            type,
+            x: x + width / 2 + dx * (step / STEPS - 0.5),
+            y: y + height / 2 + dy * (step / STEPS - 0.5),
+            timestamp: startSec + step / 60,
+            button: "left",
+            buttons: type === "mouseReleased" ? 0 : 1,
+            clickCount: 1
+        });
+    await send("mousePressed", 0);
+    for (let step = 1; step <= STEPS; step++) await send("mouseMoved", step);
+    await send("mouseReleased", STEPS);
+    await session.detach();
 };
 
 /** A slice of the app's state, as it is stored. */
