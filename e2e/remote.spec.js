@@ -152,8 +152,12 @@ test("with the server away, the main phone shows its cached events and no state"
     await button(main, "Events").click();
     await syncUntil(main, rows(main).nth(1).locator("img"));
     await syncUntil(main, rows(main).nth(0).locator("img"));
-    await main.waitForFunction(
-        () => localStorage.getItem("queries").match(/photos\/0/g)?.length >= 2
+    // The list is saved up to a second after it shows.
+    await main.waitForFunction(() =>
+        JSON.parse(localStorage.getItem("queries")).clientState.queries.some(
+            ({ state }) =>
+                JSON.stringify(state.data.pages)?.match(/photos\/0/g)?.length === 2
+        )
     );
 
     await main.route("**/*", (route) =>
