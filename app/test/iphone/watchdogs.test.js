@@ -113,8 +113,7 @@ describe.each([
 test.each([3000, 5000, 6000])(
     "a camera that takes %i ms to open is not restarted before its first segment",
     async (ms) => {
-        const app = await installApp();
-        phone.settings.latency["camera.ready"] = ms;
+        const app = await installApp({ latency: { "camera.ready": ms } });
         await app.arm();
         const statuses = statusesOf(app, "motion");
         await phone.advance(ms + 6000);
